@@ -1,0 +1,43 @@
+import { z } from 'zod'
+import { timeZoneSchema } from './fieldSchemas'
+
+export const LANGUAGES = ['en', 'es', 'de', 'fr'] as const
+export const languageSchema = z.enum(LANGUAGES)
+export type Language = z.infer<typeof languageSchema>
+
+const planSchema = z.enum(['free', 'paid'])
+export type Plan = z.infer<typeof planSchema>
+
+const planLimitsSchema = z.object({
+  maxMemories: z.number().nullable().describe('Null means unlimited'),
+  maxQuestionsPerDay: z.number().nullable().describe('Null means unlimited'),
+})
+export type PlanLimits = z.infer<typeof planLimitsSchema>
+
+export const DEFAULT_PLAN_LIMITS: Record<Plan, PlanLimits> = {
+  free: { maxMemories: 100, maxQuestionsPerDay: 20 },
+  paid: { maxMemories: null, maxQuestionsPerDay: 200 },
+}
+
+export const accountSchema = z.object({
+  id: z.uuid(),
+  email: z.string(),
+  plan: planSchema.describe('The effective plan: `free` once `planExpiresAt` has passed'),
+  planExpiresAt: z.iso.datetime().nullable(),
+  limits: planLimitsSchema,
+  questionsToday: z.number(),
+  questionsResetAt: z.iso.datetime().nullable().describe('When `questionsToday` returns to 0'),
+  language: languageSchema,
+  timeZone: z.string(),
+})
+export type Account = z.infer<typeof accountSchema>
+
+export const accountUpdateSchema = z.object({
+  language: languageSchema.optional(),
+  timeZone: timeZoneSchema.optional(),
+})
+export type AccountUpdate = z.infer<typeof accountUpdateSchema>
+
+export function hasMemoryCapacity({ maxMemories }: PlanLimits, memoryCount: number): boolean {
+  return maxMemories === null || memoryCount < maxMemories
+}
