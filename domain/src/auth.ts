@@ -5,6 +5,9 @@ import { MAX_LENGTH } from './limits'
 
 export const SIGN_IN_CODE_LENGTH = 8
 
+/** How long the code and the link of one mail are valid. */
+export const SIGN_IN_LIFETIME_MS = 10 * 60_000
+
 /** The mailed link is `{PUBLIC_URL}/sign-in/link#secret=…`. A fragment reaches no server log. */
 export const SIGN_IN_LINK_PATH = '/sign-in/link'
 
@@ -19,8 +22,13 @@ export const emailSchema = z
 
 export const emailStartRequestSchema = z.object({
   email: emailSchema,
-  language: languageSchema.optional().describe('Language of the mail and of a new account'),
+  language: languageSchema.optional().describe('Language of a new account and of its mail'),
+  requestId: idSchema
+    .optional()
+    .describe('A random id, generated if omitted. Repeat it to keep earlier mails valid'),
 })
+export type EmailStartRequest = z.infer<typeof emailStartRequestSchema>
+
 export const emailStartResponseSchema = z.object({ requestId: z.uuid() })
 
 export const emailVerifyRequestSchema = z
@@ -34,7 +42,9 @@ export const emailVerifyRequestSchema = z
     ({ code, secret }) => (code === undefined) !== (secret === undefined),
     'Exactly one of code and secret is required',
   )
+export type EmailVerifyRequest = z.infer<typeof emailVerifyRequestSchema>
 
+/** Body of `POST /v1/auth/refresh` and `POST /v1/auth/sign-out`. */
 export const refreshRequestSchema = z.object({ refreshToken: z.string().max(512) })
 
 export const sessionSchema = z.object({
@@ -44,3 +54,8 @@ export const sessionSchema = z.object({
   email: z.string(),
 })
 export type Session = z.infer<typeof sessionSchema>
+
+/** Returns the digits of a typed or pasted code. Full-width digits become ASCII. */
+export function normalizeSignInCode(code: string): string {
+  return code.normalize('NFKC').replace(/\D/g, '')
+}

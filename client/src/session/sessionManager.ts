@@ -1,0 +1,158 @@
+import { AppError } from '@memory-companion/domain/appError'
+import { sessionSchema, type Session } from '@memory-companion/domain/auth'
+import { Mutex } from 'async-mutex'
+import { z } from 'zod'
+import { hasErrorCode } from '../api/apiErrors'
+import { sendJsonRequest } from '../api/sendJsonRequest'
+import type { Platform } from '../platform'
+import { createEmailSignIn, type EmailSignIn } from './emailSignIn'
+import { createJsonSecret } from './jsonSecret'
+import { createRevocationQueue } from './revocationQueue'
+
+const tokensSchema = sessionSchema.pick({ accessToken: true, refreshToken: true })
+type Tokens = z.infer<typeof tokensSchema>
+
+const storedSessionSchema = z.object({
+  userId: z.uuid(),
+  email: z.string(),
+  /** Null once the server has rejected the refresh token. */
+  tokens: tokensSchema.nullable(),
+})
+type StoredSession = z.infer<typeof storedSessionSchema>
+
+export type SessionState =
+  { status: 'signedOut' } | { status: 'signedIn' | 'expired'; userId: string; email: string }
+
+export interface SessionManager extends EmailSignIn {
+  getState(): SessionState
+  /** Calls `listener` on sign-in, expiry and sign-out. Returns a function that removes it. */
+  subscribe(listener: () => void): () => void
+  /** Throws `unauthorized` unless `userId` is signed in. */
+  getAccessToken(userId: string): string
+  /**
+   * Returns a replacement for `rejectedToken`. Concurrent calls share one request.
+   * Only the API's own 401 expires the session; any other failure is rethrown.
+   */
+  refreshAccessToken(userId: string, rejectedToken: string): Promise<string>
+  /** Works offline too: the server session is then revoked on reconnect or at the next start. */
+  signOut(): Promise<void>
+  /** Aborts a refresh in progress and removes the network listener. */
+  close(): void
+}
+
+export async function createSessionManager(platform: Platform): Promise<SessionManager> {
+  const storage = createJsonSecret(platform.secrets, 'session', storedSessionSchema)
+  const revocationQueue = createRevocationQueue(platform)
+  const listeners = new Set<() => void>()
+  const closeController = new AbortController()
+  // Serializes changes of `session`. It is never held during a network request.
+  const mutex = new Mutex()
+  const refreshesByToken = new Map<string, Promise<void>>()
+  let session = await storage.readValue()
+
+  function getState(): SessionState {
+    if (!session) return { status: 'signedOut' }
+    const { userId, email, tokens } = session
+    return { status: tokens ? 'signedIn' : 'expired', userId, email }
+  }
+
+  function getTokens(userId: string): Tokens {
+    if (session?.userId !== userId || !session.tokens) {
+      throw new AppError('unauthorized', `userId ${userId} has no session on this device`)
+    }
+    return session.tokens
+  }
+
+  async function storeSession(nextSession: StoredSession | null): Promise<void> {
+    await storage.writeValue(nextSession)
+    session = nextSession
+  }
+
+  function notifyListeners(): void {
+    for (const listener of listeners) listener()
+  }
+
+  async function startSession({
+    userId,
+    email,
+    accessToken,
+    refreshToken,
+  }: Session): Promise<void> {
+    const tokens = { accessToken, refreshToken }
+    await mutex.runExclusive(() => storeSession({ userId, email, tokens }))
+    notifyListeners()
+  }
+
+  async function refreshSession(refreshToken: string): Promise<void> {
+    const tokens = await requestTokens(platform, refreshToken, closeController.signal)
+    await mutex.runExclusive(async () => {
+      // A sign-out or sign-in during the request makes its result obsolete.
+      if (session?.tokens?.refreshToken !== refreshToken) return
+      await storeSession({ ...session, tokens })
+      if (!tokens) notifyListeners()
+    })
+  }
+
+  async function refreshAccessToken(userId: string, rejectedToken: string): Promise<string> {
+    const { accessToken, refreshToken } = getTokens(userId)
+    if (accessToken !== rejectedToken) return accessToken
+
+    let refresh = refreshesByToken.get(refreshToken)
+    if (!refresh) {
+      refresh = refreshSession(refreshToken).finally(() => refreshesByToken.delete(refreshToken))
+      refreshesByToken.set(refreshToken, refresh)
+    }
+    await refresh
+    return getTokens(userId).accessToken
+  }
+
+  async function signOut(): Promise<void> {
+    await mutex.runExclusive(async () => {
+      if (session?.tokens) await revocationQueue.enqueueToken(session.tokens.refreshToken)
+      await storeSession(null)
+    })
+    notifyListeners()
+    await revocationQueue.flushQueue()
+  }
+
+  void revocationQueue.flushQueue()
+  const unsubscribeFromNetwork = platform.network.subscribe((isOnline) => {
+    if (isOnline) void revocationQueue.flushQueue()
+  })
+
+  return {
+    ...createEmailSignIn(platform, startSession),
+    getState,
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+    getAccessToken: (userId) => getTokens(userId).accessToken,
+    refreshAccessToken,
+    signOut,
+    close() {
+      closeController.abort()
+      unsubscribeFromNetwork()
+    },
+  }
+}
+
+/** Returns null if the server rejects `refreshToken`. */
+async function requestTokens(
+  platform: Platform,
+  refreshToken: string,
+  signal: AbortSignal,
+): Promise<Tokens | null> {
+  try {
+    return await sendJsonRequest(platform, {
+      method: 'POST',
+      path: '/v1/auth/refresh',
+      body: { refreshToken },
+      responseSchema: tokensSchema,
+      signal,
+    })
+  } catch (error) {
+    if (hasErrorCode(error, 'unauthorized')) return null
+    throw error
+  }
+}
