@@ -1,0 +1,3 @@
+import { defineMessages } from './defineMessages'
+
+export const askMessages = defineMessages({ en: {}, es: {}, de: {}, fr: {} })

@@ -1,0 +1,3 @@
+import { defineMessages } from './defineMessages'
+
+export const homeMessages = defineMessages({ en: {}, es: {}, de: {}, fr: {} })

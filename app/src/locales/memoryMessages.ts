@@ -1,0 +1,3 @@
+import { defineMessages } from './defineMessages'
+
+export const memoryMessages = defineMessages({ en: {}, es: {}, de: {}, fr: {} })

@@ -1,0 +1,26 @@
+import { askMessages } from './askMessages'
+import { browseMessages } from './browseMessages'
+import { captureMessages } from './captureMessages'
+import { commonMessages } from './commonMessages'
+import { errorMessages } from './errorMessages'
+import { homeMessages } from './homeMessages'
+import { memoryLabelMessages } from './memoryLabelMessages'
+import { memoryMessages } from './memoryMessages'
+import { searchMessages } from './searchMessages'
+import { shellMessages } from './shellMessages'
+import { signInMessages } from './signInMessages'
+
+/** Every string of the app, by key prefix and then by language. */
+export const messageCatalog = {
+  ask: askMessages,
+  browse: browseMessages,
+  capture: captureMessages,
+  common: commonMessages,
+  error: errorMessages,
+  home: homeMessages,
+  memory: memoryMessages,
+  memoryLabel: memoryLabelMessages,
+  search: searchMessages,
+  shell: shellMessages,
+  signIn: signInMessages,
+}

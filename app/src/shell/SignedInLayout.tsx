@@ -1,0 +1,48 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { LibraryContext, useClientState } from '../data/contexts'
+import { QueryProvider } from '../data/QueryProvider'
+import { useQueryInvalidation } from '../data/useQueryInvalidation'
+import { OfflineBannerLayout } from './OfflineBannerLayout'
+import { useAccountLanguage } from './useAccountLanguage'
+import { useForegroundSync } from './useForegroundSync'
+
+/** Places Home below a screen that a deep link opened. */
+export const signedInRouteSettings = { anchor: '(tabs)' }
+
+export function SignedInLayout(): ReactElement {
+  const { library } = useClientState()
+  if (!library) return <SignInRedirect />
+  // The key gives each account its own query cache and screen state.
+  return (
+    <LibraryContext key={library.userId} value={library}>
+      <QueryProvider>
+        <SignedInStack />
+      </QueryProvider>
+    </LibraryContext>
+  )
+}
+
+function SignInRedirect(): ReactElement {
+  // The global href changes during the redirect, so only its first value is the destination.
+  const [next] = useState(useUnstableGlobalHref())
+  return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />
+}
+
+function SignedInStack(): ReactElement {
+  useQueryInvalidation()
+  useForegroundSync()
+  useAccountLanguage()
+  return (
+    <BottomSheetModalProvider>
+      <OfflineBannerLayout>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          {/* A native modal presentation would cover the sheets and toasts. */}
+          <Stack.Screen name="capture" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
+      </OfflineBannerLayout>
+    </BottomSheetModalProvider>
+  )
+}

@@ -1,0 +1,58 @@
+import { createClient, type Client } from '@memory-companion/client/createClient'
+import type { Platform } from '@memory-companion/client/platform'
+import { SIGN_IN_LINK_PATH } from '@memory-companion/domain/auth'
+import { usePathname } from 'expo-router'
+import { useEffect, useState } from 'react'
+import { useDevice } from '../data/contexts'
+import { acquireInstanceLock } from '../device/instanceLock'
+
+type StartupState =
+  | { status: 'starting' | 'lockedByOtherTab' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; client: Client }
+
+/** Opens the client. `restart` takes the database over from another browser tab if necessary. */
+export function useClientStartup(): { state: StartupState; restart: () => void } {
+  const { platform } = useDevice()
+  // A sign-in link opens in a new tab, where the user expects to continue.
+  const isSignInLink = usePathname() === SIGN_IN_LINK_PATH
+  const [attempt, setAttempt] = useState({ shouldTakeOver: isSignInLink })
+  const [state, setState] = useState<StartupState>({ status: 'starting' })
+
+  useEffect(() => {
+    const startup = startClient(platform, attempt.shouldTakeOver, async () => {
+      await startup
+      setState({ status: 'lockedByOtherTab' })
+      await closeClient(startup)
+    })
+    void startup.then(setState)
+    return () => void closeClient(startup)
+  }, [platform, attempt])
+
+  function restart(): void {
+    setState({ status: 'starting' })
+    setAttempt({ shouldTakeOver: true })
+  }
+
+  return { state, restart }
+}
+
+async function startClient(
+  platform: Platform,
+  shouldTakeOver: boolean,
+  onLost: () => Promise<void>,
+): Promise<StartupState> {
+  try {
+    const hasLock = await acquireInstanceLock({ shouldTakeOver, onLost })
+    if (!hasLock) return { status: 'lockedByOtherTab' }
+    return { status: 'ready', client: await createClient(platform) }
+  } catch (error) {
+    platform.reportError(error)
+    return { status: 'failed', error }
+  }
+}
+
+async function closeClient(startup: Promise<StartupState>): Promise<void> {
+  const state = await startup
+  if (state.status === 'ready') await state.client.close()
+}

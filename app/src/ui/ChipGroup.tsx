@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { spacing } from './theme'
+
+/** Lays out chips in wrapping rows. */
+export function ChipGroup({ style, ...props }: ViewProps): ReactElement {
+  return <View style={[styles.group, style]} {...props} />
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+})

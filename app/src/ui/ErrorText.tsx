@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react'
+import { Text } from './Text'
+
+/** An inline error that screen readers announce. Renders nothing without a message. */
+export function ErrorText({
+  message,
+}: {
+  message: string | null | undefined
+}): ReactElement | null {
+  if (!message) return null
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" color="danger">
+      {message}
+    </Text>
+  )
+}

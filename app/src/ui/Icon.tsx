@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { useTheme, type ColorName } from './theme'
+
+interface IconProps {
+  /** Import each icon from `lucide-react-native/icons/*`: the package root bundles all of them. */
+  icon: LucideIcon
+  color?: ColorName
+  size?: number
+}
+
+/** A decorative icon. The enclosing control carries the accessibility label. */
+export function Icon({ icon: Glyph, color = 'ink', size = 20 }: IconProps): ReactElement {
+  const { colors } = useTheme()
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  )
+}
