@@ -1,0 +1,5 @@
+import '@expo/metro-runtime'
+import { createDevice } from './src/device/createDevice'
+import { startApp } from './src/startApp'
+
+startApp(createDevice())

@@ -1,0 +1,33 @@
+import type { Platform } from '@memory-companion/client/platform'
+import { systemClock } from '@memory-companion/domain/clock'
+import { randomUUID } from 'expo-crypto'
+import { databaseStore } from './databaseStore'
+import { fileStore } from './fileStore'
+import { getApiUrl } from './getApiUrl'
+import { getLanguage, getTimeZone } from './locale'
+import { networkMonitor } from './networkMonitor'
+import { secretStore } from './secretStore'
+
+/** The host services that an entry point passes to `startApp`. */
+export interface Device {
+  platform: Platform
+}
+
+export function createDevice(): Device {
+  return {
+    platform: {
+      apiUrl: getApiUrl(),
+      // A browser's fetch throws when it is called as a method of another object.
+      fetch: (input, init) => fetch(input, init),
+      clock: systemClock,
+      databases: databaseStore,
+      files: fileStore,
+      secrets: secretStore,
+      network: networkMonitor,
+      generateUuid: randomUUID,
+      getTimeZone,
+      getLanguage,
+      reportError: (error) => console.error(error),
+    },
+  }
+}

@@ -1,0 +1,16 @@
+import type { DatabaseStore } from '@memory-companion/client/platform'
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+
+// Only the async API is used: in a browser the sync API requires cross-origin isolation.
+export const databaseStore: DatabaseStore = {
+  async openDatabase(name) {
+    const database = await openDatabaseAsync(name)
+    return {
+      executeScript: (sql) => database.execAsync(sql),
+      executeQuery: (sql, parameters) => database.getAllAsync(sql, parameters),
+      close: () => database.closeAsync(),
+    }
+  },
+
+  deleteDatabase: (name) => deleteDatabaseAsync(name),
+}

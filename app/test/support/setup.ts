@@ -1,0 +1,48 @@
+import 'react-native-gesture-handler/jestSetup'
+import { Paths } from 'expo-file-system'
+import { resetImagePicker } from './fakes/expoImagePicker'
+import { resetLocation } from './fakes/expoLocation'
+import { resetNetwork } from './fakes/expoNetwork'
+import { resetSecureStore } from './fakes/expoSecureStore'
+import { resetSqlite } from './fakes/expoSqlite'
+
+// Third-party native modules only. jest-expo itself supplies an in-memory expo-file-system.
+jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'))
+jest.mock('expo-image-manipulator', () =>
+  jest.requireActual<object>('./fakes/expoImageManipulator'),
+)
+jest.mock('expo-image-picker', () => jest.requireActual<object>('./fakes/expoImagePicker'))
+jest.mock('expo-location', () => jest.requireActual<object>('./fakes/expoLocation'))
+jest.mock('expo-network', () => jest.requireActual<object>('./fakes/expoNetwork'))
+jest.mock('expo-secure-store', () => jest.requireActual<object>('./fakes/expoSecureStore'))
+jest.mock('expo-sqlite', () => jest.requireActual<object>('./fakes/expoSqlite'))
+jest.mock('react-native-compressor', () => jest.requireActual<object>('./fakes/compressor'))
+
+// The mocks that these packages publish.
+jest.mock('react-native-worklets', () =>
+  jest.requireActual<object>('react-native-worklets/src/mock'),
+)
+jest.mock('react-native-reanimated', () =>
+  jest.requireActual<object>('react-native-reanimated/mock'),
+)
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+)
+
+// FlashList renders no items without a layout, and its own `jestSetup.js` is broken in 2.0.2.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}))
+
+beforeEach(() => {
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete()
+  resetImagePicker()
+  resetLocation()
+  resetNetwork()
+  resetSecureStore()
+  resetSqlite()
+  globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'))
+})

@@ -1,0 +1,5 @@
+import '@expo/metro-runtime'
+import { createDevice } from '@memory-companion/app/device/createDevice'
+import { startApp } from '@memory-companion/app/startApp'
+
+startApp(createDevice())

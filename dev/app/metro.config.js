@@ -1,0 +1,3 @@
+const createMetroConfig = require('../../app/createMetroConfig')
+
+module.exports = createMetroConfig(__dirname)
