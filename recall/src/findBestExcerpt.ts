@@ -1,0 +1,56 @@
+import { resolveInPassages } from './query/resolveInPassages'
+import { matchWords, scoreWordMatches } from './ranking/matchMemory'
+import {
+  getPassages,
+  type MemoryContent,
+  type Passage,
+  type SearchableField,
+} from './text/getPassages'
+
+export interface Excerpt {
+  field: SearchableField
+  text: string
+}
+
+const MAX_EXCERPT_LENGTH = 160
+const LEADING_CONTEXT_LENGTH = 40
+
+/** Returns the part of `memory` that best matches a search or a question. Null if none does. */
+export function findBestExcerpt(memory: MemoryContent, query: string): Excerpt | null {
+  const passage = findBestPassage(getPassages(memory), query)
+  return passage && { field: passage.field, text: cropPassage(passage, query, MAX_EXCERPT_LENGTH) }
+}
+
+/** Returns the first of the passages that match `query` best. Null if none matches. */
+export function findBestPassage(passages: Passage[], query: string): Passage | null {
+  const words = resolveInPassages(query, passages)
+  const scores = passages.map((passage) => scoreWordMatches(matchWords([passage], words)))
+  const bestScore = Math.max(0, ...scores)
+  return bestScore > 0 ? (passages[scores.indexOf(bestScore)] ?? null) : null
+}
+
+/** Crops `passage`, between tokens, to the `maxLength` characters that best match `query`. */
+export function cropPassage(passage: Passage, query: string, maxLength: number): string {
+  const { text, tokens } = passage
+  if (text.length <= maxLength) return text
+
+  const windows = matchWords([passage], resolveInPassages(query, [passage]))
+    .flatMap(({ hits }) => hits.slice(0, 5))
+    .map((hit) => (tokens[hit.startIndex]?.start ?? 0) - LEADING_CONTEXT_LENGTH)
+    .sort((first, second) => first - second)
+    .map((offset) => createWindow(passage, offset, maxLength))
+  return (findBestPassage(windows, query) ?? createWindow(passage, 0, maxLength)).text
+}
+
+function createWindow(passage: Passage, offset: number, length: number): Passage {
+  const tokens = passage.tokens.filter(
+    ({ start }) => start >= offset && start < Math.max(offset, 0) + length,
+  )
+  const isAtStart = tokens[0] === passage.tokens[0]
+  const isAtEnd = tokens.at(-1) === passage.tokens.at(-1)
+  const text = passage.text.slice(
+    isAtStart ? 0 : tokens[0]?.start,
+    isAtEnd ? undefined : tokens.at(-1)?.end,
+  )
+  return { ...passage, tokens, text: `${isAtStart ? '' : '…'}${text}${isAtEnd ? '' : '…'}` }
+}

@@ -1,0 +1,44 @@
+import { stemmer } from '@orama/stemmers/german'
+import { stopwords } from '@orama/stopwords/german'
+import { createLexicon } from './lexicon'
+
+// Snowball leaves the affixes of participles and the third person: "gekauft", "kauft".
+const PARTICIPLE = /^(?:ab|an|auf|aus|ein|um|weg)?ge(.{3,}?)(?:e?t|en)$/
+const THIRD_PERSON_ENDING = /(?<=.{3}[^aeiou])e?t$/
+
+export const german = createLexicon({
+  language: 'de',
+  stemWord: (word) => stemmer(word.replace(PARTICIPLE, '$1')).replace(THIRD_PERSON_ENDING, ''),
+  stopWords: `${stopwords.join(' ')} unsere unserem unseren unserer beim viele nochmal eigentlich
+    gerade wurde sachen`,
+  questionWords: 'was welche welcher welches welchen welchem wer wem wen wo wohin wann warum wie',
+  optionalWords: `liegen legen stehen stellen stecken verstecken lassen tun getan finden heißen lauten
+    brauchen geben gibt machen sagen wissen speichern notieren größe groesse farbe nummer name marke
+    sorte preis kosten datum tag uhrzeit ort maße lang groß breit oft`,
+  linkWords: 'von vom für der des den die das zum zur',
+  changeWords: 'jetzt neu neue neuer neues neuen geändert gewechselt umgeräumt verlegt statt nun',
+  placeWords: 'im ins unter hinter auf neben bei beim',
+  hasClosedCompounds: true,
+  wherePattern: /\bwo(?:hin)?\b/,
+  firstTimePattern: /\b(?:ersten? mal|zuerst)\b/,
+  lastTimePattern: /\b(?:letzte[ns]? mal|zuletzt)\b/,
+  listPattern: /\balles?\b|^was (?:habe|haben|hat)\b|^welche \w+ (?:haben|habe|sind|gibt)\b/,
+  dates: {
+    today: 'heute',
+    yesterday: 'gestern',
+    lastWeekend: '(?:letzte|vergangene)[sn] wochenende',
+    thisWeek: 'dieser? woche',
+    lastWeek: '(?:letzte|vergangene)[rn]? woche',
+    thisMonth: 'diese[nm] monat',
+    lastMonth: '(?:letzte|vergangene)[nm] monat',
+    thisYear: 'diese[sm] jahr',
+    lastYear: '(?:letzte|vergangene)[snm] jahr',
+    ago: 'vor COUNT UNIT',
+    trailing: 'letzten COUNT UNIT',
+    units: ['tag(?:en?)?', 'wochen?', 'monat(?:en?)?', 'jahr(?:en?)?'],
+    numerals: 'eine[mr] zwei drei vier funf sechs sieben acht neun zehn'.split(' '),
+    seasons: ['fruhling|fruhjahr', 'sommer', 'herbst', 'winter'],
+    prepositions: 'im|am|vom|diese[nm]',
+    previous: '(?:letzte|vergangene)[nsm]',
+  },
+})

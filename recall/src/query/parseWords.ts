@@ -1,0 +1,114 @@
+import { WORD_LEXICONS } from '../languages/detectLanguage'
+import type { Lexicon } from '../languages/lexicon'
+import { tokenizeText, type Token } from '../text/tokenizeText'
+
+/**
+ * How much it matters that a memory lacks the word.
+ * - `subject`: it names the thing that is asked about.
+ * - `verb`, `answerType`: "where did I *plant*", "which *bulb*". Notes often word these differently.
+ * - `optional`: a light verb or an attribute noun, such as "put" or "size".
+ */
+export type WordRole = 'subject' | 'verb' | 'answerType' | 'optional'
+
+export interface QueryWord {
+  /** Folded. A code has no separators. */
+  text: string
+  type: 'word' | 'code' | 'character'
+  role: WordRole
+  isStopWord: boolean
+  /** True if the user may still be typing it. */
+  isPrefix: boolean
+  /** What separates it from the previous content word: nothing, white space, link words or more. */
+  link: 'attached' | 'adjacent' | 'linked' | 'none'
+}
+
+// Auxiliaries that are also nouns or names: "can opener", "Will".
+const AMBIGUOUS_AUXILIARIES = new Set(['can', 'will', 'may'])
+const HIRAGANA = /[\u3041-\u3096]/
+const LINK_CHARACTERS = new Set(['の', '的', '의'])
+
+/** Splits `foldedText` into words, stop words included, and gives each its role. */
+export function parseWords(foldedText: string, lexicon: Lexicon): QueryWord[] {
+  const tokens = joinCodeTokens(tokenizeText(foldedText), foldedText)
+  const contentText = lexicon.particlePattern
+    ? foldedText.replace(lexicon.particlePattern, (particle) => ' '.repeat(particle.length))
+    : foldedText
+  const hasGrammar = tokens.some(({ term }) => lexicon.stopWords.has(term))
+
+  let pendingLink: QueryWord['link'] = 'none'
+  return tokens.map((token, index) => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]]
+    const gap = foldedText.slice(previous?.end ?? 0, token.start)
+    if (/[,.;:!?。、]/.test(gap)) pendingLink = 'none'
+    const link = pendingLink === 'adjacent' && gap === '' ? 'attached' : pendingLink
+
+    const isStopWord =
+      contentText[token.start] === ' ' ||
+      isJapaneseParticle(token, previous, next) ||
+      isGrammarWord(token, previous, next, lexicon)
+    const isLinkWord = lexicon.linkWords.has(token.term) || LINK_CHARACTERS.has(token.term)
+    if (!isStopWord) pendingLink = 'adjacent'
+    else pendingLink = isLinkWord && pendingLink !== 'none' ? 'linked' : 'none'
+
+    const type = token.type === 'number' ? 'code' : token.type
+    const role = getRole(token, previous, lexicon, hasGrammar)
+    return { text: token.term, type, role, isStopWord, isPrefix: false, link }
+  })
+}
+
+/** Joins each run of tokens that has a digit and no white space into one `number` token. */
+function joinCodeTokens(tokens: Token[], text: string): Token[] {
+  const runs: [Token, ...Token[]][] = []
+  tokens.forEach((token, index) => {
+    const previous = tokens[index - 1]
+    const continuesRun =
+      previous !== undefined &&
+      previous.type !== 'character' &&
+      token.type !== 'character' &&
+      /^\S?$/.test(text.slice(previous.end, token.start))
+    if (continuesRun) runs.at(-1)?.push(token)
+    else runs.push([token])
+  })
+
+  return runs.flatMap((run): Token[] => {
+    if (!run.some((token) => token.type === 'number')) return run
+    const term = run.map((token) => token.term).join('')
+    return [{ type: 'number', term, start: run[0].start, end: (run.at(-1) ?? run[0]).end }]
+  })
+}
+
+/** A lone hiragana between other scripts is a particle or an inflection. */
+function isJapaneseParticle(token: Token, previous?: Token, next?: Token): boolean {
+  const neighbors = `${previous?.term ?? ''}${next?.term ?? ''}`
+  return HIRAGANA.test(token.term) && !HIRAGANA.test(neighbors)
+}
+
+function isGrammarWord(
+  { term }: Token,
+  previous: Token | undefined,
+  next: Token | undefined,
+  { stopWords, questionWords, verbMarkers }: Lexicon,
+): boolean {
+  if (!stopWords.has(term)) return false
+  if (!AMBIGUOUS_AUXILIARIES.has(term)) return true
+  const previousTerm = previous?.term ?? ''
+  return (
+    questionWords.has(previousTerm) ||
+    verbMarkers.has(previousTerm) ||
+    verbMarkers.has(next?.term ?? '')
+  )
+}
+
+function getRole(
+  { type, term }: Token,
+  previous: Token | undefined,
+  lexicon: Lexicon,
+  hasGrammar: boolean,
+): WordRole {
+  if (type === 'number') return 'subject'
+  if (lexicon.optionalStems.has(lexicon.stemWord(term)) || HIRAGANA.test(term)) return 'optional'
+  // Without grammar words the language is a guess, and `term` may be a stop word of another one.
+  if (!hasGrammar && WORD_LEXICONS.some(({ stopWords }) => stopWords.has(term))) return 'optional'
+  if (lexicon.questionWords.has(previous?.term ?? '')) return 'answerType'
+  return lexicon.verbMarkers.has(previous?.term ?? '') ? 'verb' : 'subject'
+}

@@ -1,0 +1,26 @@
+import type { MemoryLookup } from '../termIndex'
+
+/** Alternative terms, and the number of memories that have one of them. */
+export interface TermGroup {
+  indexTerms: string[]
+  memoryCount: number
+}
+
+/** Returns a lookup of the newest `limit` memories that match all `groups`. */
+export function createLookup(
+  groups: TermGroup[],
+  librarySize: number,
+  limit: number,
+): MemoryLookup {
+  const estimatedMatchCount = groups.reduce(
+    (count, { memoryCount }) => count * Math.min(1, memoryCount / Math.max(librarySize, 1)),
+    librarySize,
+  )
+  return {
+    termGroups: groups.map((group) => group.indexTerms),
+    dateField: 'createdAt',
+    order: 'desc',
+    limit,
+    estimatedMatchCount,
+  }
+}

@@ -1,0 +1,73 @@
+import type { Memory } from '@memory-companion/domain/memory'
+import { getMemoryTime } from '../dates/getMemoryTime'
+import type { ResolvedWord } from '../query/resolveQuery'
+import { getPassages, isSourceField, type Passage } from '../text/getPassages'
+import { findHits, type Hit } from './findHits'
+
+export interface WordMatch {
+  word: ResolvedWord
+  hits: (Hit & { passage: Passage })[]
+  /** The best quality among `hits`, or 0. */
+  quality: number
+}
+
+export interface MemoryMatch {
+  memory: Memory
+  time: number
+  passages: Passage[]
+  /** One for each query word, in query order. */
+  wordMatches: WordMatch[]
+  score: number
+}
+
+const OPTIONAL_WORD_FACTOR = 0.4
+const PHRASE_BONUS = 0.15
+const TYPICAL_TOKEN_COUNT = 20
+const LENGTH_PENALTY = 0.1
+
+/** Scores `memory` by the rarity of the words that it matches, with a bonus for phrases. */
+export function matchMemory(memory: Memory, words: ResolvedWord[]): MemoryMatch {
+  const passages = getPassages(memory)
+  const wordMatches = matchWords(passages, words)
+  const tokenCount = passages
+    .filter((passage) => isSourceField(passage.field))
+    .reduce((sum, passage) => sum + passage.tokens.length, 0)
+  const lengthNorm = 1 + LENGTH_PENALTY * Math.log(1 + tokenCount / TYPICAL_TOKEN_COUNT)
+  const score = scoreWordMatches(wordMatches) / lengthNorm
+  return { memory, time: getMemoryTime(memory), passages, wordMatches, score }
+}
+
+export function matchWords(passages: Passage[], words: ResolvedWord[]): WordMatch[] {
+  return words.map((word) => {
+    const match: WordMatch = { word, hits: [], quality: 0 }
+    for (const passage of passages) {
+      for (const hit of findHits(word, passage.tokens)) {
+        match.hits.push({ ...hit, passage })
+        match.quality = Math.max(match.quality, hit.quality)
+      }
+    }
+    return match
+  })
+}
+
+export function scoreWordMatches(wordMatches: WordMatch[]): number {
+  return wordMatches.reduce((score, match, index) => {
+    const roleFactor = match.word.role === 'optional' ? OPTIONAL_WORD_FACTOR : 1
+    const phraseFactor = formsPhrase(wordMatches[index - 1], match) ? 1 + PHRASE_BONUS : 1
+    return score + match.word.weight * match.quality * roleFactor * phraseFactor
+  }, 0)
+}
+
+function formsPhrase(first: WordMatch | undefined, second: WordMatch): boolean {
+  return second.hits.some(({ passage, startIndex }) =>
+    first?.hits.some((hit) => hit.passage === passage && hit.endIndex === startIndex),
+  )
+}
+
+export function compareByScore(first: MemoryMatch, second: MemoryMatch): number {
+  return second.score - first.score || compareByRecency(first, second)
+}
+
+export function compareByRecency(first: MemoryMatch, second: MemoryMatch): number {
+  return second.time - first.time || (first.memory.id < second.memory.id ? 1 : -1)
+}

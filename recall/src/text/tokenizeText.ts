@@ -1,0 +1,77 @@
+import { foldText } from './foldText'
+
+export interface TextRange {
+  start: number
+  end: number
+}
+
+export interface Token extends TextRange {
+  /** `character` is one character of a script that is indexed by characters and their pairs. */
+  type: 'word' | 'number' | 'character'
+  /** The folded text. */
+  term: string
+}
+
+const MAX_TERM_LENGTH = 40
+
+// Thai, Lao, kana, Han and Hangul. A kana includes its voicing mark, and a syllable its jamo.
+const CHARACTER =
+  '[\\u0e01-\\u0e3a\\u0e40-\\u0e4e\\u0e81-\\u0ecd\\u1100-\\u115f\\u3005\\u3041-\\u3096\\u30a1-\\u30fa' +
+  '\\u30fc\\u3400-\\u9fff\\uac00-\\ud7a3\\uf900-\\ufaff\\uff66-\\uff9d\\u{20000}-\\u{323af}]'
+const CHARACTER_SUFFIX = '[\\u3099\\u309a\\u1160-\\u11ff\\uff9e\\uff9f]*'
+const DIGITS = '\\p{Nd}+'
+const TOKEN_PATTERN = new RegExp(
+  `(${DIGITS}(?:[.,]${DIGITS})*)|(${CHARACTER}${CHARACTER_SUFFIX})|` +
+    `\\p{L}(?:[a-z]|(?!${CHARACTER})[\\p{L}\\p{M}])*`,
+  'gu',
+)
+
+/** Splits `text` at separators and between letters and digits. Offsets refer to `text`. */
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = []
+  TOKEN_PATTERN.lastIndex = 0
+  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+    const [source, number, character] = match
+    if (number) {
+      tokens.push(...splitNumber(number, match.index))
+    } else if (character) {
+      tokens.push(createToken('character', source, match.index))
+    } else if (!isClitic(text, match, tokens.at(-1))) {
+      tokens.push(createToken('word', source, match.index))
+    }
+  }
+  return tokens
+}
+
+function createToken(type: Token['type'], source: string, start: number): Token {
+  const folded = foldText(source)
+  const term =
+    folded.length > MAX_TERM_LENGTH ? [...folded].slice(0, MAX_TERM_LENGTH).join('') : folded
+  return { type, term, start, end: start + source.length }
+}
+
+const CLITIC = /^(?:s|t|d|m|ll|re|ve)$/i
+
+/** True for the ending of "Noor's" or "we've". */
+function isClitic(text: string, match: RegExpExecArray, previous: Token | undefined): boolean {
+  return (
+    previous?.end === match.index - 1 &&
+    "'’".includes(text.charAt(previous.end)) &&
+    CLITIC.test(match[0])
+  )
+}
+
+const DECIMAL_NUMBER = /^\d+(?:(?:,\d{3})*\.|(?:\.\d{3})*,)\d{1,2}$/
+
+/** Splits at group separators and keeps a decimal point, so that 26.80 differs from 2680. */
+function splitNumber(number: string, start: number): Token[] {
+  const groups = number.split(/[.,]/)
+  if (DECIMAL_NUMBER.test(number)) groups.push(groups.splice(-2).join('.'))
+
+  let offset = start
+  return groups.map((group) => {
+    const token = createToken('number', group, offset)
+    offset = token.end + 1
+    return token
+  })
+}
