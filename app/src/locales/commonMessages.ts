@@ -2,8 +2,10 @@ import { defineMessages } from './defineMessages'
 
 export const commonMessages = defineMessages({
   en: {
+    appName: 'Memory Companion',
     back: 'Back',
     cancel: 'Cancel',
+    choose: 'Choose',
     close: 'Close',
     delete: 'Delete',
     edit: 'Edit',
@@ -12,10 +14,14 @@ export const commonMessages = defineMessages({
     options: 'Options',
     retry: 'Try again',
     save: 'Save',
+    today: 'Today',
+    yesterday: 'Yesterday',
   },
   es: {
+    appName: 'Memory Companion',
     back: 'Atrás',
     cancel: 'Cancelar',
+    choose: 'Elegir',
     close: 'Cerrar',
     delete: 'Eliminar',
     edit: 'Editar',
@@ -24,10 +30,14 @@ export const commonMessages = defineMessages({
     options: 'Opciones',
     retry: 'Reintentar',
     save: 'Guardar',
+    today: 'Hoy',
+    yesterday: 'Ayer',
   },
   de: {
+    appName: 'Memory Companion',
     back: 'Zurück',
     cancel: 'Abbrechen',
+    choose: 'Auswählen',
     close: 'Schließen',
     delete: 'Löschen',
     edit: 'Bearbeiten',
@@ -36,10 +46,14 @@ export const commonMessages = defineMessages({
     options: 'Optionen',
     retry: 'Erneut versuchen',
     save: 'Speichern',
+    today: 'Heute',
+    yesterday: 'Gestern',
   },
   fr: {
+    appName: 'Memory Companion',
     back: 'Retour',
     cancel: 'Annuler',
+    choose: 'Choisir',
     close: 'Fermer',
     delete: 'Supprimer',
     edit: 'Modifier',
@@ -48,5 +62,7 @@ export const commonMessages = defineMessages({
     options: 'Options',
     retry: 'Réessayer',
     save: 'Enregistrer',
+    today: 'Aujourd’hui',
+    yesterday: 'Hier',
   },
 })

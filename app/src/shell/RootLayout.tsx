@@ -9,6 +9,7 @@ import { i18n } from '../locales/i18n'
 import { useTheme } from '../ui/theme'
 import { ToastHost } from '../ui/toast'
 import { ClientProvider } from './ClientProvider'
+import { DocumentMetadata } from './DocumentMetadata'
 
 export function RootLayout(): ReactElement {
   const { platform } = useDevice()
@@ -35,6 +36,7 @@ export function RootLayout(): ReactElement {
         </ThemeProvider>
         <ToastHost />
         <StatusBar style="auto" />
+        <DocumentMetadata />
       </KeyboardProvider>
     </GestureHandlerRootView>
   )

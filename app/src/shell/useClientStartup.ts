@@ -1,7 +1,8 @@
-import { createClient, type Client } from '@memory-companion/client/createClient'
+import type { Client } from '@memory-companion/client/client'
+import { createClient } from '@memory-companion/client/createClient'
 import type { Platform } from '@memory-companion/client/platform'
 import { SIGN_IN_LINK_PATH } from '@memory-companion/domain/auth'
-import { usePathname } from 'expo-router'
+import { useGlobalSearchParams, usePathname } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { useDevice } from '../data/contexts'
 import { acquireInstanceLock } from '../device/instanceLock'
@@ -14,8 +15,10 @@ type StartupState =
 /** Opens the client. `restart` takes the database over from another browser tab if necessary. */
 export function useClientStartup(): { state: StartupState; restart: () => void } {
   const { platform } = useDevice()
-  // A sign-in link opens in a new tab, where the user expects to continue.
-  const isSignInLink = usePathname() === SIGN_IN_LINK_PATH
+  // A sign-in link opens in a new tab, where the user expects to continue. Its screen removes the
+  // fragment, so this tab does not take over again when it reloads.
+  const { '#': fragment } = useGlobalSearchParams()
+  const isSignInLink = usePathname() === SIGN_IN_LINK_PATH && Boolean(fragment)
   const [attempt, setAttempt] = useState({ shouldTakeOver: isSignInLink })
   const [state, setState] = useState<StartupState>({ status: 'starting' })
 

@@ -1,0 +1,1 @@
+export { preserveLinkFragment as redirectSystemPath } from '../shell/preserveLinkFragment'

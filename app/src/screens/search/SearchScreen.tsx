@@ -1,0 +1,89 @@
+import { removeUnstorableCharacters } from '@memory-companion/domain/fieldSchemas'
+import { MAX_LENGTH } from '@memory-companion/domain/limits'
+import { useFocusEffect } from 'expo-router'
+import Search from 'lucide-react-native/icons/search'
+import X from 'lucide-react-native/icons/x'
+import { useCallback, useRef, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View, type TextInput } from 'react-native'
+import { EmptyState } from '../../ui/EmptyState'
+import { IconButton } from '../../ui/IconButton'
+import { Screen } from '../../ui/Screen'
+import { ScreenBody } from '../../ui/ScreenBody'
+import { TabHeader } from '../../ui/TabHeader'
+import { TextField } from '../../ui/TextField'
+import { spacing } from '../../ui/theme'
+import { FilterBar } from './FilterBar'
+import { consumeRequestedQuery } from './openSearch'
+import { hasActiveFilter, type SearchFilters } from './searchFilters'
+import { SearchResults } from './SearchResults'
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation()
+  const inputRef = useRef<TextInput>(null)
+  const [text, setText] = useState('')
+  const [filters, setFilters] = useState<SearchFilters>({})
+  const query = removeUnstorableCharacters(text.slice(0, MAX_LENGTH.searchQuery)).trim()
+
+  useFocusEffect(
+    useCallback(() => {
+      const requestedQuery = consumeRequestedQuery()
+      if (requestedQuery === null) return
+      setText(requestedQuery)
+      setFilters({})
+    }, []),
+  )
+
+  function clearText(): void {
+    setText('')
+    inputRef.current?.focus()
+  }
+
+  return (
+    <Screen hasTabBar>
+      <TabHeader title={t('shell.search')} />
+      <View style={styles.field}>
+        <TextField
+          ref={inputRef}
+          role="searchbox"
+          variant="pill"
+          icon={Search}
+          label={t('shell.search')}
+          placeholder={t('search.placeholder')}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxLength={MAX_LENGTH.searchQuery}
+          value={text}
+          trailing={
+            text !== '' && (
+              <IconButton
+                icon={X}
+                label={t('search.clear')}
+                variant="plain"
+                color="muted"
+                onPress={clearText}
+              />
+            )
+          }
+          onChangeText={setText}
+        />
+      </View>
+      <FilterBar filters={filters} onChange={setFilters} />
+      {query !== '' || hasActiveFilter(filters) ? (
+        <SearchResults query={query} filters={filters} />
+      ) : (
+        <ScreenBody>
+          <EmptyState
+            icon={Search}
+            title={t('search.idleTitle')}
+            message={t('search.idleMessage')}
+          />
+        </ScreenBody>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ field: { paddingHorizontal: spacing.lg } })

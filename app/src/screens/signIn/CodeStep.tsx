@@ -1,0 +1,123 @@
+import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@memory-companion/domain/auth'
+import { useMutation } from '@tanstack/react-query'
+import MailOpen from 'lucide-react-native/icons/mail-open'
+import Pencil from 'lucide-react-native/icons/pencil'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useClient } from '../../data/contexts'
+import { getErrorMessage } from '../../locales/getErrorMessage'
+import { Button } from '../../ui/Button'
+import { Chip } from '../../ui/Chip'
+import { ChipGroup } from '../../ui/ChipGroup'
+import { EmptyState } from '../../ui/EmptyState'
+import { ErrorText } from '../../ui/ErrorText'
+import { ScreenBody } from '../../ui/ScreenBody'
+import { ScreenFooter } from '../../ui/ScreenFooter'
+import { Text } from '../../ui/Text'
+import { TextField } from '../../ui/TextField'
+import { spacing, typography } from '../../ui/theme'
+import { useSendSignInMail } from './useSendSignInMail'
+
+interface CodeStepProps {
+  email: string
+  nextPath: string
+  onBack: () => void
+}
+
+export function CodeStep({ email, nextPath, onBack }: CodeStepProps): ReactElement {
+  const { t } = useTranslation()
+  const mailRequest = useSendSignInMail(nextPath)
+  return (
+    <>
+      <ScreenBody>
+        <EmptyState
+          icon={MailOpen}
+          title={t('signIn.codeTitle')}
+          message={t('signIn.codeMessage', { email: email.trim() })}
+        >
+          <ChipGroup style={styles.actions}>
+            <Chip
+              icon={RotateCw}
+              label={t('signIn.resend')}
+              disabled={mailRequest.isPending}
+              onPress={() => mailRequest.mutate(email)}
+            />
+            <Chip icon={Pencil} label={t('signIn.changeEmail')} onPress={onBack} />
+          </ChipGroup>
+          <Text
+            role="status"
+            aria-live="polite"
+            variant="caption"
+            color="accent"
+            style={styles.status}
+          >
+            {mailRequest.isSuccess && t('signIn.resent')}
+          </Text>
+          <ErrorText message={mailRequest.error && getErrorMessage(mailRequest.error)} />
+        </EmptyState>
+      </ScreenBody>
+      <CodeForm />
+    </>
+  )
+}
+
+function CodeForm(): ReactElement {
+  const { t } = useTranslation()
+  const { auth } = useClient()
+  const [code, setCode] = useState('')
+  const verification = useMutation({
+    mutationFn: (digits: string) => auth.verifyCode(digits),
+    meta: { showsErrorInline: true },
+  })
+
+  function verifyIfComplete(digits: string): void {
+    if (digits.length === SIGN_IN_CODE_LENGTH && !verification.isPending)
+      verification.mutate(digits)
+  }
+
+  // `maxLength` would truncate a pasted code that contains spaces.
+  function handleChangeText(text: string): void {
+    const digits = normalizeSignInCode(text).slice(0, SIGN_IN_CODE_LENGTH)
+    if (digits === code) return
+    setCode(digits)
+    if (verification.isError) verification.reset()
+    verifyIfComplete(digits)
+  }
+
+  return (
+    <ScreenFooter>
+      <TextField
+        autoFocus
+        label={t('signIn.code', { length: SIGN_IN_CODE_LENGTH })}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        style={styles.code}
+        value={code}
+        error={verification.error && getErrorMessage(verification.error)}
+        onChangeText={handleChangeText}
+        onSubmitEditing={() => verifyIfComplete(code)}
+      />
+      <Button
+        label={verification.isError ? t('common.retry') : t('signIn.submit')}
+        disabled={code.length < SIGN_IN_CODE_LENGTH}
+        isLoading={verification.isPending}
+        style={styles.button}
+        onPress={() => verifyIfComplete(code)}
+      />
+    </ScreenFooter>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: { justifyContent: 'center' },
+  status: { minHeight: typography.caption.lineHeight, textAlign: 'center' },
+  code: {
+    fontFamily: typography.label.fontFamily,
+    fontSize: typography.quote.fontSize,
+    letterSpacing: spacing.sm,
+    textAlign: 'center',
+  },
+  button: { marginVertical: spacing.xs },
+})

@@ -1,0 +1,40 @@
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Icon } from '../../ui/Icon'
+import { Text } from '../../ui/Text'
+import { spacing } from '../../ui/theme'
+import { WelcomeIllustration } from './WelcomeIllustration'
+
+/** In a shorter window, the illustration would push the headline out of view. */
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 720
+
+export function Welcome(): ReactElement {
+  const { t } = useTranslation()
+  const { height, fontScale } = useWindowDimensions()
+  return (
+    <View style={styles.welcome}>
+      <View style={styles.brand}>
+        <Icon icon={Sparkles} color="accent" />
+        <Text variant="title">{t('common.appName')}</Text>
+      </View>
+      {height / fontScale >= ILLUSTRATION_MIN_WINDOW_HEIGHT && <WelcomeIllustration />}
+      <View style={styles.message}>
+        <Text role="heading" variant="display" style={styles.centered}>
+          {t('signIn.headline')}
+        </Text>
+        <Text color="muted" style={styles.centered}>
+          {t('signIn.introduction')}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.lg },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { maxWidth: 320, width: '100%', gap: spacing.sm },
+  centered: { textAlign: 'center' },
+})
