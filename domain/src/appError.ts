@@ -9,6 +9,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_media_link: 403,
   memory_limit_reached: 403,
   not_found: 404,
+  upload_incomplete: 409,
   memory_deleted: 410,
   payload_too_large: 413,
   unsupported_media_type: 415,

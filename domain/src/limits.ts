@@ -1,4 +1,4 @@
-/** Maximum lengths of user input, in characters. */
+/** Maximum lengths of text, in characters. */
 export const MAX_LENGTH = {
   text: 2000,
   note: 2000,
@@ -6,6 +6,7 @@ export const MAX_LENGTH = {
   placeName: 200,
   personName: 200,
   tag: 30,
+  aiSummary: 300,
   collectionName: 60,
   question: 500,
   searchQuery: 500,

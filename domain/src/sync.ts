@@ -1,25 +1,29 @@
 import { z } from 'zod'
 import { accountSchema } from './account'
 import { collectionSchema } from './collection'
-import { idSchema } from './fieldSchemas'
 import { MAX_MUTATIONS_PER_PUSH, MAX_PULL_WAIT_SECONDS } from './limits'
 import { memorySchema } from './memory'
 import { questionSchema } from './question'
 
-// `type` and `args` are validated per mutation, so that a malformed one refuses only itself.
+// The fields are validated per mutation, so that a malformed one is rejected alone.
+const uncheckedMutationSchema = z
+  .object({ id: z.string(), type: z.unknown().optional(), args: z.unknown().optional() })
+  .catch({ id: '' })
+
 export const pushRequestSchema = z.object({
   mutations: z
-    .array(z.object({ id: idSchema, type: z.unknown().optional(), args: z.unknown().optional() }))
-    .max(MAX_MUTATIONS_PER_PUSH),
+    .array(z.unknown())
+    .max(MAX_MUTATIONS_PER_PUSH)
+    .pipe(z.array(uncheckedMutationSchema)),
 })
 export type PushRequest = z.infer<typeof pushRequestSchema>
 
 export const pushResponseSchema = z.object({
   results: z.array(
     z.object({
-      id: z.uuid(),
+      id: z.string().describe('The id as sent, or empty if it was not a string'),
       version: z.number().describe('A pull that reaches this version includes the outcome'),
-      error: z.string().optional().describe('The error code of a refused mutation'),
+      error: z.string().optional().describe('The error code of a rejected mutation'),
     }),
   ),
 })

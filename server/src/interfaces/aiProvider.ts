@@ -1,7 +1,8 @@
 import type { Language } from '@memory-companion/domain/account'
 import type { Memory, TextField } from '@memory-companion/domain/memory'
+import type { CandidateRelevance } from '@memory-companion/recall/recallMemories'
 
-interface UserLocale {
+export interface UserLocale {
   language: Language
   timeZone: string
   /** The user's local date, as YYYY-MM-DD. */
@@ -20,7 +21,7 @@ export interface AskQuestion extends UserLocale {
 export type AskCandidate = Pick<
   Memory,
   TextField | 'id' | 'photoText' | 'aiSummary' | 'tags' | 'createdAt' | 'takenAt'
->
+> & { relevance: CandidateRelevance }
 
 /** A model. Replies are untrusted: the server validates them, and `signal` aborts at the timeout. */
 export interface AiProvider {

@@ -1,0 +1,26 @@
+import type { Account } from '@memory-companion/domain/account'
+import type { Selectable } from 'kysely'
+import type { Tables } from '../db/tables'
+import type { ServerConfig } from '../services'
+
+/** Returns the account as it is at `now`, with plan expiry and the question reset applied. */
+export function buildAccount(
+  user: Selectable<Tables['users']>,
+  planLimits: ServerConfig['planLimits'],
+  now: string,
+): Account {
+  const isPlanExpired = user.planExpiresAt !== null && user.planExpiresAt <= now
+  const isQuotaReset = user.questionsResetAt !== null && user.questionsResetAt <= now
+  const plan = isPlanExpired ? 'free' : user.plan
+  return {
+    id: user.id,
+    email: user.email,
+    plan,
+    planExpiresAt: user.planExpiresAt,
+    limits: planLimits[plan],
+    questionsToday: isQuotaReset ? 0 : user.questionsToday,
+    questionsResetAt: isQuotaReset ? null : user.questionsResetAt,
+    language: user.language,
+    timeZone: user.timeZone,
+  }
+}

@@ -1,0 +1,94 @@
+import cors from '@fastify/cors'
+import helmet from '@fastify/helmet'
+import { AppError } from '@memory-companion/domain/appError'
+import Fastify from 'fastify'
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod'
+import { registerAskRoutes } from './ask/askRoutes'
+import { registerAuthRoutes } from './auth/authRoutes'
+import type { Api, SignedInApi } from './http/api'
+import { registerHealthRoute } from './http/healthRoute'
+import { registerOpenApi } from './http/openApi'
+import { requireSignIn } from './http/requireSignIn'
+import { sendError } from './http/sendError'
+import { registerMediaFileRoutes } from './media/mediaFileRoutes'
+import { registerMediaRoutes } from './media/mediaRoutes'
+import { registerSearchRoutes } from './search/searchRoutes'
+import type { Services } from './services'
+import { registerSyncRoutes } from './sync/syncRoutes'
+
+const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024
+const REQUEST_TIMEOUT_MS = 300_000
+const CORS_MAX_AGE_SECONDS = 7200
+
+/** Builds the API. The caller may register more plugins, and then calls `listen`. */
+export async function createServer(services: Services): Promise<Api> {
+  const { logger, config } = services
+  // Fastify's own logger stays off, because it prints URLs and error messages.
+  const server = Fastify({
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    frameworkErrors: (error, _request, reply) => sendError(logger, reply, error),
+  }).withTypeProvider<ZodTypeProvider>()
+
+  server.setValidatorCompiler(validatorCompiler)
+  server.setSerializerCompiler(serializerCompiler)
+  server.removeContentTypeParser('text/plain')
+  server.setErrorHandler((error, _request, reply) => sendError(logger, reply, error))
+  server.setNotFoundHandler((_request, reply) =>
+    sendError(logger, reply, new AppError('not_found', 'No route matches the method and path')),
+  )
+  server.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+    const durationMs = Math.round(elapsedTime)
+    logger.debug({ method, route: routeOptions.url, statusCode, durationMs }, 'Request completed')
+  })
+  closeConnectionsOnShutdown(server)
+
+  await server.register(cors, {
+    origin: config.allowedOrigins,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    maxAge: CORS_MAX_AGE_SECONDS,
+  })
+  await registerOpenApi(server)
+  registerHealthRoute(server, services)
+  await server.register((api: Api) => registerApiRoutes(api, services), { prefix: '/v1' })
+  return server
+}
+
+async function registerApiRoutes(api: Api, services: Services): Promise<void> {
+  await api.register(helmet)
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store')
+  })
+
+  registerAuthRoutes(api, services)
+  await api.register((mediaApi: Api, _options, done) => {
+    registerMediaFileRoutes(mediaApi, services)
+    done()
+  })
+  await api.register((signedInApi: SignedInApi, _options, done) => {
+    requireSignIn(signedInApi, services)
+    registerSyncRoutes(signedInApi, services)
+    registerMediaRoutes(signedInApi, services)
+    registerSearchRoutes(signedInApi, services)
+    registerAskRoutes(signedInApi, services)
+    done()
+  })
+}
+
+/** Without this, a request in flight at `close()` delays it until the keep-alive timeout. */
+function closeConnectionsOnShutdown(server: Api): void {
+  let isClosing = false
+  server.addHook('preClose', (done) => {
+    isClosing = true
+    done()
+  })
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close')
+    done()
+  })
+}

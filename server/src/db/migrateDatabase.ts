@@ -1,0 +1,21 @@
+import { Logger, runMigrations } from 'graphile-worker'
+import { Migrator } from 'kysely'
+import type { DatabaseConnection } from './connectDatabase'
+import { up as migrateCore } from './migrations/001_core'
+import { up as migrateAuth } from './migrations/002_auth'
+import { up as migrateRecall } from './migrations/003_recall'
+
+const MIGRATIONS = {
+  '001_core': { up: migrateCore },
+  '002_auth': { up: migrateAuth },
+  '003_recall': { up: migrateRecall },
+}
+
+/** Applies the pending migrations of the job queue and of the application. */
+export async function migrateDatabase({ db, pool }: DatabaseConnection): Promise<void> {
+  await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) })
+
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) }
+  const { error } = await new Migrator({ db, provider }).migrateToLatest()
+  if (error) throw error as Error
+}

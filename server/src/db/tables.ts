@@ -1,0 +1,51 @@
+import type { Language, Plan } from '@memory-companion/domain/account'
+import type { Collection } from '@memory-companion/domain/collection'
+import type { Memory } from '@memory-companion/domain/memory'
+import type { Generated, JSONColumnType } from 'kysely'
+import type { AskTables } from '../ask/tables'
+import type { AuthTables } from '../auth/tables'
+import type { SearchTables } from '../search/tables'
+
+export type Tables = CoreTables & AuthTables & SearchTables & AskTables
+
+/** The columns of every table that pull reads. */
+export interface SyncColumns {
+  userId: string
+  /** The user's version at the last change of the row. */
+  version: number
+}
+
+interface CoreTables {
+  users: UsersTable
+  memories: MemoriesTable
+  collections: Collection & SyncColumns
+  mutationOutcomes: SyncColumns & { id: string; error: string | null }
+  syncEpoch: { epoch: string }
+}
+
+interface UsersTable {
+  id: string
+  email: string
+  createdAt: string
+  plan: Generated<Plan>
+  planExpiresAt: string | null
+  questionsToday: Generated<number>
+  questionsDay: string | null
+  questionsResetAt: string | null
+  deletionRequestedAt: string | null
+  language: Generated<Language>
+  timeZone: Generated<string>
+  version: Generated<number>
+  /** The number of memories that are not deleted. Triggers maintain it. */
+  memoryCount: Generated<number>
+}
+
+interface MemoriesTable extends Omit<Memory, 'conflicts'>, SyncColumns {
+  conflicts: JSONColumnType<Memory['conflicts']>
+  organizeAttemptCount: Generated<number>
+  /** Identifies the running attempt. The result of any other attempt is discarded. */
+  organizeLeaseId: string | null
+  /** No attempt starts before this time: the expiry of the lease, or the end of the retry delay. */
+  organizeDueAt: string | null
+  isMediaPurged: Generated<boolean>
+}

@@ -1,0 +1,11 @@
+interface RateLimit {
+  maxRequests: number
+  windowSeconds: number
+}
+
+export const DEFAULT_RATE_LIMITS = {
+  requestsPerUser: { maxRequests: 3000, windowSeconds: 60 },
+  uploadsPerUser: { maxRequests: 1200, windowSeconds: 60 },
+} satisfies Record<string, RateLimit>
+
+export type RateLimits = Record<keyof typeof DEFAULT_RATE_LIMITS, RateLimit>

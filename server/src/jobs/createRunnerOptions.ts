@@ -1,0 +1,35 @@
+import { Logger, type RunnerOptions, type TaskList } from 'graphile-worker'
+import { describeError } from '../logging/describeError'
+import type { Services } from '../services'
+import { QUEUE_TASKS } from './tasks'
+
+const JOB_CONCURRENCY = 4
+
+export function createRunnerOptions(services: Services): RunnerOptions {
+  return {
+    pgPool: services.pool,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    taskList: createTaskList(services),
+    logger: new Logger(() => (level: string, message) => {
+      if (level === 'error' || level === 'warning') services.logger.warn(message)
+    }),
+  }
+}
+
+function createTaskList(services: Services): TaskList {
+  const taskList: TaskList = {}
+  for (const [name, runTask] of Object.entries(QUEUE_TASKS)) {
+    taskList[name] = async (payload) => {
+      try {
+        await runTask(services, payload)
+      } catch (cause) {
+        services.logger.error({ task: name, error: describeError(cause) }, 'Job failed')
+        // graphile-worker logs and stores the message, and that of `cause` can quote user content.
+        throw new Error(`Task ${name} failed`, { cause })
+      }
+    }
+  }
+  return taskList
+}

@@ -1,0 +1,28 @@
+import { deleteExpiredAuthRows } from '../auth/deleteExpiredAuthRows'
+import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
+import { ORGANIZE_TASK, organizeJobSchema, sweepOrganizeJobs } from '../organize/organizeQueue'
+import { runOrganizeJob } from '../organize/runOrganizeJob'
+import type { Services } from '../services'
+import { deleteFailedJobs } from './deleteFailedJobs'
+
+type QueueTask = (services: Services, payload: unknown) => Promise<void>
+
+interface PeriodicTask {
+  name: string
+  intervalMs: number
+  run: (services: Services) => Promise<void>
+}
+
+/** The handlers of queued jobs, by task identifier. */
+export const QUEUE_TASKS: Record<string, QueueTask> = {
+  [ORGANIZE_TASK]: (services, payload) =>
+    runOrganizeJob(services, organizeJobSchema.parse(payload)),
+}
+
+/** Every worker process runs these, so each must be safe to repeat and to run concurrently. */
+export const PERIODIC_TASKS: PeriodicTask[] = [
+  { name: 'sweepOrganizeJobs', intervalMs: 15_000, run: sweepOrganizeJobs },
+  { name: 'purgeDeletedMemories', intervalMs: 60_000, run: purgeDeletedMemories },
+  { name: 'deleteFailedJobs', intervalMs: 3_600_000, run: deleteFailedJobs },
+  { name: 'deleteExpiredAuthRows', intervalMs: 3_600_000, run: deleteExpiredAuthRows },
+]

@@ -1,0 +1,15 @@
+import type { PhotoVariant } from '@memory-companion/domain/photo'
+
+export interface PhotoFile {
+  userId: string
+  memoryId: string
+  variant: PhotoVariant
+}
+
+export function getMemoryDirectoryKey(userId: string, memoryId: string): string {
+  return `users/${userId}/${memoryId}`
+}
+
+export function getPhotoKey({ userId, memoryId, variant }: PhotoFile): string {
+  return `${getMemoryDirectoryKey(userId, memoryId)}/${variant}.jpg`
+}

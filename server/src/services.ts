@@ -1,0 +1,31 @@
+import type { Plan, PlanLimits } from '@memory-companion/domain/account'
+import type { Clock } from '@memory-companion/domain/clock'
+import type { Logger } from 'pino'
+import type { DatabaseConnection } from './db/connectDatabase'
+import type { RateLimits } from './http/rateLimits'
+import type { AiProvider } from './interfaces/aiProvider'
+import type { Mailer } from './interfaces/mailer'
+import type { MediaStore } from './interfaces/mediaStore'
+
+export interface ServerConfig {
+  /** The origin that devices, signed links and mail use, without a trailing slash. */
+  publicUrl: string
+  /** The HMAC key of access tokens. */
+  tokenSecret: string
+  /** The HMAC key of media links. */
+  mediaSecret: string
+  planLimits: Record<Plan, PlanLimits>
+  rateLimits: RateLimits
+  /** Origins other than `publicUrl` from which a browser may call the API. */
+  allowedOrigins: string[]
+}
+
+/** Every dependency of the API and the worker. An entry point constructs them. */
+export interface Services extends DatabaseConnection {
+  clock: Clock
+  ai: AiProvider
+  mailer: Mailer
+  media: MediaStore
+  logger: Logger
+  config: ServerConfig
+}

@@ -1,0 +1,69 @@
+import { AppError, type ErrorCode } from '@memory-companion/domain/appError'
+import {
+  MUTATION_ARGS_SCHEMAS,
+  type MutationArgs,
+  type MutationType,
+} from '@memory-companion/domain/mutation'
+import { updateAccount } from '../account/updateAccount'
+import {
+  handleCollectionCreate,
+  handleCollectionDelete,
+  handleCollectionRename,
+} from '../collections/collectionMutations'
+import {
+  handleConflictDismissal,
+  handleMemoryCreate,
+  handleMemoryDelete,
+  handleMemoryEdit,
+  handleMemoryRestore,
+  handleMemoryRetry,
+} from '../memories/memoryMutations'
+import type { UserWrite } from './userWrite'
+
+/**
+ * A handler rejects its mutation by throwing an `AppError`. It must do so before its first write:
+ * the mutations of a push share one transaction, without savepoints.
+ */
+const MUTATION_HANDLERS: {
+  [Type in MutationType]: (write: UserWrite, args: MutationArgs<Type>) => Promise<void>
+} = {
+  'memory.create': handleMemoryCreate,
+  'memory.edit': handleMemoryEdit,
+  'memory.delete': handleMemoryDelete,
+  'memory.restore': handleMemoryRestore,
+  'memory.retry': handleMemoryRetry,
+  'memory.dismissConflict': handleConflictDismissal,
+  'collection.create': handleCollectionCreate,
+  'collection.rename': handleCollectionRename,
+  'collection.delete': handleCollectionDelete,
+  'account.update': updateAccount,
+}
+
+/** Validates and applies one mutation. Returns the code of its rejection, or null on success. */
+export async function applyMutation(
+  write: UserWrite,
+  { type, args }: { type?: unknown; args?: unknown },
+): Promise<ErrorCode | null> {
+  if (!isMutationType(type)) return 'invalid_input'
+  try {
+    await runHandler(write, type, args)
+    return null
+  } catch (error) {
+    if (error instanceof AppError) return error.code
+    throw error
+  }
+}
+
+function isMutationType(type: unknown): type is MutationType {
+  return typeof type === 'string' && Object.hasOwn(MUTATION_HANDLERS, type)
+}
+
+function runHandler<Type extends MutationType>(
+  write: UserWrite,
+  type: Type,
+  args: unknown,
+): Promise<void> {
+  const parsedArgs = MUTATION_ARGS_SCHEMAS[type].safeParse(args)
+  if (!parsedArgs.success) throw new AppError('invalid_input')
+  return MUTATION_HANDLERS[type](write, parsedArgs.data as MutationArgs<Type>)
+}

@@ -1,0 +1,71 @@
+import type { Account } from '@memory-companion/domain/account'
+import { AppError } from '@memory-companion/domain/appError'
+import type { PullResponse } from '@memory-companion/domain/sync'
+import { buildAccount } from '../account/buildAccount'
+import type { Services } from '../services'
+import { encodeCursor, type Cursor } from './cursor'
+import { groupRowsByTable, readChangedRows, type ChangedRow } from './readChangedRows'
+
+const PAGE_SIZE = 500
+
+export type PullServices = Pick<Services, 'db' | 'clock' | 'config'>
+
+interface SyncState {
+  epoch: string
+  version: number
+  account: Account
+}
+
+/** Returns one page of the rows that changed after `cursor`, read in one snapshot. */
+export async function pullChanges(
+  services: PullServices,
+  userId: string,
+  cursor: Cursor | null,
+): Promise<PullResponse> {
+  // Most pulls find no change, and that takes one query.
+  if (cursor && !cursor.lastRow) {
+    const state = await readSyncState(services, userId, cursor)
+    if (state.version === cursor.version) return buildPage(state, [])
+  }
+  return services.db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (tx) => {
+      const state = await readSyncState({ ...services, db: tx }, userId, cursor)
+      // The extra row shows whether another page follows.
+      return buildPage(state, await readChangedRows(tx, userId, cursor, PAGE_SIZE + 1))
+    })
+}
+
+/** Throws `invalid_cursor` if `cursor` is not a position in the user's current history. */
+async function readSyncState(
+  { db, clock, config }: PullServices,
+  userId: string,
+  cursor: Cursor | null,
+): Promise<SyncState> {
+  const row = await db
+    .selectFrom(['users', 'syncEpoch'])
+    .selectAll()
+    .where('users.id', '=', userId)
+    .executeTakeFirst()
+  if (!row) throw new AppError('unauthorized', `User ${userId} does not exist`)
+
+  const { epoch, version } = row
+  if (cursor && (cursor.epoch !== epoch || cursor.userId !== userId || cursor.version > version)) {
+    throw new AppError('invalid_cursor', 'cursor has another epoch or user, or a future version')
+  }
+  const account = buildAccount(row, config.planLimits, clock.now().toISOString())
+  return { epoch, version, account }
+}
+
+function buildPage({ epoch, version, account }: SyncState, rows: ChangedRow[]): PullResponse {
+  const pageRows = rows.slice(0, PAGE_SIZE)
+  const more = rows.length > PAGE_SIZE
+  const cursor: Cursor = { epoch, userId: account.id, version, lastRow: null }
+  const lastRow = pageRows.at(-1)
+  if (more && lastRow) {
+    cursor.version = lastRow.version
+    cursor.lastRow = { tableIndex: lastRow.tableIndex, id: lastRow.fields.id }
+  }
+  return { ...groupRowsByTable(pageRows), account, cursor: encodeCursor(cursor), more, version }
+}
