@@ -51,5 +51,6 @@ export function createSmtpMailer({ url, from, requireTls }: SmtpMailerOptions): 
 /** SMTP errors quote the recipient's address, so only their codes are kept. */
 function redactSmtpError(error: unknown): Error {
   const { code = 'unknown', responseCode = 'none' } = smtpErrorSchema.safeParse(error).data ?? {}
-  return new Error(`SMTP delivery failed: code=${code}, responseCode=${responseCode}`)
+  const message = `SMTP delivery failed: code=${code}, responseCode=${responseCode}`
+  return Object.assign(new Error(message), { code })
 }

@@ -25,6 +25,7 @@ export async function startMailCatcher(): Promise<MailCatcher> {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: CLOSE_TIMEOUT_MS,
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {

@@ -6,6 +6,9 @@ interface RateLimit {
 export const DEFAULT_RATE_LIMITS = {
   requestsPerUser: { maxRequests: 3000, windowSeconds: 60 },
   uploadsPerUser: { maxRequests: 1200, windowSeconds: 60 },
+  signInMailsPerIp: { maxRequests: 100, windowSeconds: 3600 },
+  signInAttemptsPerIp: { maxRequests: 300, windowSeconds: 3600 },
+  tokenRequestsPerIp: { maxRequests: 600, windowSeconds: 60 },
 } satisfies Record<string, RateLimit>
 
 export type RateLimits = Record<keyof typeof DEFAULT_RATE_LIMITS, RateLimit>

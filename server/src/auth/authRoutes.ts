@@ -1,0 +1,90 @@
+import {
+  emailStartRequestSchema,
+  emailStartResponseSchema,
+  emailVerifyRequestSchema,
+  refreshRequestSchema,
+  sessionSchema,
+} from '@memory-companion/domain/auth'
+import type { FastifyRequest } from 'fastify'
+import { z } from 'zod'
+import type { Api } from '../http/api'
+import {
+  createLocalRateLimiter,
+  createSharedRateLimiter,
+  type RateLimiter,
+} from '../http/rateLimiter'
+import type { Services } from '../services'
+import { getClientNetwork } from './getClientNetwork'
+import { refreshSession, revokeSession } from './sessions'
+import { startEmailSignIn } from './startEmailSignIn'
+import { verifyEmailSignIn } from './verifyEmailSignIn'
+
+export function registerAuthRoutes(
+  api: Api,
+  services: Pick<Services, 'db' | 'pool' | 'clock' | 'config' | 'mailer'>,
+): void {
+  const limitMails = createIpLimitHook(createSharedRateLimiter(services, 'signInMailsPerIp'))
+  const limitAttempts = createIpLimitHook(createSharedRateLimiter(services, 'signInAttemptsPerIp'))
+  const limitTokenRequests = createIpLimitHook(
+    createLocalRateLimiter(services, 'tokenRequestsPerIp'),
+  )
+
+  api.post(
+    '/auth/email/start',
+    {
+      onRequest: limitMails,
+      schema: {
+        summary: 'Send a mail with a sign-in code and link',
+        body: emailStartRequestSchema,
+        response: { 200: emailStartResponseSchema },
+      },
+    },
+    (request) => startEmailSignIn(services, request.body),
+  )
+
+  api.post(
+    '/auth/email/verify',
+    {
+      onRequest: limitAttempts,
+      schema: {
+        summary: "Exchange the mail's code or link secret for a session",
+        body: emailVerifyRequestSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    (request) => verifyEmailSignIn(services, request.body),
+  )
+
+  api.post(
+    '/auth/refresh',
+    {
+      onRequest: limitTokenRequests,
+      schema: {
+        summary: 'Exchange a refresh token for new tokens',
+        body: refreshRequestSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    (request) => refreshSession(services, request.body.refreshToken),
+  )
+
+  api.post(
+    '/auth/sign-out',
+    {
+      onRequest: limitTokenRequests,
+      schema: {
+        summary: "Revoke a refresh token's session",
+        body: refreshRequestSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await revokeSession(services, request.body.refreshToken)
+      return reply.status(204).send()
+    },
+  )
+}
+
+function createIpLimitHook(rateLimiter: RateLimiter): (request: FastifyRequest) => Promise<void> {
+  return (request) => rateLimiter.countRequest(getClientNetwork(request.ip))
+}

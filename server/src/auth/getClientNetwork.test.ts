@@ -1,0 +1,11 @@
+import { expect, test } from 'vitest'
+import { getClientNetwork } from './getClientNetwork'
+
+test.each([
+  ['192.0.2.7', '192.0.2.7'],
+  ['::ffff:192.0.2.7', '192.0.2.7'],
+  ['2001:db8:1:2:3:4:5:6', '2001:db8:1:2::'],
+  ['fe80::1%eth0', 'fe80::'],
+])('%s is rate limited as %s', (ip, expected) => {
+  expect(getClientNetwork(ip)).toBe(expected)
+})
