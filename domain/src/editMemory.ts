@@ -22,7 +22,7 @@ export const memoryEditSchema = z.object({
 })
 export type MemoryEdit = z.infer<typeof memoryEditSchema>
 
-/** Merges `edit` into `memory` field by field. Throws an `AppError` if the edit is refused. */
+/** Merges `edit` into `memory` field by field. Throws an `AppError` if the edit is rejected. */
 export function editMemory(memory: Memory, edit: MemoryEdit, now: string): Memory {
   if (memory.deletedAt) throw new AppError('memory_deleted')
 
@@ -47,10 +47,14 @@ function applyTextChanges(memory: Memory, { changes = {}, previous = {} }: Memor
   const conflicts = [...memory.conflicts]
   for (const field of TEXT_FIELDS) {
     if (changes[field] === undefined) continue
+    const newValue = changes[field] || null
     const storedValue = memory[field]
-    edited[field] = changes[field] || null
-    const isConcurrent = previous[field] !== undefined && previous[field] !== storedValue
-    if (isConcurrent && storedValue && storedValue !== edited[field]) {
+    const previousValue = previous[field] === undefined ? storedValue : previous[field] || null
+    // A field that the user did not change must not overwrite another device's edit.
+    if (newValue === previousValue) continue
+
+    edited[field] = newValue
+    if (storedValue && storedValue !== previousValue && storedValue !== newValue) {
       conflicts.push({ field, value: storedValue })
     }
   }
