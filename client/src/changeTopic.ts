@@ -1,0 +1,5 @@
+/** The part of the library whose reads may return new results. */
+export type ChangeTopic =
+  'memories' | 'drafts' | 'collections' | 'questions' | 'account' | 'photos' | 'sync'
+
+export type ChangeListener = (topics: ChangeTopic[]) => void

@@ -1,0 +1,27 @@
+import type { Library } from './library'
+
+export interface ClientState {
+  /** Null while signed out. */
+  library: Library | null
+  /** True after the server rejected the session. The account's local data is retained. */
+  isSessionExpired: boolean
+}
+
+/** Each `verify` method resolves after `ClientState.library` is open. */
+interface ClientAuth {
+  startEmailSignIn(email: string): Promise<void>
+  getPendingSignIn(): Promise<{ email: string } | null>
+  verifyCode(code: string): Promise<void>
+  verifyLinkSecret(secret: string): Promise<void>
+}
+
+export interface Client {
+  auth: ClientAuth
+  /** Returns the same object until the state changes. */
+  getState(): ClientState
+  /** Returns a function that removes the listener. */
+  subscribe(listener: () => void): () => void
+  /** Ends the session and deletes the account's local data, unsynced work included. */
+  signOut(): Promise<void>
+  close(): Promise<void>
+}

@@ -1,0 +1,69 @@
+import type { ErrorCode } from '@memory-companion/domain/appError'
+import type { MemoryEdit } from '@memory-companion/domain/editMemory'
+import { MAX_TAG_COUNT } from '@memory-companion/domain/limits'
+import { TEXT_FIELDS, type Memory } from '@memory-companion/domain/memory'
+import { mergeTags } from '@memory-companion/domain/tags'
+import type { Transaction } from '../db/localDatabase'
+import { copyMemoryPhotoToDraft } from '../photos/draftPhotoQueries'
+import type { EntityMutation, Rejection } from '../sync/syncedEntity'
+import type { Draft } from './draft'
+import { selectDraft, upsertDraft } from './draftQueries'
+
+type MemoryMutation = EntityMutation<'memory'>
+
+/** Stores a rejected capture, or the text of a rejected edit, as a draft with the memory's id. */
+export async function recoverRejectedInput(
+  tx: Transaction,
+  { mutation, code, previousRow, laterMutations, now }: Rejection<Memory, MemoryMutation>,
+): Promise<void> {
+  if (isDeletedBy(laterMutations)) return
+
+  if (mutation.type === 'memory.create') {
+    const { id, createdAt } = mutation.args
+    const edits = laterMutations.flatMap(({ type, args }) => (type === 'memory.edit' ? args : []))
+    const fields = edits.reduce<Partial<Draft>>(applyEditToDraft, mutation.args)
+    await upsertDraft(tx, id, {
+      ...fields,
+      savedAt: createdAt,
+      updatedAt: now,
+      rejectionCode: code,
+    })
+    await copyMemoryPhotoToDraft(tx, id)
+  } else if (mutation.type === 'memory.edit') {
+    await recoverRejectedEdit(tx, previousRow, mutation.args, code, now)
+  }
+}
+
+/** Stores `memory` with `edit` applied as a draft, unless `edit` has no text to lose. */
+export async function recoverRejectedEdit(
+  tx: Transaction,
+  memory: Memory | null,
+  edit: MemoryEdit,
+  rejectionCode: ErrorCode,
+  now: string,
+): Promise<void> {
+  const draft = await selectDraft(tx, edit.id)
+  const hasTypedText = TEXT_FIELDS.some((field) => edit.changes?.[field])
+  if (!draft && !hasTypedText) return
+
+  const fields = applyEditToDraft(draft ?? getUserInput(memory), edit)
+  await upsertDraft(tx, edit.id, { ...fields, updatedAt: now, rejectionCode })
+  if (!draft) await copyMemoryPhotoToDraft(tx, edit.id)
+}
+
+function isDeletedBy(mutations: MemoryMutation[]): boolean {
+  const types = mutations.map(({ type }) => type)
+  return types.lastIndexOf('memory.delete') > types.lastIndexOf('memory.restore')
+}
+
+function getUserInput(memory: Memory | null): Partial<Draft> {
+  if (!memory) return {}
+  return { ...memory, kind: memory.isKindAuto ? null : memory.kind, tags: memory.userTags }
+}
+
+/** Unlike `editMemory` this never throws, because a draft may be incomplete. */
+function applyEditToDraft(draft: Partial<Draft>, edit: MemoryEdit): Partial<Draft> {
+  const tags = mergeTags(draft.tags ?? [], edit.addTags ?? [], edit.removeTags)
+  const changes = Object.entries(edit.changes ?? {}).filter(([, value]) => value !== undefined)
+  return { ...draft, ...Object.fromEntries(changes), tags: tags.slice(0, MAX_TAG_COUNT) }
+}

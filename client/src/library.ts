@@ -1,0 +1,132 @@
+import type { Account, AccountUpdate } from '@memory-companion/domain/account'
+import type { Collection } from '@memory-companion/domain/collection'
+import type { MemoryEdit } from '@memory-companion/domain/editMemory'
+import type { Memory, MemoryKind } from '@memory-companion/domain/memory'
+import type { PhotoVariant } from '@memory-companion/domain/photo'
+import type { createAsk } from './ask/createAsk'
+import type { ChangeListener } from './changeTopic'
+import type { Draft, DraftFields } from './drafts/draft'
+import type { PreparedPhoto } from './photos/preparedPhoto'
+import type { createSearch } from './search/createSearch'
+
+/** One account's data on this device. Reads and writes are local, and throw an `AppError`. */
+export interface Library {
+  userId: string
+  email: string
+  /** Returns a function that removes the listener. */
+  subscribe(listener: ChangeListener): () => void
+  memories: LibraryMemories
+  drafts: LibraryDrafts
+  photos: LibraryPhotos
+  collections: LibraryCollections
+  account: LibraryAccount
+  sync: LibrarySync
+  search: ReturnType<typeof createSearch>
+  ask: ReturnType<typeof createAsk>
+}
+
+export interface Capture extends DraftFields {
+  /** With a draft's id, `photo`, `tags` and `replacesId` default to the draft's. */
+  id?: string
+  photo?: PreparedPhoto
+}
+
+export interface SaveResult {
+  /** `limitReached`: the capture is stored as a draft. */
+  status: 'saved' | 'limitReached'
+  /** Differs from `Capture.id` only for a draft recovered from a deleted memory. */
+  id: string
+}
+
+export interface MemoryListOptions {
+  kind?: MemoryKind
+  collectionId?: string
+  hasPhoto?: boolean
+  /** The last memory of the previous page. */
+  before?: Pick<Memory, 'createdAt' | 'id'>
+  /** Default: no limit. */
+  limit?: number
+}
+
+export interface LibraryMemories {
+  /** Replaces the draft with the same id, if any. Saving an id twice creates one memory. */
+  saveMemory(capture: Capture): Promise<SaveResult>
+  /** Returns null for an unknown or deleted memory. */
+  getMemory(id: string): Promise<Memory | null>
+  /** Newest first, without deleted memories. */
+  listMemories(options?: MemoryListOptions): Promise<Memory[]>
+  countMemories(): Promise<number>
+  /**
+   * `edit.previous` defaults to the current values of the changed text fields. For a deleted memory
+   * this throws `memory_deleted`, after storing any typed text as a draft with the memory's id.
+   */
+  editMemory(edit: MemoryEdit): Promise<void>
+  deleteMemory(id: string): Promise<void>
+  restoreMemory(id: string): Promise<void>
+  /** Retries the photo upload if one is outstanding, and otherwise the organize job. */
+  retryMemory(id: string): Promise<void>
+  dismissConflict(id: string, conflict: Memory['conflicts'][number]): Promise<void>
+}
+
+export interface LibraryDrafts {
+  generateDraftId(): string
+  /** Most recently updated first. */
+  listDrafts(): Promise<Draft[]>
+  getDraft(id: string): Promise<Draft | null>
+  /** Creates the draft or merges `fields` into it, unvalidated. Ignored once `id` is saved. */
+  saveDraft(id: string, fields: DraftFields): Promise<void>
+  /** Creates the draft if necessary, and replaces its photo. Ignored once `id` is saved. */
+  attachPhoto(id: string, photo: PreparedPhoto): Promise<void>
+  removePhoto(id: string): Promise<void>
+  deleteDraft(id: string): Promise<void>
+}
+
+export interface LibraryPhotos {
+  /** Returns a local URI, downloading the file if necessary, or null if it is unavailable now. */
+  getPhotoUri(memoryOrDraftId: string, variant: PhotoVariant): Promise<string | null>
+}
+
+export interface CollectionSummary extends Collection {
+  memoryCount: number
+  /** The collection's newest memory with a photo. */
+  coverMemoryId: string | null
+}
+
+export interface LibraryCollections {
+  /** Sorted by name. */
+  listCollections(): Promise<CollectionSummary[]>
+  /** Returns the new collection's id. */
+  createCollection(name: string): Promise<string>
+  renameCollection(id: string, name: string): Promise<void>
+  /** Keeps the collection's memories. */
+  deleteCollection(id: string): Promise<void>
+}
+
+export interface LibraryAccount {
+  /** Returns null before the first pull. */
+  getAccount(): Promise<Account | null>
+  updateAccount(update: AccountUpdate): Promise<void>
+}
+
+export interface SyncStatus {
+  /** False while the device is offline or the server is unreachable. */
+  isOnline: boolean
+  /** True during a push or pull request, except a long poll. */
+  isSyncing: boolean
+  /** True once a pull has completed on this device. */
+  hasPulled: boolean
+}
+
+export interface LibrarySync {
+  /** Returns the same object until the status changes. */
+  getStatus(): SyncStatus
+  /** Runs push, uploads, pull and photo maintenance once. Resolves even if they fail. */
+  syncNow(): Promise<void>
+  /** Sends the outbox, and throws an `AppError` if the server did not receive all of it. */
+  pushPending(): Promise<void>
+  /** Counts the drafts, and the rows that have unsent changes or an unconfirmed photo. */
+  countUnsyncedItems(): Promise<number>
+  /** Syncs automatically until `stopBackgroundSync`. */
+  startBackgroundSync(): void
+  stopBackgroundSync(): void
+}

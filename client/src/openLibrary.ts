@@ -1,0 +1,110 @@
+import { selectAccount } from './account/selectAccount'
+import type { ApiClient } from './api/apiClient'
+import { createAsk } from './ask/createAsk'
+import type { ChangeTopic } from './changeTopic'
+import { createCollections } from './collections/createCollections'
+import { createLocalDatabase } from './db/localDatabase'
+import { runMigrations } from './db/migrations'
+import { createCaptureQueue } from './drafts/captureQueue'
+import { createDrafts } from './drafts/createDrafts'
+import { createEmitter } from './emitter'
+import type { Library } from './library'
+import type { CoreContext, LibraryContext } from './libraryContext'
+import { createMemories } from './memories/createMemories'
+import { createPhotos } from './photos/createPhotos'
+import { createPhotoDownloader } from './photos/photoDownloader'
+import { createPhotoFiles } from './photos/photoFiles'
+import { resumeFailedUploads } from './photos/uploadQueries'
+import type { Platform, SqliteConnection } from './platform'
+import { createSearch } from './search/createSearch'
+import { commitMutation } from './sync/outbox'
+import { createSyncEngine } from './sync/syncEngine'
+
+interface LibraryOptions {
+  userId: string
+  email: string
+  api: ApiClient
+}
+
+export interface LibraryHandle {
+  library: Library
+  /** Stops sync, completes the writes in progress, and closes the database. */
+  close(): Promise<void>
+}
+
+export async function openLibrary(
+  platform: Platform,
+  options: LibraryOptions,
+): Promise<LibraryHandle> {
+  const connection = await platform.databases.openDatabase(getDatabaseName(options.userId))
+  try {
+    await runMigrations(connection)
+    return await createLibrary(platform, connection, options)
+  } catch (error) {
+    await connection.close()
+    throw error
+  }
+}
+
+/** The library must be closed. The database goes first, so that no row outlives its file. */
+export async function deleteLibrary(platform: Platform, userId: string): Promise<void> {
+  await platform.databases.deleteDatabase(getDatabaseName(userId))
+  await platform.files.deletePath(userId)
+}
+
+function getDatabaseName(userId: string): string {
+  return `${userId}.db`
+}
+
+async function createLibrary(
+  platform: Platform,
+  connection: SqliteConnection,
+  { userId, email, api }: LibraryOptions,
+): Promise<LibraryHandle> {
+  const changes = createEmitter<ChangeTopic[]>((error) => platform.reportError(error))
+  const db = createLocalDatabase(connection, changes.emit)
+  await db.runTransaction(resumeFailedUploads)
+
+  const closeController = new AbortController()
+  const coreContext: CoreContext = {
+    userId,
+    platform,
+    db,
+    api,
+    closeSignal: closeController.signal,
+  }
+  const photoFiles = createPhotoFiles(coreContext)
+  const captureQueue = createCaptureQueue(coreContext, photoFiles)
+  const downloader = createPhotoDownloader(coreContext, photoFiles)
+  const { sync, retryUpload } = await createSyncEngine(coreContext, {
+    changes,
+    photoFiles,
+    downloader,
+  })
+  const context: LibraryContext = { ...coreContext, pushPending: sync.pushPending }
+
+  return {
+    library: {
+      userId,
+      email,
+      subscribe: changes.subscribe,
+      memories: createMemories(context, captureQueue, retryUpload),
+      drafts: createDrafts(context, captureQueue),
+      photos: createPhotos(context, downloader),
+      collections: createCollections(context),
+      account: {
+        getAccount: () => db.runRead(selectAccount),
+        updateAccount: (update) => commitMutation(context, 'account.update', update),
+      },
+      sync,
+      search: createSearch(context),
+      ask: createAsk(context),
+    },
+    async close() {
+      closeController.abort()
+      await captureQueue.waitUntilIdle()
+      await db.close()
+      await photoFiles.waitForWrites()
+    },
+  }
+}

@@ -1,0 +1,162 @@
+import { AppError } from '@memory-companion/domain/appError'
+import { Mutex } from 'async-mutex'
+import { reportTimeZone } from '../account/reportTimeZone'
+import { hasErrorCode, isTransientError } from '../api/apiErrors'
+import type { ChangeTopic } from '../changeTopic'
+import type { Emitter } from '../emitter'
+import type { LibrarySync, SyncStatus } from '../library'
+import type { CoreContext } from '../libraryContext'
+import type { PhotoDownloader } from '../photos/photoDownloader'
+import type { PhotoFiles } from '../photos/photoFiles'
+import { prefetchThumbnails } from '../photos/prefetchThumbnails'
+import { createUploader } from '../photos/uploader'
+import { createPuller } from './puller'
+import { pushOutbox } from './pushOutbox'
+import { createRetryLoop } from './retryLoop'
+import { countUnsyncedItems, selectSyncState } from './syncState'
+import { createSyncStatusStore } from './syncStatusStore'
+
+interface SyncDependencies {
+  changes: Emitter<ChangeTopic[]>
+  photoFiles: PhotoFiles
+  downloader: PhotoDownloader
+}
+
+interface SyncEngine {
+  sync: LibrarySync
+  /** Restarts the memory's upload. Returns false if it has none. */
+  retryUpload(memoryId: string): Promise<boolean>
+}
+
+/**
+ * Runs push, upload, pull, prefetch and file cleanup as independent loops, so that a slow or failing
+ * one never delays another. Everything stops when `context.closeSignal` aborts.
+ */
+export async function createSyncEngine(
+  context: CoreContext,
+  { changes, photoFiles, downloader }: SyncDependencies,
+): Promise<SyncEngine> {
+  const { db, platform, closeSignal } = context
+  const { clock, network } = platform
+  const hasPulled = (await db.runRead(selectSyncState)).pulledVersion !== null
+  const initialInputs = { hasPulled, hasNetwork: await network.isOnline() }
+  const statusStore = createSyncStatusStore(initialInputs, handleStatusChange)
+  const puller = createPuller(context, statusStore)
+  const uploader = createUploader(context, () => uploadLoop.requestRun())
+  const pushMutex = new Mutex()
+
+  const pushLoop = createRetryLoop(clock, pushChanges, handleError)
+  const uploadLoop = createRetryLoop(clock, uploader.uploadPhotos, handleError)
+  const pullLoop = createRetryLoop(clock, pollContinuously, handleError)
+  const prefetchLoop = createRetryLoop(clock, prefetchPhotos, handleError)
+  const cleanupLoop = createRetryLoop(clock, photoFiles.deleteReleasedFiles, handleError)
+  const networkLoops = [pushLoop, uploadLoop, pullLoop, prefetchLoop]
+  let isBackgroundSyncEnabled = false
+
+  async function pushChanges(signal: AbortSignal): Promise<void> {
+    if (!statusStore.hasNetwork())
+      throw new AppError('network_unavailable', 'The device is offline')
+    try {
+      await reportTimeZone(context)
+      await pushMutex.runExclusive(() => pushOutbox(context, statusStore, signal))
+    } finally {
+      uploadLoop.requestRun()
+    }
+  }
+
+  async function pollContinuously(signal: AbortSignal): Promise<void> {
+    await puller.pollChanges(signal)
+    pullLoop.requestRun()
+  }
+
+  function prefetchPhotos(signal: AbortSignal): Promise<void> {
+    return prefetchThumbnails(db, downloader, () => changes.emit(['photos']), signal)
+  }
+
+  function handleError(error: unknown): void {
+    const isExpected =
+      isTransientError(error) || hasErrorCode(error, 'unauthorized', 'storage_full')
+    if (!isExpected && !closeSignal.aborted) platform.reportError(error)
+  }
+
+  function handleStatusChange(status: SyncStatus, previousStatus: SyncStatus): void {
+    changes.emit(['sync'])
+    if (status.isOnline && !previousStatus.isOnline) {
+      for (const loop of networkLoops) loop.skipBackoff()
+      // Photos that were unavailable offline can be downloaded now.
+      changes.emit(['photos'])
+    }
+  }
+
+  function handleDataChange(topics: ChangeTopic[]): void {
+    if (topics.every((topic) => topic === 'sync' || topic === 'drafts')) return
+    for (const loop of [pushLoop, uploadLoop, prefetchLoop, cleanupLoop]) loop.requestRun()
+  }
+
+  function handleNetworkChange(hasNetwork: boolean): void {
+    if (hasNetwork === statusStore.hasNetwork()) return
+    statusStore.updateInputs({ hasNetwork })
+    if (!hasNetwork) abortNetworkLoops()
+    else if (isBackgroundSyncEnabled) startNetworkLoops()
+  }
+
+  /** A suspended app may have missed the monitor's events. */
+  function refreshNetworkState(): Promise<void> {
+    return network.isOnline().then(handleNetworkChange).catch(handleError)
+  }
+
+  function startNetworkLoops(): void {
+    for (const loop of networkLoops) loop.start()
+  }
+
+  function abortNetworkLoops(): void {
+    for (const loop of networkLoops) {
+      loop.stop()
+      loop.abortRun()
+    }
+  }
+
+  function startBackgroundSync(): void {
+    if (closeSignal.aborted) return
+    isBackgroundSyncEnabled = true
+    cleanupLoop.start()
+    if (statusStore.hasNetwork()) startNetworkLoops()
+    void refreshNetworkState()
+  }
+
+  /** A push or upload in progress continues, because users often leave the app right after Save. */
+  function stopBackgroundSync(): void {
+    isBackgroundSyncEnabled = false
+    for (const loop of [...networkLoops, cleanupLoop]) loop.stop()
+    pullLoop.abortRun()
+    prefetchLoop.abortRun()
+  }
+
+  async function syncNow(): Promise<void> {
+    await refreshNetworkState()
+    for (const task of [pushChanges, uploader.uploadPhotos, puller.pullChanges, prefetchPhotos]) {
+      if (statusStore.hasNetwork()) await task(closeSignal).catch(handleError)
+    }
+    await photoFiles.deleteReleasedFiles().catch(handleError)
+  }
+
+  changes.subscribe(handleDataChange)
+  const unsubscribeFromNetwork = network.subscribe(handleNetworkChange)
+  closeSignal.addEventListener('abort', () => {
+    unsubscribeFromNetwork()
+    stopBackgroundSync()
+    abortNetworkLoops()
+  })
+
+  return {
+    sync: {
+      getStatus: statusStore.getStatus,
+      syncNow,
+      pushPending: () => pushChanges(closeSignal),
+      countUnsyncedItems: () => db.runRead(countUnsyncedItems),
+      startBackgroundSync,
+      stopBackgroundSync,
+    },
+    retryUpload: uploader.retryUpload,
+  }
+}

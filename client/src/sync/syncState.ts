@@ -1,0 +1,30 @@
+import type { SqlReader } from '../db/localDatabase'
+
+interface SyncState {
+  cursor: string | null
+  /** The version that the last complete pull reached. */
+  pulledVersion: number | null
+  reportedTimeZone: string | null
+}
+
+export async function selectSyncState(reader: SqlReader): Promise<SyncState> {
+  const [state] = await reader.queryRows<SyncState>(
+    `SELECT cursor, pulled_version AS pulledVersion, reported_time_zone AS reportedTimeZone
+     FROM sync_state`,
+  )
+  if (!state) throw new Error('Table sync_state has no row')
+  return state
+}
+
+/** Account settings are not counted, because losing them loses no content. */
+export async function countUnsyncedItems(reader: SqlReader): Promise<number> {
+  const [row] = await reader.queryRows<{ itemCount: number }>(
+    `SELECT count(*) AS itemCount FROM (
+       SELECT row_id FROM outbox WHERE acknowledged_version IS NULL AND table_name <> 'account'
+       UNION SELECT id FROM drafts
+       UNION SELECT memory_id FROM uploads JOIN memories ON id = memory_id
+         WHERE state <> 'confirmed' AND deleted_at IS NULL
+     )`,
+  )
+  return row?.itemCount ?? 0
+}
