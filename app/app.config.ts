@@ -3,6 +3,14 @@ import type { ConfigContext, ExpoConfig } from 'expo/config'
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.memorycompanion.app'
 
+/** Apple does not reliably read the privacy manifests of static pods, so they are repeated here. */
+const REASONS_BY_API_CATEGORY = {
+  NSPrivacyAccessedAPICategoryDiskSpace: ['85F4.1', 'E174.1'],
+  NSPrivacyAccessedAPICategoryFileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+}
+
 /** Shared by this project and `dev/app`, so that one development build can load either. */
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
   function getAssetPath(fileName: string): string {
@@ -21,6 +29,17 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+      privacyManifests: {
+        NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(
+          ([category, reasons]) => ({
+            NSPrivacyAccessedAPIType: category,
+            NSPrivacyAccessedAPITypeReasons: reasons,
+          }),
+        ),
+      },
     },
     android: {
       package: APPLICATION_ID,

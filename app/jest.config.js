@@ -1,15 +1,20 @@
 const SOURCE_PATTERN = '\\.[jt]sx?$'
 
+/** Packages that publish only ES modules to React Native, in addition to jest-expo's list. */
+const ESM_PACKAGES = ['lucide-react-native', '@formatjs']
+
 function createProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`)
-  const [transformer, babelOptions] = transform[SOURCE_PATTERN]
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  const [transformer, babelOptions] = preset.transform[SOURCE_PATTERN]
+  // Jest runs from the repository root, where Babel would not find this project's configuration.
+  const babelTransform = [transformer, { ...babelOptions, root: __dirname }]
   return {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
-    // Jest runs from the repository root, where Babel would not find this project's configuration.
-    transform: { [SOURCE_PATTERN]: [transformer, { ...babelOptions, root: __dirname }] },
-    // The package's `react-native` export is ESM, and Node resolves its CommonJS build.
-    moduleNameMapper: { '^lucide-react-native$': require.resolve('lucide-react-native') },
+    transform: { [SOURCE_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('/node_modules/', `/node_modules/(?!${ESM_PACKAGES.join('|')})`),
+    ),
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   }
 }

@@ -1,4 +1,3 @@
-import '@expo/metro-runtime'
 import { createDevice } from './src/device/createDevice'
 import { startApp } from './src/startApp'
 

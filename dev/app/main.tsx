@@ -1,4 +1,3 @@
-import '@expo/metro-runtime'
 import { createDevice } from '@memory-companion/app/device/createDevice'
 import { startApp } from '@memory-companion/app/startApp'
 

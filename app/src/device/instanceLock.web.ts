@@ -50,6 +50,7 @@ async function releaseLock(): Promise<void> {
   } finally {
     // expo-sqlite's worker keeps its exclusive file handles after the database is closed.
     // Unloading the page is the only way to end that worker, and it also releases the lock.
-    window.location.reload()
+    // A reload is not safe, because a tab that is on a sign-in link would take the lock back.
+    window.location.replace('/')
   }
 }
