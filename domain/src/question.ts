@@ -21,15 +21,20 @@ export const questionSchema = z.object({
 })
 export type Question = z.infer<typeof questionSchema>
 
+export type Answer = Pick<Question, 'answer' | 'answerType' | 'citedMemoryIds' | 'earlierMemoryIds'>
+
+/** The server and the app each supply the text, in the user's language. */
+export const NOT_FOUND_ANSWER: Answer = {
+  answer: '',
+  answerType: 'notFound',
+  citedMemoryIds: [],
+  earlierMemoryIds: [],
+}
+
+export const REDACTED_ANSWER: Answer = { ...NOT_FOUND_ANSWER, answerType: 'redacted' }
+
 /** Removes from `question` everything derived from the deleted memory. */
 export function redactQuestion(question: Question, deletedMemoryId: string): Question {
   const sourceIds = [...question.citedMemoryIds, ...question.earlierMemoryIds]
-  if (!sourceIds.includes(deletedMemoryId)) return question
-  return {
-    ...question,
-    answer: '',
-    answerType: 'redacted',
-    citedMemoryIds: [],
-    earlierMemoryIds: [],
-  }
+  return sourceIds.includes(deletedMemoryId) ? { ...question, ...REDACTED_ANSWER } : question
 }

@@ -1,9 +1,15 @@
 import type { Memory } from '@memory-companion/domain/memory'
+import { followReplacements } from './answering/followReplacements'
+import { rankCandidates } from './answering/rankCandidates'
+import { retrieveMatches } from './answering/retrieveMatches'
+import { MAX_SOURCE_COUNT, selectSources } from './answering/selectSources'
+import { createDateFilter, type DateRange } from './dates/dateFilter'
 import { getLocalDate } from './dates/timeZone'
-import { parseQuestion } from './query/parseQuery'
+import { parseQuestion, type QuestionQuery } from './query/parseQuery'
 import { resolveQuery } from './query/resolveQuery'
 import { createLookup } from './ranking/createLookup'
-import { compareByScore, matchMemory, scoreWordMatches } from './ranking/matchMemory'
+import type { MemoryMatch } from './ranking/matchMemory'
+import { searchMemories } from './searchMemories'
 import type { TermIndex } from './termIndex'
 
 /** The engine's verdict on a candidate. `superseded`: a newer memory is about the same thing. */
@@ -15,7 +21,7 @@ export interface RecallRequest {
   timeZone: string
 }
 
-export interface Recollection {
+export interface RecallResult {
   /** The best 30 matches, best first, followed by the 10 most recent memories. */
   candidates: Memory[]
   /** The memories that answer the question, the main source first. Empty if none does. */
@@ -26,29 +32,94 @@ export interface Recollection {
 
 const MATCHED_CANDIDATE_COUNT = 30
 const RECENT_CANDIDATE_COUNT = 10
-const MIN_COVERAGE = 0.6
+const MAX_EARLIER_COUNT = 5
 
+/** Finds the candidates for a question, and the sources of its answer among them. */
 export async function recallMemories(
   index: TermIndex,
-  { text, now, timeZone }: RecallRequest,
-): Promise<Recollection> {
-  const question = parseQuestion(text, getLocalDate(now, timeZone))
-  const { words, librarySize } = await resolveQuery(index, question)
-  const lookups = words.map((word) => createLookup([word], librarySize, MATCHED_CANDIDATE_COUNT))
-  const matches = (await index.findMemories(lookups))
-    .map((memory) => matchMemory(memory, words))
-    .sort(compareByScore)
-    .slice(0, MATCHED_CANDIDATE_COUNT)
-  const recent = await index.findMemories([createLookup([], librarySize, RECENT_CANDIDATE_COUNT)])
-
-  const fullScore = scoreWordMatches(words.map((word) => ({ word, hits: [], quality: 1 })))
-  const sources = matches
-    .slice(0, 1)
-    .filter((match) => scoreWordMatches(match.wordMatches) >= MIN_COVERAGE * fullScore)
-  const candidates = [...matches.map((match) => match.memory), ...recent]
+  request: RecallRequest,
+): Promise<RecallResult> {
+  const { candidates, sources, earlier } = await findMatchingMemories(index, request)
+  const recent = await index.findMemories([createLookup([], Infinity, RECENT_CANDIDATE_COUNT)])
+  const matched = removeDuplicates([...sources, ...earlier, ...candidates])
   return {
-    candidates: [...new Map(candidates.map((memory) => [memory.id, memory])).values()],
-    sources: sources.map((match) => match.memory),
-    earlier: [],
+    candidates: removeDuplicates([...matched.slice(0, MATCHED_CANDIDATE_COUNT), ...recent]),
+    sources,
+    earlier,
   }
+}
+
+async function findMatchingMemories(
+  index: TermIndex,
+  { text, now, timeZone }: RecallRequest,
+): Promise<RecallResult> {
+  const question = parseQuestion(text, getLocalDate(now, timeZone))
+  if (!question.dateRange) return matchQuestion(index, question, timeZone)
+  if (question.words.every((word) => word.role === 'optional')) {
+    return listPeriod(index, question.dateRange, timeZone)
+  }
+
+  const result = await matchQuestion(index, question, timeZone)
+  if (result.sources.length > 0) return result
+  // The date may be in the text of a memory: "what is due on 20 January?"
+  const undatedResult = await matchQuestion(index, parseQuestion(text, null), timeZone)
+  return { ...undatedResult, candidates: result.candidates }
+}
+
+/** Answers a question that has only a date, such as "what did I save last month?". */
+async function listPeriod(
+  index: TermIndex,
+  dateRange: DateRange,
+  timeZone: string,
+): Promise<RecallResult> {
+  const request = { query: '', ...dateRange, limit: MATCHED_CANDIDATE_COUNT }
+  const candidates = await searchMemories(index, request, timeZone)
+  return { candidates, sources: candidates.slice(0, MAX_SOURCE_COUNT), earlier: [] }
+}
+
+async function matchQuestion(
+  index: TermIndex,
+  question: QuestionQuery,
+  timeZone: string,
+): Promise<RecallResult> {
+  const { dateRange, selection } = question
+  const dateFilter = dateRange && createDateFilter(dateRange, timeZone)
+  const query = await resolveQuery(index, question)
+  const matches = await retrieveMatches(index, query, selection, dateFilter)
+  // A note can be written long after the event, so other dates remain candidates.
+  const undatedMatches = dateFilter ? await retrieveMatches(index, query, selection, null) : []
+  const matchesById = new Map(
+    [...matches, ...undatedMatches].map((match) => [match.memory.id, match]),
+  )
+  const rankedMatches = await rankCandidates(index, [...matchesById.values()], query, dateFilter)
+
+  const selected = selectSources(matches, question)
+  const result = {
+    candidates: getMemories(rankedMatches),
+    sources: getMemories(selected.sources),
+    earlier: getMemories(selected.earlier).slice(0, MAX_EARLIER_COUNT),
+  }
+  const asksAboutPast = dateRange !== null || selection === 'first'
+  return asksAboutPast ? result : applyReplacements(index, result)
+}
+
+async function applyReplacements(index: TermIndex, result: RecallResult): Promise<RecallResult> {
+  const versionLists: Memory[][] = []
+  for (const source of result.sources) {
+    const knownVersions = versionLists.length === 0 ? [source, ...result.earlier] : [source]
+    versionLists.push(await followReplacements(index, knownVersions))
+  }
+  return {
+    ...result,
+    sources: removeDuplicates(versionLists.flatMap((versions) => versions.slice(0, 1))),
+    earlier: versionLists[0]?.slice(1, 1 + MAX_EARLIER_COUNT) ?? [],
+  }
+}
+
+function getMemories(matches: MemoryMatch[]): Memory[] {
+  return matches.map((match) => match.memory)
+}
+
+function removeDuplicates(memories: Memory[]): Memory[] {
+  return [...new Map(memories.map((memory) => [memory.id, memory])).values()]
 }

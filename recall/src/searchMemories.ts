@@ -40,7 +40,9 @@ export async function searchMemories(
       .map((groups) => createLookup([...groups, ...filterGroups], librarySize, limit))
       .filter((lookup) => lookup.estimatedMatchCount > 0)
       .flatMap((lookup) => applyDateFilter(lookup, dateFilter))
+    // The server does not reindex the memories of a deleted collection.
     return (await index.findMemories(lookups))
+      .filter((memory) => !collectionId || memory.collectionId === collectionId)
       .map((memory) => matchMemory(memory, words))
       .filter((match) => getCoverage(match) >= minCoverage)
       .sort(compareByScore)

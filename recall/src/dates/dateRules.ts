@@ -1,5 +1,5 @@
 import { RELATIVE_PERIODS, type DateLexicon } from '../languages/lexicon'
-import { foldText } from '../text/foldText'
+import { getMonthNames, getWeekdayNames } from './calendarNames'
 import {
   CALENDAR_UNITS,
   countDaysSinceMonday,
@@ -46,8 +46,7 @@ function createRule(source: string, getRange: DateRule['getRange']): DateRule {
 }
 
 function createMonthRules(language: string, dates: DateLexicon): DateRule[] {
-  const monthStarts = Array.from({ length: 12 }, (_, month) => Date.UTC(2024, month, 1))
-  const names = formatNames(language, { month: 'long' }, monthStarts).map(
+  const names = getMonthNames(language).map(
     (name) => `${name}|${name.slice(0, 4)}|${name.slice(0, 3)}`,
   )
   const month = `(${names.join('|')})`
@@ -100,9 +99,7 @@ function createSeasonRules(dates: DateLexicon): DateRule[] {
 }
 
 function createWeekdayRules(language: string, dates: DateLexicon): DateRule[] {
-  // 1 January 2024 is a Monday.
-  const days = Array.from({ length: 7 }, (_, index) => Date.UTC(2024, 0, 1 + index))
-  const names = formatNames(language, { weekday: 'long' }, days)
+  const names = getWeekdayNames(language)
   return createNamedPeriodRules(`(${names.join('|')})`, dates, (name, today) => {
     const dayCount = (countDaysSinceMonday(today) - findSourceIndex(names, name) + 7) % 7
     return getDayRange(today, -dayCount)
@@ -172,15 +169,6 @@ function resolveYear(
 function getDateRange(year: number, month: number, day: string | undefined): DateRange {
   if (!day) return getMonthRange(year, month)
   return getDayRange(new Date(Date.UTC(year, month, Number(day))), 0)
-}
-
-function formatNames(
-  language: string,
-  options: Intl.DateTimeFormatOptions,
-  times: number[],
-): string[] {
-  const format = new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' })
-  return times.map((time) => foldText(format.format(time)))
 }
 
 /** Returns the index of the regular expression source that matches all of `text`. */

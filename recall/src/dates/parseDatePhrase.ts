@@ -9,11 +9,12 @@ export function parseDatePhrase(
   foldedText: string,
   lexicon: Lexicon,
   today: string,
-): { range: DateRange; remainingText: string } | null {
+): { text: string; range: DateRange; remainingText: string } | null {
   for (const { pattern, getRange } of getDateRules(lexicon)) {
     const match = pattern.exec(foldedText)
     if (!match) continue
     return {
+      text: match[0],
       range: getRange(match.slice(1), new Date(today)),
       remainingText: foldedText.replace(pattern, ' , '),
     }

@@ -2,11 +2,16 @@ import { createLexicon } from './lexicon'
 
 const HAN_NUMERALS = '一 二|两|兩 三 四 五 六 七 八 九 十'.split(' ')
 
+export function isHiragana(text: string): boolean {
+  return /[\u3041-\u3096]/.test(text)
+}
+
 export const chinese = createLexicon({
   language: 'zh',
   particlePattern:
     /什[么麼](?:时候|時候|地方)?|哪[里裡儿兒个個些]?|怎[么麼]样?|多少|我们?|请问|[东東]西|现在|[放在是的了吗嗎呢把谁誰几幾有给給过過来着]/g,
   optionalWords: '号 码 名 字 叫 用 要 去 存 保 记',
+  linkWords: '的',
   changeWords: '新 改 换 換 搬 移 挪',
   placeWords: '里 裡 上 下',
   wherePattern: /哪[里裡儿兒]|在哪|什么地方/,
@@ -38,6 +43,7 @@ export const japanese = createLexicon({
   particlePattern:
     /どこ|いつ|だれ|誰|なに|なん|何|どれ|どの|いくら|私|でしたか?|ですか?|ましたか?|ますか?|だっけ|ある|あり/g,
   optionalWords: '名 前 番 号 置 入 場 所 保 存',
+  linkWords: 'の',
   changeWords: '新 変 移 替',
   placeWords: 'に',
   wherePattern: /どこ/,
@@ -69,6 +75,7 @@ export const korean = createLexicon({
   particlePattern:
     /(?<!\S)(?:(?:어디|언제|누구|누가|무엇|무슨|뭐|뭘|얼마|어떤|어느|몇|있|뒀|두었|놨|놓았|했)\S*|(?:내|내가|나|제|우리)(?!\S))|(?<=\S)(?:에서|에게|한테|으로|[은는이가을를에의])(?![가-힣])/g,
   optionalWords: '번 호 요 어 지 야 니 까 나 다 했 었 았 저 장',
+  linkWords: '의',
   changeWords: '새 옮 바 변',
   placeWords: '에',
   wherePattern: /어디/,

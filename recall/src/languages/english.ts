@@ -27,6 +27,8 @@ export const english = createLexicon({
   changeWords: `now new moved moving changed switched swapped replaced updated reset instead anymore
     old longer relocated transferred raised lowered increased decreased reduced rescheduled renewed`,
   placeWords: 'in into inside on onto under behind above below beside by near at to',
+  numberPattern: /\b(?:how (?:much|many)|what time|size|number|code|price|cost)\b/,
+  ownerPattern: /\bmy (?!.*\w's)/,
   wherePattern: /\bwheres?\b/,
   firstTimePattern:
     /\b(?:(?:very )?first time|(?<=\b(?:i|we|my|our|the) )first(?! aid| floor| name)|originally|earliest|at first|first(?=\W*$))\b/,

@@ -16,6 +16,7 @@ export const french = createLexicon({
   changeWords: 'maintenant désormais nouveau nouvel nouvelle changé déplacé déplacée remplacé',
   placeWords: 'dans sous derrière sur chez au',
   isHeadInitial: true,
+  numberPattern: /\b(?:combien|taille|numero|code|prix)\b/,
   wherePattern: /^\W*ou\b|\bou\W*$/,
   firstTimePattern: /\bpremiere fois\b/,
   lastTimePattern: /\bderniere fois\b/,

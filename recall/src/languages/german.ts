@@ -19,6 +19,7 @@ export const german = createLexicon({
   changeWords: 'jetzt neu neue neuer neues neuen geändert gewechselt umgeräumt verlegt statt nun',
   placeWords: 'im ins unter hinter auf neben bei beim',
   hasClosedCompounds: true,
+  numberPattern: /\bwie ?viel|(?:grosse|nummer|code|preis)\b/,
   wherePattern: /\bwo(?:hin)?\b/,
   firstTimePattern: /\b(?:ersten? mal|zuerst)\b/,
   lastTimePattern: /\b(?:letzte[ns]? mal|zuletzt)\b/,

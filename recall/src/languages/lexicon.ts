@@ -53,6 +53,10 @@ export interface Lexicon {
   /** Grammar that is not delimited by spaces. */
   particlePattern?: RegExp
   wherePattern?: RegExp
+  /** Matches a question whose answer has digits. */
+  numberPattern?: RegExp
+  /** Matches "my", unless it introduces another owner: "my son's". */
+  ownerPattern?: RegExp
   firstTimePattern?: RegExp
   lastTimePattern?: RegExp
   /** Matches a question that may have several answers. */

@@ -21,6 +21,7 @@ export const spanish = createLexicon({
     'ahora nuevo nueva nuevos nuevas cambié cambió cambiamos cambiaron moví movimos pasé',
   placeWords: 'en dentro debajo detrás encima junto al',
   isHeadInitial: true,
+  numberPattern: /\b(?:cuant[oa]s?|talla|numero|codigo|precio)\b/,
   wherePattern: /\b(?:a)?donde\b/,
   firstTimePattern: /\bprimera vez\b/,
   lastTimePattern: /\bultima vez\b/,

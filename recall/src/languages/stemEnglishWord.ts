@@ -28,6 +28,10 @@ export function stemEnglishWord(word: string): string {
   return stemmer(BASE_FORMS.get(word) ?? word)
 }
 
+export function isPastTense(word: string): boolean {
+  return /^[a-z]{2,}[^e]ed$/.test(word) || BASE_FORMS.has(word)
+}
+
 /** Returns the forms of `word` that a lookup of its stem as a prefix would miss. */
 export function getIrregularForms(word: string): string[] {
   return FORMS_BY_STEM.get(stemEnglishWord(word)) ?? []

@@ -14,7 +14,9 @@ export interface QuestionQuery extends Query {
   dateRange: DateRange | null
   /** Which of several matching memories the question asks for. */
   selection: 'current' | 'first' | 'last' | 'all'
-  asksWhere: boolean
+  expectedValue: 'place' | 'number' | null
+  /** True for "my passport", which someone else's does not answer. */
+  isAboutUser: boolean
 }
 
 // Bounds the size of the index lookups.
@@ -34,13 +36,6 @@ export function parseSearch(text: string): Query {
   return { lexicon, words: keptWords.slice(0, MAX_WORD_COUNT) }
 }
 
-/** Parses complete text, such as a memory, into its content words. */
-export function parseStatement(text: string): Query {
-  const foldedText = foldText(text)
-  const lexicon = detectLanguage(foldedText)
-  return { lexicon, words: parseContentWords(foldedText, lexicon) }
-}
-
 /** `today` is the user's local date. If it is null, a date phrase is read as ordinary words. */
 export function parseQuestion(text: string, today: string | null): QuestionQuery {
   const foldedText = foldText(text)
@@ -55,8 +50,14 @@ export function parseQuestion(text: string, today: string | null): QuestionQuery
     words: parseContentWords(remainingText, lexicon),
     dateRange: datePhrase?.range ?? null,
     selection,
-    asksWhere: lexicon.wherePattern?.test(foldedText) ?? false,
+    expectedValue: getExpectedValue(foldedText, lexicon),
+    isAboutUser: lexicon.ownerPattern?.test(foldedText) ?? false,
   }
+}
+
+function getExpectedValue(text: string, lexicon: Lexicon): QuestionQuery['expectedValue'] {
+  if (lexicon.wherePattern?.test(text)) return 'place'
+  return lexicon.numberPattern?.test(text) ? 'number' : null
 }
 
 function parseSelection(

@@ -1,4 +1,5 @@
 import { WORD_LEXICONS } from '../languages/detectLanguage'
+import { isHiragana } from '../languages/eastAsian'
 import type { Lexicon } from '../languages/lexicon'
 import { tokenizeText, type Token } from '../text/tokenizeText'
 
@@ -24,8 +25,6 @@ export interface QueryWord {
 
 // Auxiliaries that are also nouns or names: "can opener", "Will".
 const AMBIGUOUS_AUXILIARIES = new Set(['can', 'will', 'may'])
-const HIRAGANA = /[\u3041-\u3096]/
-const LINK_CHARACTERS = new Set(['の', '的', '의'])
 
 /** Splits `foldedText` into words, stop words included, and gives each its role. */
 export function parseWords(foldedText: string, lexicon: Lexicon): QueryWord[] {
@@ -46,7 +45,7 @@ export function parseWords(foldedText: string, lexicon: Lexicon): QueryWord[] {
       contentText[token.start] === ' ' ||
       isJapaneseParticle(token, previous, next) ||
       isGrammarWord(token, previous, next, lexicon)
-    const isLinkWord = lexicon.linkWords.has(token.term) || LINK_CHARACTERS.has(token.term)
+    const isLinkWord = lexicon.linkWords.has(token.term)
     if (!isStopWord) pendingLink = 'adjacent'
     else pendingLink = isLinkWord && pendingLink !== 'none' ? 'linked' : 'none'
 
@@ -73,14 +72,14 @@ function joinCodeTokens(tokens: Token[], text: string): Token[] {
   return runs.flatMap((run): Token[] => {
     if (!run.some((token) => token.type === 'number')) return run
     const term = run.map((token) => token.term).join('')
-    return [{ type: 'number', term, start: run[0].start, end: (run.at(-1) ?? run[0]).end }]
+    return [{ ...run[0], type: 'number', term, end: (run.at(-1) ?? run[0]).end }]
   })
 }
 
 /** A lone hiragana between other scripts is a particle or an inflection. */
 function isJapaneseParticle(token: Token, previous?: Token, next?: Token): boolean {
   const neighbors = `${previous?.term ?? ''}${next?.term ?? ''}`
-  return HIRAGANA.test(token.term) && !HIRAGANA.test(neighbors)
+  return isHiragana(token.term) && !isHiragana(neighbors)
 }
 
 function isGrammarWord(
@@ -106,7 +105,7 @@ function getRole(
   hasGrammar: boolean,
 ): WordRole {
   if (type === 'number') return 'subject'
-  if (lexicon.optionalStems.has(lexicon.stemWord(term)) || HIRAGANA.test(term)) return 'optional'
+  if (lexicon.optionalStems.has(lexicon.stemWord(term)) || isHiragana(term)) return 'optional'
   // Without grammar words the language is a guess, and `term` may be a stop word of another one.
   if (!hasGrammar && WORD_LEXICONS.some(({ stopWords }) => stopWords.has(term))) return 'optional'
   if (lexicon.questionWords.has(previous?.term ?? '')) return 'answerType'

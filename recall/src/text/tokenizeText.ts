@@ -10,6 +10,8 @@ export interface Token extends TextRange {
   type: 'word' | 'number' | 'character'
   /** The folded text. */
   term: string
+  /** True for "Noor" in "Noor's". The ending is not a token. */
+  isPossessive: boolean
 }
 
 const MAX_TERM_LENGTH = 40
@@ -32,11 +34,14 @@ export function tokenizeText(text: string): Token[] {
   TOKEN_PATTERN.lastIndex = 0
   for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
     const [source, number, character] = match
+    const previous = tokens.at(-1)
     if (number) {
       tokens.push(...splitNumber(number, match.index))
     } else if (character) {
       tokens.push(createToken('character', source, match.index))
-    } else if (!isClitic(text, match, tokens.at(-1))) {
+    } else if (previous && isClitic(text, match, previous)) {
+      previous.isPossessive = source.toLowerCase() === 's'
+    } else {
       tokens.push(createToken('word', source, match.index))
     }
   }
@@ -47,15 +52,15 @@ function createToken(type: Token['type'], source: string, start: number): Token 
   const folded = foldText(source)
   const term =
     folded.length > MAX_TERM_LENGTH ? [...folded].slice(0, MAX_TERM_LENGTH).join('') : folded
-  return { type, term, start, end: start + source.length }
+  return { type, term, start, end: start + source.length, isPossessive: false }
 }
 
 const CLITIC = /^(?:s|t|d|m|ll|re|ve)$/i
 
 /** True for the ending of "Noor's" or "we've". */
-function isClitic(text: string, match: RegExpExecArray, previous: Token | undefined): boolean {
+function isClitic(text: string, match: RegExpExecArray, previous: Token): boolean {
   return (
-    previous?.end === match.index - 1 &&
+    previous.end === match.index - 1 &&
     "'’".includes(text.charAt(previous.end)) &&
     CLITIC.test(match[0])
   )

@@ -1,0 +1,90 @@
+import type { QuestionQuery } from '../query/parseQuery'
+import type { WordRole } from '../query/parseWords'
+import { INFLECTION_QUALITY } from '../query/wordVariants'
+import type { MemoryMatch, WordMatch } from '../ranking/matchMemory'
+import { isNameField } from '../text/getPassages'
+import {
+  findAdjacentWord,
+  findQualifiers,
+  getHeadDirection,
+  getModifierDirection,
+  getPhraseNeighbor,
+  isMatched,
+} from './phraseContext'
+
+// A word that other memories use is the user's own wording, so its absence says more.
+const MISSING_FACTORS: Record<WordRole, { known: number; unknown: number }> = {
+  subject: { known: 1, unknown: 1 },
+  verb: { known: 0.9, unknown: 0.4 },
+  answerType: { known: 0.8, unknown: 0.4 },
+  optional: { known: 0.1, unknown: 0.1 },
+}
+const MISSING_MODIFIER_FACTOR = 1.6
+const MATCHED_OPTIONAL_FACTOR = 0.4
+const MATCHED_NAME_FACTOR = 1.2
+const IDENTIFIER_FACTOR = 4
+const MIN_IDENTIFIER_LENGTH = 4
+
+/** Returns how much of the question the memory covers, from 0 to 1, weighted by rarity and role. */
+export function measureCoverage(match: MemoryMatch, question: QuestionQuery): number {
+  if (!matchesSubject(match) || isAboutAnotherThing(match, question)) return 0
+
+  let matchedWeight = 0
+  let missingWeight = 0
+  match.wordMatches.forEach((wordMatch, wordIndex) => {
+    const { word } = wordMatch
+    const quality = wordMatch.quality >= INFLECTION_QUALITY ? 1 : wordMatch.quality
+    matchedWeight += word.weight * quality * getMatchedFactor(wordMatch)
+    missingWeight += word.weight * (1 - quality) * getMissingFactor(match, wordIndex, question)
+  })
+  return matchedWeight / (matchedWeight + missingWeight)
+}
+
+function matchesSubject({ wordMatches }: MemoryMatch): boolean {
+  const subjects = wordMatches.filter(({ word }) => word.role === 'subject')
+  if (subjects.length > 0) return subjects.some(isMatched)
+  const requiredWords = wordMatches.filter(({ word }) => word.role !== 'optional')
+  return (requiredWords.length > 0 ? requiredWords : wordMatches).some(isMatched)
+}
+
+/** True for "mailbox key" if the question has "shed key", and for "Noor's key" if it has "my key". */
+function isAboutAnotherThing(match: MemoryMatch, question: QuestionQuery): boolean {
+  const { lexicon, isAboutUser } = question
+  if (isAboutUser && findQualifiers(match, lexicon).some((token) => token.isPossessive)) return true
+
+  return match.wordMatches.some((_, wordIndex) => {
+    const head = findHeadOfMissingModifier(match, wordIndex, question)
+    return head && findAdjacentWord(match, head, getModifierDirection(lexicon), lexicon)
+  })
+}
+
+function findHeadOfMissingModifier(
+  match: MemoryMatch,
+  wordIndex: number,
+  { lexicon }: QuestionQuery,
+): WordMatch | undefined {
+  const modifier = match.wordMatches[wordIndex]
+  if (modifier?.word.role !== 'subject' || modifier.quality > 0) return undefined
+  const head = getPhraseNeighbor(match, wordIndex, getHeadDirection(lexicon))
+  return isMatched(head) ? head : undefined
+}
+
+function getMatchedFactor(wordMatch: WordMatch): number {
+  if (isIdentifier(wordMatch)) return IDENTIFIER_FACTOR
+  if (wordMatch.word.role === 'optional') return MATCHED_OPTIONAL_FACTOR
+  const isName = wordMatch.hits.some(({ passage }) => isNameField(passage.field))
+  return isName ? MATCHED_NAME_FACTOR : 1
+}
+
+function getMissingFactor(match: MemoryMatch, wordIndex: number, question: QuestionQuery): number {
+  const wordMatch = match.wordMatches[wordIndex]
+  if (!wordMatch) return 0
+  if (isIdentifier(wordMatch)) return IDENTIFIER_FACTOR
+  if (findHeadOfMissingModifier(match, wordIndex, question)) return MISSING_MODIFIER_FACTOR
+  const { role, memoryCount } = wordMatch.word
+  return MISSING_FACTORS[role][memoryCount > 0 ? 'known' : 'unknown']
+}
+
+function isIdentifier({ word }: WordMatch): boolean {
+  return word.type === 'code' && word.text.length >= MIN_IDENTIFIER_LENGTH
+}

@@ -1,0 +1,68 @@
+import { getWeekdayNames } from '../dates/calendarNames'
+import type { Lexicon } from '../languages/lexicon'
+import type { QuestionQuery } from '../query/parseQuery'
+import type { MemoryMatch } from '../ranking/matchMemory'
+import { foldText } from '../text/foldText'
+import { isSourceField, type Passage } from '../text/getPassages'
+import type { Token } from '../text/tokenizeText'
+
+function getSourcePassages({ passages }: MemoryMatch): Passage[] {
+  return passages.filter(({ field }) => isSourceField(field))
+}
+
+export function getSourceTokens(match: MemoryMatch): Token[] {
+  return getSourcePassages(match).flatMap(({ tokens }) => tokens)
+}
+
+export function hasChangeWord(match: MemoryMatch, { changeWords }: Lexicon): boolean {
+  return getSourceTokens(match).some(({ term }) => changeWords.has(term))
+}
+
+/** False if the question asks for a place or a number and the memory states none. */
+export function hasExpectedValue(match: MemoryMatch, question: QuestionQuery): boolean {
+  if (question.expectedValue === 'place') return statesPlace(match, question.lexicon)
+  if (question.expectedValue === 'number') {
+    return getSourceTokens(match).some(({ type }) => type === 'number')
+  }
+  return true
+}
+
+function statesPlace(match: MemoryMatch, { placeWords }: Lexicon): boolean {
+  const { placeName, hasPhoto, text } = match.memory
+  return (
+    placeName !== null ||
+    hasPhoto ||
+    /[:=>→]/.test(text ?? '') ||
+    getSourceTokens(match).some(({ term }) => placeWords.has(term))
+  )
+}
+
+const VALUE_PATTERN =
+  /[$€£¥#]?[a-z-]*\d(?:[a-z\d]|[-.,:/](?=[a-z\d]))*(?: ?[$€£¥%円元원]| [a-z]+)?/g
+const MIN_DISTINCTIVE_DIGIT_COUNT = 3
+
+/** Returns the formats of the values in a memory: "4417" and "9026" share one, as do two doses. */
+export function getValueFormats(match: MemoryMatch, lexicon: Lexicon): Set<string> {
+  const text = foldText(
+    getSourcePassages(match)
+      .map((passage) => passage.text)
+      .join('\n'),
+  )
+  const formats = new Set(
+    (text.match(VALUE_PATTERN) ?? []).flatMap((value) => getFormats(value, lexicon)),
+  )
+  if (getWeekdayNames(lexicon.language).some((name) => text.includes(name))) formats.add('weekday')
+  return formats
+}
+
+function getFormats(valueWithUnit: string, { stopWords }: Lexicon): string[] {
+  if (/[$€£¥円元원]/.test(valueWithUnit)) return ['money']
+  if (/^\d\d?(?::\d\d|(?:\.\d\d)? ?[ap]m\b)/.test(valueWithUnit)) return ['time']
+
+  const [value = ''] = valueWithUnit.split(' ')
+  const unit = /^[\d.,]+ ?([a-z%]+)/.exec(valueWithUnit)?.[1]
+  const formats = unit && !stopWords.has(unit) ? [`unit ${unit}`] : []
+  if (/^[a-z]/.test(value)) return [...formats, 'code']
+  const digitPattern = value.replace(/\d/g, '9')
+  return value.length >= MIN_DISTINCTIVE_DIGIT_COUNT ? [...formats, digitPattern] : formats
+}

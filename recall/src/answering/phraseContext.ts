@@ -1,0 +1,116 @@
+import { isHiragana } from '../languages/eastAsian'
+import type { Lexicon } from '../languages/lexicon'
+import { isPastTense } from '../languages/stemEnglishWord'
+import type { MemoryMatch, WordMatch } from '../ranking/matchMemory'
+import { isSourceField } from '../text/getPassages'
+import type { Token } from '../text/tokenizeText'
+
+type PassageHit = WordMatch['hits'][number]
+type Direction = -1 | 1
+
+export const MIN_MATCH_QUALITY = 0.5
+const PHRASE_GAP = /^(?:['’]s?)?[ -]?$/
+
+const MAX_PLACE_PHRASE_LENGTH = 3
+
+export function isMatched(wordMatch: WordMatch | undefined): boolean {
+  return wordMatch !== undefined && wordMatch.quality >= MIN_MATCH_QUALITY
+}
+
+/** Returns the side of a noun on which its modifier stands. */
+export function getModifierDirection({ isHeadInitial }: Lexicon): Direction {
+  return isHeadInitial ? 1 : -1
+}
+
+export function getHeadDirection({ isHeadInitial }: Lexicon): Direction {
+  return isHeadInitial ? -1 : 1
+}
+
+/** Returns the query word that is next to the one at `wordIndex`, within one phrase. */
+export function getPhraseNeighbor(
+  { wordMatches }: MemoryMatch,
+  wordIndex: number,
+  direction: Direction,
+): WordMatch | undefined {
+  const link = wordMatches[Math.max(wordIndex, wordIndex + direction)]?.word.link
+  return link === 'none' ? undefined : wordMatches[wordIndex + direction]
+}
+
+/**
+ * Returns the noun or adjective that the memory has next to every occurrence of a query word, and
+ * that the query lacks: "mailbox" in "mailbox key", for the query "shed key".
+ */
+export function findAdjacentWord(
+  match: MemoryMatch,
+  wordMatch: WordMatch,
+  direction: Direction,
+  lexicon: Lexicon,
+): Token | null {
+  const adjacentTokens = getSourceHits(wordMatch).map((hit) => {
+    const skipsLinkWords = lexicon.isHeadInitial || wordMatch.word.type === 'character'
+    const token = readPhrase(hit, direction).find(
+      ({ term }) => !skipsLinkWords || !lexicon.linkWords.has(term),
+    )
+    return token && isNameOfThing(token.term, lexicon) && !isQueryToken(match, token) ? token : null
+  })
+  return adjacentTokens.includes(null) ? null : (adjacentTokens[0] ?? null)
+}
+
+/** Returns the words by which the memory narrows the thing that the query names. */
+export function findQualifiers(match: MemoryMatch, lexicon: Lexicon): Token[] {
+  const direction = getModifierDirection(lexicon)
+  return match.wordMatches.flatMap((wordMatch, wordIndex) => {
+    if (!isMatched(wordMatch) || wordMatch.word.role !== 'subject') return []
+    if (isMatched(getPhraseNeighbor(match, wordIndex, direction))) return []
+    return findAdjacentWord(match, wordMatch, direction, lexicon) ?? []
+  })
+}
+
+/** True if the memory names the query's thing only as a location: "pliers are in the toolbox". */
+export function isLocationOnly(match: MemoryMatch, lexicon: Lexicon): boolean {
+  const hits = match.wordMatches
+    .filter(({ word }) => word.role !== 'optional' && word.type === 'word')
+    .flatMap(getSourceHits)
+  return hits.length > 0 && hits.every((hit) => followsPlaceWord(hit, lexicon))
+}
+
+function followsPlaceWord(hit: PassageHit, { placeWords }: Lexicon): boolean {
+  return readPhrase(hit, -1).some(({ term }) => placeWords.has(term))
+}
+
+function getSourceHits({ hits }: WordMatch): PassageHit[] {
+  return hits.filter((hit) => isSourceField(hit.passage.field) && hit.quality >= MIN_MATCH_QUALITY)
+}
+
+/** Returns the nearest tokens on one side of `hit`, up to the next punctuation. */
+function readPhrase({ passage, startIndex, endIndex }: PassageHit, direction: Direction): Token[] {
+  const { text, tokens } = passage
+  const phrase: Token[] = []
+  let index = direction === 1 ? endIndex : startIndex - 1
+  for (; phrase.length < MAX_PLACE_PHRASE_LENGTH; index += direction) {
+    const [token, inner] = [tokens[index], tokens[index - direction]]
+    if (!token || !inner) break
+    const gap = text.slice(Math.min(token.end, inner.end), Math.max(token.start, inner.start))
+    if (!PHRASE_GAP.test(gap)) break
+    phrase.push(token)
+  }
+  return phrase
+}
+
+/** False for numbers, grammar words and recognizable verbs. */
+export function isNameOfThing(term: string, lexicon: Lexicon): boolean {
+  if (/\d/.test(term) || isHiragana(term) || isPastTense(term)) return false
+  if (lexicon.particlePattern && term.search(lexicon.particlePattern) === 0) return false
+  return (
+    !lexicon.stopWords.has(term) &&
+    !lexicon.changeWords.has(term) &&
+    !lexicon.placeWords.has(term) &&
+    !lexicon.optionalStems.has(lexicon.stemWord(term))
+  )
+}
+
+function isQueryToken({ wordMatches }: MemoryMatch, token: Token): boolean {
+  return wordMatches.some(({ hits }) =>
+    hits.some((hit) => hit.passage.tokens.slice(hit.startIndex, hit.endIndex).includes(token)),
+  )
+}

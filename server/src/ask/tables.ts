@@ -1,0 +1,5 @@
+import type { Question } from '@memory-companion/domain/question'
+
+export interface AskTables {
+  questions: Question & { userId: string; version: number }
+}

@@ -1,0 +1,16 @@
+export interface SearchTables {
+  /** One row for each memory that is not deleted. */
+  memoryTerms: {
+    userId: string
+    memoryId: string
+    createdAt: string
+    takenAt: string | null
+    terms: string[]
+  }
+  /** One row for each distinct term in a user's `memoryTerms`. */
+  vocabulary: {
+    userId: string
+    term: string
+    memoryCount: number
+  }
+}
