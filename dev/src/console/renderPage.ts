@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url'
+import { Eta } from 'eta'
+import type { CaughtMail } from '../mail/mailCatcher'
+import { SAMPLE_MEMORIES } from '../samples/sampleMemories'
+
+const MAX_MAIL_COUNT = 20
+
+// Eta escapes every `<%= %>` interpolation.
+const eta = new Eta({ views: fileURLToPath(new URL('.', import.meta.url)), cache: true })
+
+interface PageState {
+  publicUrl: string
+  notice: string | undefined
+  /** Oldest first. */
+  mails: CaughtMail[]
+  users: { email: string }[]
+  isAiFailing: boolean
+  now: Date
+}
+
+export function renderPage({ mails, now, ...state }: PageState): string {
+  return eta.render('page', {
+    ...state,
+    sampleCount: SAMPLE_MEMORIES.length,
+    serverTime: now.toLocaleString('en-GB', { dateStyle: 'full', timeStyle: 'medium' }),
+    mails: mails
+      .slice(-MAX_MAIL_COUNT)
+      .reverse()
+      .map((mail) => ({ ...mail, lines: parseLines(mail.text) })),
+  })
+}
+
+function parseLines(mailText: string): { type: 'link' | 'code' | 'text'; text: string }[] {
+  const lines = mailText.split('\n').filter((line) => line.trim())
+  return lines.map((text) => {
+    if (/^https?:\/\/\S+$/.test(text)) return { type: 'link', text }
+    return { type: /^\d+$/.test(text) ? 'code' : 'text', text }
+  })
+}
