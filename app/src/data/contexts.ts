@@ -1,4 +1,4 @@
-import type { Client } from '@memory-companion/client/createClient'
+import type { Client } from '@memory-companion/client/client'
 import type { Library } from '@memory-companion/client/library'
 import { createContext, useContext, useSyncExternalStore, type Context } from 'react'
 import type { Device } from '../device/createDevice'

@@ -1,4 +1,4 @@
-import type { ChangeTopic } from '@memory-companion/client/library'
+import type { ChangeTopic } from '@memory-companion/client/changeTopic'
 import { AppError } from '@memory-companion/domain/appError'
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query'
 import { ZodError } from 'zod'

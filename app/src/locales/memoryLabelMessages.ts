@@ -3,6 +3,12 @@ import { defineMessages } from './defineMessages'
 /** Names of a memory's kinds, states and fields, shared by all screens. */
 export const memoryLabelMessages = defineMessages({
   en: {
+    pastWeek: 'Past week',
+    photoUnavailable: 'Photo not available yet',
+    noCollection: 'No collection',
+    newCollection: 'New collection',
+    collectionName: 'Collection name',
+    createCollection: 'Create',
     kind: {
       photo: 'Photo',
       storedItem: 'Stored item',
@@ -32,6 +38,12 @@ export const memoryLabelMessages = defineMessages({
     },
   },
   es: {
+    pastWeek: 'Última semana',
+    photoUnavailable: 'Foto aún no disponible',
+    noCollection: 'Sin álbum',
+    newCollection: 'Nuevo álbum',
+    collectionName: 'Nombre del álbum',
+    createCollection: 'Crear',
     kind: {
       photo: 'Foto',
       storedItem: 'Objeto guardado',
@@ -61,6 +73,12 @@ export const memoryLabelMessages = defineMessages({
     },
   },
   de: {
+    pastWeek: 'Letzte 7 Tage',
+    photoUnavailable: 'Foto noch nicht verfügbar',
+    noCollection: 'Kein Album',
+    newCollection: 'Neues Album',
+    collectionName: 'Name des Albums',
+    createCollection: 'Erstellen',
     kind: {
       photo: 'Foto',
       storedItem: 'Verstautes',
@@ -90,6 +108,12 @@ export const memoryLabelMessages = defineMessages({
     },
   },
   fr: {
+    pastWeek: '7 derniers jours',
+    photoUnavailable: 'Photo pas encore disponible',
+    noCollection: 'Aucune collection',
+    newCollection: 'Nouvelle collection',
+    collectionName: 'Nom de la collection',
+    createCollection: 'Créer',
     kind: {
       photo: 'Photo',
       storedItem: 'Objet rangé',

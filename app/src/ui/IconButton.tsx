@@ -8,7 +8,7 @@ interface IconButtonProps extends TouchableProps {
   icon: LucideIcon
   label: string
   color?: ColorName
-  variant?: 'outline' | 'plain'
+  variant?: 'outline' | 'plain' | 'onPhoto'
 }
 
 export function IconButton({
@@ -21,12 +21,8 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const styles = useStyles()
   return (
-    <Touchable
-      aria-label={label}
-      style={[styles.button, variant === 'outline' && styles.outline, style]}
-      {...props}
-    >
-      <Icon icon={icon} color={color} />
+    <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...props}>
+      <Icon icon={icon} color={variant === 'onPhoto' ? 'onPhoto' : color} />
     </Touchable>
   )
 }
@@ -40,4 +36,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.pill,
   },
   outline: { backgroundColor: colors.surface, borderColor: colors.line, borderWidth: 1 },
+  plain: {},
+  onPhoto: { backgroundColor: colors.photoOverlay },
 }))

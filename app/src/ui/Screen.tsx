@@ -8,12 +8,15 @@ interface ScreenProps extends PropsWithChildren {
   /** The tab bar already covers the bottom inset of a tab screen. */
   hasTabBar?: boolean
   isFullWidth?: boolean
+  /** Set to false if the content handles the keyboard itself. */
+  avoidsKeyboard?: boolean
 }
 
 /** The root of a screen. It keeps its content inside the safe area and above the keyboard. */
 export function Screen({
   hasTabBar = false,
   isFullWidth = false,
+  avoidsKeyboard = true,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles()
@@ -28,6 +31,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       automaticOffset
+      enabled={avoidsKeyboard}
       behavior="padding"
       keyboardVerticalOffset={-paddingBottom}
       style={styles.screen}

@@ -15,6 +15,7 @@ const lightColors = {
   notice: '#F8EACB',
   scrim: 'rgba(0, 0, 0, 0.45)',
   photoBackground: '#000000',
+  photoOverlay: 'rgba(43, 41, 38, 0.85)',
   onPhoto: '#FFFFFF',
 }
 
@@ -86,6 +87,7 @@ export const typography = {
   label: { fontFamily: 'Inter_500Medium', fontSize: 14, lineHeight: 20 },
   section: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: 'Inter_400Regular', fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: 'Inter_500Medium', fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle>
 

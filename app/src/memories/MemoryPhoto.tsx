@@ -1,0 +1,78 @@
+import type { PhotoVariant } from '@memory-companion/domain/photo'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { Image } from 'expo-image'
+import ImageOff from 'lucide-react-native/icons/image-off'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { useLibrary } from '../data/contexts'
+import { Icon } from '../ui/Icon'
+import { createStyleHook } from '../ui/theme'
+
+const UNAVAILABLE_RETRY_INTERVAL_MS = 5000
+
+interface MemoryPhotoProps {
+  memoryId: string
+  variant: PhotoVariant
+  contentFit?: 'cover' | 'contain'
+  /** Omit inside a control that has its own label. */
+  label?: string
+  style?: StyleProp<ViewStyle>
+}
+
+/** A memory's photo. The thumbnail is shown for as long as the full variant is unavailable. */
+export function MemoryPhoto({
+  memoryId,
+  variant,
+  contentFit = 'cover',
+  label = '',
+  style,
+}: MemoryPhotoProps): ReactElement {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const variantQuery = usePhotoUri(memoryId, variant)
+  const thumbQuery = usePhotoUri(memoryId, 'thumb')
+  const uri = variantQuery.data ?? thumbQuery.data
+  return (
+    <View style={[styles.frame, style]}>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={memoryId}
+          // The file is already local, and a disk cache would keep a copy after its deletion.
+          cachePolicy="memory"
+          contentFit={contentFit}
+          accessible={label !== ''}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        !variantQuery.isPending && (
+          <View accessible role="img" aria-label={t('memoryLabel.photoUnavailable')}>
+            <Icon icon={ImageOff} color="muted" />
+          </View>
+        )
+      )}
+    </View>
+  )
+}
+
+function usePhotoUri(memoryId: string, variant: PhotoVariant): UseQueryResult<string | null> {
+  const { photos } = useLibrary()
+  return useQuery({
+    queryKey: ['photoUri', memoryId, variant],
+    queryFn: () => photos.getPhotoUri(memoryId, variant),
+    refetchInterval: ({ state }) => (state.data === null ? UNAVAILABLE_RETRY_INTERVAL_MS : false),
+    meta: { topics: ['photos', 'memories'] },
+  })
+}
+
+const useStyles = createStyleHook(({ tints }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    backgroundColor: tints.photo,
+  },
+}))

@@ -1,0 +1,5 @@
+import { router } from 'expo-router'
+
+export function openMemory(memoryId: string): void {
+  router.navigate(`/memory/${memoryId}`)
+}

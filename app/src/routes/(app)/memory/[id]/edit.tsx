@@ -1,0 +1,1 @@
+export { EditMemoryScreen as default } from '../../../../screens/memory/EditMemoryScreen'

@@ -1,0 +1,107 @@
+import type { Memory } from '@memory-companion/domain/memory'
+import { useMutation } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import MoveRight from 'lucide-react-native/icons/move-right'
+import Pencil from 'lucide-react-native/icons/pencil'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useLibrary } from '../../data/contexts'
+import { navigateBack } from '../../shell/navigateBack'
+import { Button } from '../../ui/Button'
+import { IconButton } from '../../ui/IconButton'
+import { Screen } from '../../ui/Screen'
+import { ScreenFooter } from '../../ui/ScreenFooter'
+import { spacing } from '../../ui/theme'
+import { ConflictList } from './ConflictList'
+import { ContextCard } from './ContextCard'
+import { HistorySection } from './HistorySection'
+import { MemoryActions } from './MemoryActions'
+import { MemoryHeading } from './MemoryHeading'
+import { PhotoTextCard } from './PhotoTextCard'
+import { SummaryCard } from './SummaryCard'
+import { TagList } from './TagList'
+
+interface MemoryDetailProps {
+  memory: Memory
+  onDelete: () => void
+}
+
+export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElement {
+  const { t } = useTranslation()
+  const { memories } = useLibrary()
+  const retry = useMutation({ mutationFn: () => memories.retryMemory(memory.id) })
+
+  function openEditor(): void {
+    router.navigate(`/memory/${memory.id}/edit`)
+  }
+
+  function captureReplacement(): void {
+    router.navigate({ pathname: '/capture', params: { replacesId: memory.id } })
+  }
+
+  return (
+    <Screen avoidsKeyboard={false}>
+      <View style={styles.body}>
+        <View style={styles.toolbar}>
+          <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigateBack} />
+          <MemoryActions
+            memory={memory}
+            onEdit={openEditor}
+            onReplace={captureReplacement}
+            onRetry={() => retry.mutate()}
+            onDelete={onDelete}
+          />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <MemoryHeading memory={memory} />
+          <View style={styles.sections}>
+            <HistorySection memoryId={memory.id} direction="later" />
+            <ConflictList memory={memory} />
+            <SummaryCard memory={memory} onRetry={() => retry.mutate()} />
+            <TagList memory={memory} />
+            <ContextCard memory={memory} />
+            <PhotoTextCard photoText={memory.photoText} />
+            <HistorySection memoryId={memory.id} direction="earlier" />
+          </View>
+        </ScrollView>
+      </View>
+      <ScreenFooter>
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            icon={Pencil}
+            label={t('common.edit')}
+            style={styles.button}
+            onPress={openEditor}
+          />
+          <Button
+            variant="secondary"
+            icon={MoveRight}
+            label={t('memory.movedIt')}
+            style={styles.button}
+            onPress={captureReplacement}
+          />
+        </View>
+      </ScreenFooter>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  toolbar: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.lg,
+    right: spacing.lg,
+    zIndex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  sections: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
+})

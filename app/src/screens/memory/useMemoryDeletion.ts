@@ -1,0 +1,26 @@
+import type { Memory } from '@memory-companion/domain/memory'
+import { useMutation, type UseMutationResult } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { useLibrary } from '../../data/contexts'
+import { navigateBack } from '../../shell/navigateBack'
+import { showToast } from '../../ui/toast'
+
+/** Deletes a memory, closes the screen and offers Undo in a toast. */
+export function useMemoryDeletion(): UseMutationResult<void, Error, Memory> {
+  const { t } = useTranslation()
+  const { memories } = useLibrary()
+  const restoration = useMutation({
+    mutationFn: (memoryId: string) => memories.restoreMemory(memoryId),
+    onSuccess: () => showToast(t('memory.restored')),
+  })
+  return useMutation({
+    mutationFn: ({ id }: Memory) => memories.deleteMemory(id),
+    onSuccess(_result, { id }) {
+      navigateBack()
+      showToast(t('memory.deleted'), {
+        label: t('memory.undo'),
+        onPress: () => restoration.mutate(id),
+      })
+    },
+  })
+}
