@@ -27,7 +27,7 @@ export function createAsk(context: LibraryContext): Ask {
   const { db, platform } = context
   return {
     async askQuestion(inputText) {
-      const { text } = parseInput(newQuestionSchema, { text: inputText })
+      const { text } = parseRequest(newQuestionSchema, { text: inputText })
       // If only the response was lost, the next pull replaces the local answer with the same id.
       const input = { id: platform.generateUuid(), text }
       if (!(await platform.network.isOnline())) return askLocally(context, input)

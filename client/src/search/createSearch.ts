@@ -22,7 +22,7 @@ export interface Search {
 export function createSearch({ db, api, platform, closeSignal }: LibraryContext): Search {
   return {
     async searchLocal(input) {
-      const request = parseInput(searchRequestSchema, input)
+      const request = parseRequest(searchRequestSchema, input)
       return db.runRead((reader) =>
         searchMemories(createLocalTermIndex(reader), request, platform.getTimeZone()),
       )
