@@ -1,0 +1,176 @@
+import { MUTATION_ARGS_SCHEMAS, type MutationType } from '@memory-companion/domain/mutation'
+import { questionSchema } from '@memory-companion/domain/question'
+import { expect } from 'vitest'
+import type { Harness } from '../../harness/createHarness'
+import { test } from '../../harness/test'
+import { createJpeg, getLinks, savePhotoMemory, uploadFile } from './support/mediaRequests'
+import { listRoutes } from './support/openApiRequests'
+import { readError } from './support/readError'
+import {
+  buildCapture,
+  buildMutation,
+  pullMemory,
+  pullPage,
+  pushBatch,
+  saveCollection,
+} from './support/syncRequests'
+
+type Scenario = Awaited<ReturnType<typeof createScenario>>
+
+/** These accept a credential, and no id of a user's data. */
+const ROUTES_WITHOUT_IDS = [
+  'GET /health',
+  'POST /v1/auth/email/start',
+  'POST /v1/auth/email/verify',
+  'POST /v1/auth/refresh',
+  'POST /v1/auth/sign-out',
+]
+
+/** Each check calls its route as `otherUser`, with ids of the owner. */
+const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
+  'POST /v1/sync/push': async ({ otherUser, rejectedMutationId }) => {
+    const mutation = { id: rejectedMutationId, type: 'account.update', args: {} }
+    const [result] = await pushBatch(otherUser, [mutation])
+    expect(result).not.toHaveProperty('error')
+  },
+  'GET /v1/sync/pull': async ({ otherUser, ownerPage }) => {
+    const { body } = await otherUser.request('GET', `/v1/sync/pull?cursor=${ownerPage.cursor}`)
+    expect(body).toMatchObject({ code: 'invalid_cursor' })
+  },
+  'POST /v1/media/upload-links': async ({ otherUser, memoryId }) => {
+    await expect(getLinks(otherUser, 'upload', memoryId)).rejects.toThrow('no upload links')
+  },
+  'POST /v1/media/download-links': async ({ otherUser, memoryId }) => {
+    await expect(getLinks(otherUser, 'download', memoryId)).rejects.toThrow('no download links')
+  },
+  'POST /v1/media/confirm': async ({ otherUser, memoryId }) => {
+    const { body } = await otherUser.request('POST', '/v1/media/confirm', { memoryId })
+    expect(body).toMatchObject({ code: 'not_found' })
+  },
+  'PUT /v1/media/files/{userId}/{memoryId}/{variant}': async (scenario) => {
+    const link = await buildLinkWithOwnerIds(scenario, 'upload')
+    expect((await uploadFile(link, await createJpeg())).status).toBe(403)
+  },
+  'GET /v1/media/files/{userId}/{memoryId}/{variant}': async (scenario) => {
+    expect((await fetch(await buildLinkWithOwnerIds(scenario, 'download'))).status).toBe(403)
+  },
+  'POST /v1/search': async ({ otherUser, collectionId }) => {
+    for (const request of [{ query: 'padlock' }, { query: '', collectionId }]) {
+      expect((await otherUser.request('POST', '/v1/search', request)).body).toEqual({
+        memories: [],
+      })
+    }
+  },
+  'POST /v1/ask': async ({ otherUser, questionId }) => {
+    const question = { id: questionId, text: 'What is the shed padlock?' }
+    const { body } = await otherUser.request('POST', '/v1/ask', question)
+    expect(body).toMatchObject({ answerType: 'notFound', citedMemoryIds: [] })
+  },
+}
+
+/** Ids are scoped to a user, so the creates succeed with rows of `otherUser`. They come last. */
+function buildMutationChecks({ memoryId, collectionId, owner }: Scenario) {
+  const error = 'not_found'
+  const checks: Record<MutationType, { args: object; error?: string }> = {
+    'memory.edit': { args: { id: memoryId, changes: { text: 'Changed' } }, error },
+    'memory.delete': { args: { id: memoryId }, error },
+    'memory.restore': { args: { id: memoryId }, error },
+    'memory.retry': { args: { id: memoryId }, error },
+    'memory.dismissConflict': { args: { id: memoryId, field: 'text', value: 'Desk' }, error },
+    'collection.rename': { args: { id: collectionId, name: 'Changed' }, error },
+    'collection.delete': { args: { id: collectionId }, error },
+    'account.update': { args: { id: owner.id, language: 'fr' } },
+    'memory.create': { args: buildCapture({ id: memoryId, collectionId }) },
+    'collection.create': { args: buildCapture({ id: collectionId, name: 'Changed' }) },
+  }
+  return checks
+}
+
+async function createScenario(harness: Harness) {
+  const owner = await harness.createUser()
+  const otherUser = await harness.createUser()
+  const collectionId = await saveCollection(owner, 'confidential')
+  const memoryId = await savePhotoMemory(owner, {
+    text: 'Shed padlock is confidential',
+    collectionId,
+  })
+  const rejectedMutation = buildMutation('memory.unknown', {})
+  await pushBatch(owner, [rejectedMutation])
+  await harness.runUntilIdle()
+  const { body } = await owner.request('POST', '/v1/ask', { text: 'What is the shed padlock?' })
+  return {
+    owner,
+    otherUser,
+    collectionId,
+    memoryId,
+    questionId: questionSchema.parse(body).id,
+    rejectedMutationId: rejectedMutation.id,
+    ownerPage: await pullPage(owner),
+  }
+}
+
+async function buildLinkWithOwnerIds(
+  { owner, otherUser, memoryId }: Scenario,
+  purpose: 'upload' | 'download',
+) {
+  const links = await getLinks(otherUser, purpose, await savePhotoMemory(otherUser))
+  return links.full.replace(otherUser.id, owner.id).replace(links.memoryId, memoryId)
+}
+
+test("no route or mutation reads or changes another user's data", async ({ harness }) => {
+  const scenario = await createScenario(harness)
+  const { owner, otherUser, ownerPage } = scenario
+  const mutationChecks = buildMutationChecks(scenario)
+  const routeNames = (await listRoutes(harness)).map(({ method, path }) => `${method} ${path}`)
+  expect([...Object.keys(ROUTE_CHECKS), ...ROUTES_WITHOUT_IDS].sort()).toEqual(routeNames.sort())
+  expect(Object.keys(mutationChecks).sort()).toEqual(Object.keys(MUTATION_ARGS_SCHEMAS).sort())
+
+  for (const checkRoute of Object.values(ROUTE_CHECKS)) await checkRoute(scenario)
+  for (const [type, { args, error }] of Object.entries(mutationChecks)) {
+    const [result] = await pushBatch(otherUser, [buildMutation(type, args)])
+    expect(result?.error, type).toBe(error)
+  }
+  await harness.runUntilIdle()
+
+  expect(await pullPage(owner)).toEqual(ownerPage)
+  expect(JSON.stringify(await pullPage(otherUser))).not.toContain('confidential')
+})
+
+test("changing and purging rows with the same ids leaves another user's rows intact", async ({
+  harness,
+}) => {
+  const { owner, otherUser, ownerPage, memoryId, collectionId } = await createScenario(harness)
+
+  await pushBatch(otherUser, [
+    buildMutation('collection.create', buildCapture({ id: collectionId, name: 'Garage' })),
+    buildMutation('memory.create', buildCapture({ id: memoryId, collectionId })),
+    buildMutation('collection.delete', { id: collectionId }),
+    buildMutation('memory.delete', { id: memoryId }),
+  ])
+  await harness.advanceTime(24 * 3_600_000)
+  await harness.runUntilIdle()
+
+  const { memories, collections, questions } = ownerPage
+  expect((await pullMemory(otherUser, memoryId)).isPurged).toBe(true)
+  expect(await pullPage(owner)).toMatchObject({ memories, collections, questions })
+  expect((await fetch((await getLinks(owner, 'download', memoryId)).full)).status).toBe(200)
+})
+
+test("a capture for another user's collection is saved without it", async ({ harness }) => {
+  const collectionId = await saveCollection(await harness.createUser())
+  const otherUser = await harness.createUser()
+
+  const id = await otherUser.saveMemory(buildCapture({ collectionId }))
+
+  expect((await pullMemory(otherUser, id)).collectionId).toBeNull()
+})
+
+test('every signed-in route rejects a request without a token', async ({ harness }) => {
+  const signedInRoutes = (await listRoutes(harness)).filter((route) => route.requiresToken)
+
+  expect(signedInRoutes).not.toHaveLength(0)
+  for (const { method, path } of signedInRoutes) {
+    const error = await readError(await fetch(harness.url + path, { method }))
+    expect(error, path).toEqual({ status: 401, code: 'unauthorized' })
+  }
+})
