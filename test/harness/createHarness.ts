@@ -3,25 +3,22 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import type { PreparedPhoto } from '@memory-companion/client/photos/preparedPhoto'
 import type { AdjustableClock } from '@memory-companion/dev/clock/offsetClock'
-import { applyMigrations } from '@memory-companion/dev/database/prepareDatabase'
 import type { SignInCredentials } from '@memory-companion/dev/mail/parseSignInMail'
 import { startBackend, type Backend, type BackendOptions } from '@memory-companion/dev/startBackend'
 import { createCleanupStack, type CleanupStack } from '@memory-companion/dev/startup/cleanupStack'
 import { generateSecret } from '@memory-companion/dev/startup/loadSecret'
 import { LOOPBACK_HOST } from '@memory-companion/dev/startup/ports'
-import { loadSettings } from '@memory-companion/dev/startup/settings'
 import { DEFAULT_PLAN_LIMITS } from '@memory-companion/domain/account'
 import type { Session } from '@memory-companion/domain/auth'
 import type { ServerConfig } from '@memory-companion/server/services'
+import { acquireDatabase } from './acquireDatabase'
 import { createPhoto, type PhotoOptions } from './createPhoto'
 import { createTestUser, type TestUser, type UserOptions } from './createTestUser'
 import { createTestDevice, type DeviceOptions, type TestDevice } from './device/createTestDevice'
 import { createErrorRecorder, type ErrorRecorder } from './errorRecorder'
 import { createManualClock } from './manualClock'
 import { runUntilIdle } from './runUntilIdle'
-import { createScratchDatabase, dropOrphanedDatabases } from './scratchDatabase'
 import { readSignInMail, signIn } from './signIn'
-import { getTemplateDatabaseName } from './templateDatabase'
 
 const START_TIME = new Date('2027-01-07T12:00:00Z')
 
@@ -70,7 +67,8 @@ async function startHarness(options: HarnessOptions, cleanups: CleanupStack): Pr
   cleanups.addCleanup(() => rm(directory, { recursive: true, force: true, maxRetries: 3 }))
   const mediaDirectory = join(directory, 'media')
   const cacheDirectory = join(directory, 'cache')
-  const databaseUrl = await createMigratedDatabase(cleanups)
+  const { url: databaseUrl, release: releaseDatabase } = await acquireDatabase()
+  cleanups.addCleanup(releaseDatabase)
 
   const backend = await startBackend(
     {
@@ -118,19 +116,6 @@ async function startHarness(options: HarnessOptions, cleanups: CleanupStack): Pr
     close: cleanups.runCleanups,
   }
   return harness
-}
-
-/** Copies the template of the test run. Outside a test run, migrates an empty database. */
-async function createMigratedDatabase({ addCleanup }: CleanupStack): Promise<string> {
-  const { DATABASE_URL } = loadSettings()
-  const templateName = getTemplateDatabaseName()
-  const database = await createScratchDatabase(DATABASE_URL, templateName)
-  addCleanup(database.drop)
-  if (!templateName) {
-    await dropOrphanedDatabases(DATABASE_URL)
-    await applyMigrations(database.url)
-  }
-  return database.url
 }
 
 function assertNoErrors(errors: unknown[]): void {

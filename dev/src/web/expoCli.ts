@@ -29,7 +29,11 @@ interface Metro {
 
 /** Runs `expo start` for `dev/app`, on the first free port from 8081. Phones call `apiUrl`. */
 export function startMetro(apiUrl: string): Metro {
-  const expo = spawnExpo(['start', '--port', '0'], { EXPO_PUBLIC_API_URL: apiUrl })
+  const expo = spawnExpo(['start', '--port', '0'], {
+    EXPO_PUBLIC_API_URL: apiUrl,
+    // app/tsconfig.json covers dev/app. Expo would generate a second one.
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
+  })
   const exited = once(expo, 'exit')
   process.once('exit', () => expo.kill())
 
