@@ -4,20 +4,33 @@ import { defineConfig } from 'vitest/config'
 // A harness opens up to 12 connections, and PostgreSQL accepts 100 by default.
 const MAX_WORKER_COUNT = 4
 
+const sharedOptions = {
+  restoreMocks: true,
+  unstubEnvs: true,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+}
+
 export default defineConfig({
   test: {
-    exclude: ['**/node_modules/**', 'app/**', 'dev/app/**', 'test/slow/**'],
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-    restoreMocks: true,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // Dropping the scratch databases waits for a checkpoint.
+    teardownTimeout: 120_000,
     projects: [
-      { extends: true, test: { name: 'unit', include: ['**/*.test.ts'], exclude: ['test/**'] } },
       {
-        extends: true,
         test: {
+          ...sharedOptions,
+          name: 'unit',
+          include: ['**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'app/**', 'dev/app/**', 'test/**'],
+        },
+      },
+      {
+        test: {
+          ...sharedOptions,
           name: 'integration',
           include: ['test/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'test/slow/**'],
           globalSetup: 'test/harness/globalSetup.ts',
           // Each test has its own harness, so a worker imports the server once for all its files.
           isolate: false,
