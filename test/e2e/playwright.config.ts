@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test'
+
+// Playwright empties its output directory at start, so concurrent runs need one each. Workers load
+// this file again, and inherit the value.
+process.env.E2E_RUN_ID ??= String(process.pid)
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  globalSetup: './support/globalSetup.ts',
+  outputDir: `../../test-results/run-${process.env.E2E_RUN_ID}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    browserName: 'chromium',
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+})
