@@ -1,4 +1,13 @@
-import { AppError, type ErrorCode } from '@memory-companion/domain/appError'
+import {
+  AppError,
+  HTTP_STATUS_BY_ERROR_CODE,
+  type ApiErrorCode,
+  type ErrorCode,
+} from '@memory-companion/domain/appError'
+
+export function isApiErrorCode(code: string): code is ApiErrorCode {
+  return code in HTTP_STATUS_BY_ERROR_CODE
+}
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof AppError && codes.includes(error.code)

@@ -2,10 +2,10 @@ import {
   AppError,
   errorResponseSchema,
   HTTP_STATUS_BY_ERROR_CODE,
-  type ApiErrorCode,
 } from '@memory-companion/domain/appError'
 import type { z } from 'zod'
 import type { Platform } from '../platform'
+import { isApiErrorCode } from './apiErrors'
 import { parseJson } from './parseJson'
 
 const DEFAULT_TIMEOUT_MS = 15_000
@@ -95,8 +95,4 @@ function buildUrl(apiUrl: string, { path, query = {} }: ApiRequest<unknown>): st
   const queryString = parameters.toString()
   const url = apiUrl.replace(/\/$/, '') + path
   return queryString ? `${url}?${queryString}` : url
-}
-
-function isApiErrorCode(code: string): code is ApiErrorCode {
-  return code in HTTP_STATUS_BY_ERROR_CODE
 }
