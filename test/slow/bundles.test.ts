@@ -1,0 +1,67 @@
+import { execFile } from 'node:child_process'
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { promisify } from 'node:util'
+import { afterAll, beforeAll, describe, expect, test } from 'vitest'
+
+const EXPORT_TIMEOUT_MS = 15 * 60_000
+
+let outputDirectory: string
+
+beforeAll(async () => {
+  outputDirectory = await mkdtemp(path.join(tmpdir(), 'memory-companion-bundles-'))
+  // Hermes publishes no bytecode compiler for Linux on Arm.
+  const options = ['--source-maps', '--no-bytecode', '--output-dir', outputDirectory]
+  await promisify(execFile)('npx', ['expo', 'export', ...options], {
+    cwd: new URL('../../app', import.meta.url),
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+  })
+}, EXPORT_TIMEOUT_MS)
+
+afterAll(() => rm(outputDirectory, { recursive: true, force: true }))
+
+/** Lists the modules of the chunks whose name starts with `chunkPrefix`, as `/app/main.tsx`. */
+async function listModulePaths(platform: string, chunkPrefix = '') {
+  const directory = path.join(outputDirectory, '_expo/static/js', platform)
+  const modulePaths: string[] = []
+  for (const fileName of await readdir(directory)) {
+    if (!fileName.startsWith(chunkPrefix) || !fileName.endsWith('.map')) continue
+    const sourceMap = await readFile(path.join(directory, fileName), 'utf8')
+    modulePaths.push(...(JSON.parse(sourceMap) as { sources: string[] }).sources)
+  }
+  return modulePaths
+}
+
+describe.each(['ios', 'android', 'web'])('the %s production bundle', (platform) => {
+  test('contains the production entry point, the routes and the client', async () => {
+    expect(await listModulePaths(platform)).toEqual(
+      expect.arrayContaining([
+        '/app/main.tsx',
+        '/app/src/routes/_layout.tsx',
+        '/client/src/createClient.ts',
+      ]),
+    )
+  })
+
+  test('contains no development, test or server module', async () => {
+    const forbiddenPattern = /^\/(dev|test|app\/test|bench|server|adapters)\/|\.test\.tsx?$/
+
+    const modulePaths = await listModulePaths(platform)
+
+    expect(modulePaths.filter((modulePath) => forbiddenPattern.test(modulePath))).toEqual([])
+  })
+})
+
+test('the web app loads the HEIC decoder only on demand', async () => {
+  const decoderPath: unknown = expect.stringContaining('/heic-to/')
+
+  expect(await listModulePaths('web', 'heic-to')).toContainEqual(decoderPath)
+  expect(await listModulePaths('web', 'main')).not.toContainEqual(decoderPath)
+})
