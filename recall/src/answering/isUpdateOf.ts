@@ -1,31 +1,31 @@
 import type { Lexicon } from '../languages/lexicon'
 import type { QuestionQuery } from '../query/parseQuery'
-import type { MemoryMatch } from '../ranking/matchMemory'
+import { isNameMatch, type MemoryMatch } from '../ranking/matchMemory'
 import type { Token } from '../text/tokenizeText'
-import { getSourceTokens, getValueFormats, hasChangeWord, hasExpectedValue } from './memoryFeatures'
 import {
-  findAdjacentWord,
-  findQualifiers,
-  getHeadDirection,
-  getPhraseNeighbor,
-  isLocationOnly,
-  isMatched,
-} from './phraseContext'
+  getSourceTokens,
+  getValueFormats,
+  hasChangeWord,
+  hasExpectedValue,
+  statesValue,
+} from './memoryFeatures'
+import { findQualifiers, hasOtherHeadNoun, isLocationOnly, isMatched } from './phraseContext'
 
 /** Points for and against the newer memory being about the same thing. */
 const EVIDENCE = {
   /** Multiplied by the share of the question's words that the newer memory repeats. */
   sharedWords: 2,
-  allWordsShared: 1,
+  allWordsShared: 0.5,
   /** For shared words that no other memory has. It falls with each memory that has them too. */
   rareWords: 1,
   changeWord: 1,
   sameValueFormat: 1,
-  statesPlace: 0.5,
-  addedQualifier: -2,
+  /** The question asks for a place or a number, and the memory states one. */
+  expectedValue: 0.5,
+  addedQualifier: -1.5,
   otherHeadNoun: -0.75,
 }
-const MIN_EVIDENCE = 2.5
+const MIN_EVIDENCE = 2.25
 
 /**
  * Judges whether `newer` states a later location or value of the thing that `older` is about. Both
@@ -43,6 +43,8 @@ export function isUpdateOf(
   if (sharedIndexes.length === 0 || isAnotherThing(newer, older, question)) return false
 
   const sharedRatio = sumWeights(older, sharedIndexes) / sumWeights(older, olderIndexes)
+  if (sharedRatio < 1 && !canBePartialUpdate(newer, older, question)) return false
+
   const sharingCount = matches.filter(({ wordMatches }) =>
     sharedIndexes.every((index) => isMatched(wordMatches[index])),
   ).length
@@ -56,7 +58,9 @@ export function isUpdateOf(
   else evidence += EVIDENCE.rareWords * Math.min(1, 2 - Math.log2(sharingCount - 1))
   if (hasChangeWord(newer, lexicon)) evidence += EVIDENCE.changeWord
   if (hasSameFormat) evidence += EVIDENCE.sameValueFormat
-  if (question.expectedValue === 'place') evidence += EVIDENCE.statesPlace
+  if (question.expectedValue && hasExpectedValue(newer, question)) {
+    evidence += EVIDENCE.expectedValue
+  }
   if (findOwnQualifiers(newer, older, lexicon).length > 0) evidence += EVIDENCE.addedQualifier
   if (hasOtherHeadNoun(newer, lexicon)) evidence += EVIDENCE.otherHeadNoun
   return evidence >= MIN_EVIDENCE
@@ -65,7 +69,8 @@ export function isUpdateOf(
 function isAnotherThing(newer: MemoryMatch, older: MemoryMatch, question: QuestionQuery): boolean {
   const { lexicon } = question
   if (hasExpectedValue(newer, question) !== hasExpectedValue(older, question)) return true
-  if (isLocationOnly(newer, lexicon) !== isLocationOnly(older, lexicon)) return true
+  const hasOtherRole = isLocationOnly(newer, lexicon) !== isLocationOnly(older, lexicon)
+  if (hasOtherRole && question.expectedValue === 'place') return true
 
   const newerQualifiers = findOwnQualifiers(newer, older, lexicon)
   const olderQualifiers = findOwnQualifiers(older, newer, lexicon)
@@ -81,14 +86,20 @@ function findOwnQualifiers(match: MemoryMatch, other: MemoryMatch, lexicon: Lexi
   )
 }
 
-/** True for "garage shelf" if the question has "garage code". */
-function hasOtherHeadNoun(match: MemoryMatch, lexicon: Lexicon): boolean {
-  const direction = getHeadDirection(lexicon)
-  return match.wordMatches.some((wordMatch, wordIndex) => {
-    const head = getPhraseNeighbor(match, wordIndex, direction)
-    if (!isMatched(wordMatch) || !head || isMatched(head)) return false
-    return findAdjacentWord(match, wordMatch, direction, lexicon) !== null
-  })
+/** False if the newer memory repeats only a part of the question and has nothing to replace with. */
+function canBePartialUpdate(
+  newer: MemoryMatch,
+  older: MemoryMatch,
+  question: QuestionQuery,
+): boolean {
+  const keepsNames = older.wordMatches.every(
+    (wordMatch, index) => !isNameMatch(wordMatch) || isMatched(newer.wordMatches[index]),
+  )
+  if (!keepsNames) return false
+  return (
+    question.expectedValue === 'place' ||
+    statesValue(newer, question.lexicon) === statesValue(older, question.lexicon)
+  )
 }
 
 function getMatchedIndexes({ wordMatches }: MemoryMatch): number[] {

@@ -1,8 +1,8 @@
 import type { QuestionQuery } from '../query/parseQuery'
 import type { WordRole } from '../query/parseWords'
 import { INFLECTION_QUALITY } from '../query/wordVariants'
-import type { MemoryMatch, WordMatch } from '../ranking/matchMemory'
-import { isNameField } from '../text/getPassages'
+import { isNameMatch, type MemoryMatch, type WordMatch } from '../ranking/matchMemory'
+
 import {
   findAdjacentWord,
   findQualifiers,
@@ -15,13 +15,13 @@ import {
 // A word that other memories use is the user's own wording, so its absence says more.
 const MISSING_FACTORS: Record<WordRole, { known: number; unknown: number }> = {
   subject: { known: 1, unknown: 1 },
-  verb: { known: 0.9, unknown: 0.4 },
+  verb: { known: 0.8, unknown: 0.4 },
   answerType: { known: 0.8, unknown: 0.4 },
   optional: { known: 0.1, unknown: 0.1 },
 }
 const MISSING_MODIFIER_FACTOR = 1.6
 const MATCHED_OPTIONAL_FACTOR = 0.4
-const MATCHED_NAME_FACTOR = 1.2
+const MATCHED_NAME_FACTOR = 1.7
 const IDENTIFIER_FACTOR = 4
 const MIN_IDENTIFIER_LENGTH = 4
 
@@ -72,8 +72,7 @@ function findHeadOfMissingModifier(
 function getMatchedFactor(wordMatch: WordMatch): number {
   if (isIdentifier(wordMatch)) return IDENTIFIER_FACTOR
   if (wordMatch.word.role === 'optional') return MATCHED_OPTIONAL_FACTOR
-  const isName = wordMatch.hits.some(({ passage }) => isNameField(passage.field))
-  return isName ? MATCHED_NAME_FACTOR : 1
+  return isNameMatch(wordMatch) ? MATCHED_NAME_FACTOR : 1
 }
 
 function getMissingFactor(match: MemoryMatch, wordIndex: number, question: QuestionQuery): number {
@@ -82,6 +81,10 @@ function getMissingFactor(match: MemoryMatch, wordIndex: number, question: Quest
   if (isIdentifier(wordMatch)) return IDENTIFIER_FACTOR
   if (findHeadOfMissingModifier(match, wordIndex, question)) return MISSING_MODIFIER_FACTOR
   const { role, memoryCount } = wordMatch.word
+  const isPossession = role === 'subject' && match.wordMatches[wordIndex - 1]?.word.isPossessive
+  // In "what did I lend Noor?", only the verb says what is asked.
+  const isListedVerb = role === 'verb' && memoryCount > 1 && question.selection === 'all'
+  if (isPossession || isListedVerb) return MISSING_MODIFIER_FACTOR
   return MISSING_FACTORS[role][memoryCount > 0 ? 'known' : 'unknown']
 }
 

@@ -14,17 +14,22 @@ export function getSourceTokens(match: MemoryMatch): Token[] {
   return getSourcePassages(match).flatMap(({ tokens }) => tokens)
 }
 
-export function hasChangeWord(match: MemoryMatch, { changeWords }: Lexicon): boolean {
-  return getSourceTokens(match).some(({ term }) => changeWords.has(term))
+export function hasChangeWord(match: MemoryMatch, { changeStems, stemWord }: Lexicon): boolean {
+  return getSourceTokens(match).some(({ term }) => changeStems.has(stemWord(term)))
 }
 
 /** False if the question asks for a place or a number and the memory states none. */
 export function hasExpectedValue(match: MemoryMatch, question: QuestionQuery): boolean {
   if (question.expectedValue === 'place') return statesPlace(match, question.lexicon)
-  if (question.expectedValue === 'number') {
-    return getSourceTokens(match).some(({ type }) => type === 'number')
-  }
-  return true
+  return question.expectedValue !== 'number' || statesNumber(match)
+}
+
+export function statesValue(match: MemoryMatch, lexicon: Lexicon): boolean {
+  return statesNumber(match) || getValueFormats(match, lexicon).size > 0
+}
+
+function statesNumber(match: MemoryMatch): boolean {
+  return getSourceTokens(match).some(({ type }) => type === 'number')
 }
 
 function statesPlace(match: MemoryMatch, { placeWords }: Lexicon): boolean {
@@ -38,7 +43,7 @@ function statesPlace(match: MemoryMatch, { placeWords }: Lexicon): boolean {
 }
 
 const VALUE_PATTERN =
-  /[$€£¥#]?[a-z-]*\d(?:[a-z\d]|[-.,:/](?=[a-z\d]))*(?: ?[$€£¥%円元원]| [a-z]+)?/g
+  /[$€£¥#]?(?:[a-z]+[-!#@_]?)?\d(?:[a-z\d]|[-.,:/](?=[a-z\d]))*(?: ?[$€£¥%円元원]| [a-z]+)?/g
 const MIN_DISTINCTIVE_DIGIT_COUNT = 3
 
 /** Returns the formats of the values in a memory: "4417" and "9026" share one, as do two doses. */

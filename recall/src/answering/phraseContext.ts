@@ -66,6 +66,16 @@ export function findQualifiers(match: MemoryMatch, lexicon: Lexicon): Token[] {
   })
 }
 
+/** True for "drill bits" if the query has "drill", and for "garage shelf" if it has "garage code". */
+export function hasOtherHeadNoun(match: MemoryMatch, lexicon: Lexicon): boolean {
+  const direction = getHeadDirection(lexicon)
+  const subjects = match.wordMatches.filter(
+    (wordMatch) => isMatched(wordMatch) && wordMatch.word.role !== 'verb',
+  )
+  const head = subjects.at(direction === 1 ? -1 : 0)
+  return head !== undefined && findAdjacentWord(match, head, direction, lexicon) !== null
+}
+
 /** True if the memory names the query's thing only as a location: "pliers are in the toolbox". */
 export function isLocationOnly(match: MemoryMatch, lexicon: Lexicon): boolean {
   const hits = match.wordMatches
@@ -74,8 +84,12 @@ export function isLocationOnly(match: MemoryMatch, lexicon: Lexicon): boolean {
   return hits.length > 0 && hits.every((hit) => followsPlaceWord(hit, lexicon))
 }
 
-function followsPlaceWord(hit: PassageHit, { placeWords }: Lexicon): boolean {
-  return readPhrase(hit, -1).some(({ term }) => placeWords.has(term))
+function followsPlaceWord(hit: PassageHit, lexicon: Lexicon): boolean {
+  const { placeWords, stopWords } = lexicon
+  const governingToken = readPhrase(hit, -1).find(
+    ({ term }) => placeWords.has(term) || !(stopWords.has(term) || isNameOfThing(term, lexicon)),
+  )
+  return governingToken !== undefined && placeWords.has(governingToken.term)
 }
 
 function getSourceHits({ hits }: WordMatch): PassageHit[] {
@@ -101,11 +115,12 @@ function readPhrase({ passage, startIndex, endIndex }: PassageHit, direction: Di
 export function isNameOfThing(term: string, lexicon: Lexicon): boolean {
   if (/\d/.test(term) || isHiragana(term) || isPastTense(term)) return false
   if (lexicon.particlePattern && term.search(lexicon.particlePattern) === 0) return false
+  const stem = lexicon.stemWord(term)
   return (
     !lexicon.stopWords.has(term) &&
-    !lexicon.changeWords.has(term) &&
+    !lexicon.changeStems.has(stem) &&
     !lexicon.placeWords.has(term) &&
-    !lexicon.optionalStems.has(lexicon.stemWord(term))
+    !lexicon.optionalStems.has(stem)
   )
 }
 

@@ -4,12 +4,12 @@ import { createLookup } from '../ranking/createLookup'
 import {
   compareByRecency,
   compareByScore,
+  isNameMatch,
   matchMemory,
   scoreWordMatches,
   type MemoryMatch,
 } from '../ranking/matchMemory'
 import type { MemoryLookup, TermIndex } from '../termIndex'
-import { isNameField } from '../text/getPassages'
 
 // Memories that are saved within minutes share a topic: a photo of a label, then a note about it.
 const CONTEXT_WINDOW_MS = 5 * 60_000
@@ -52,7 +52,7 @@ function rescoreMatches(matches: MemoryMatch[], dateFilter: DateFilter | null): 
   return timeline
     .map((match, position) => {
       let score = match.score + scoreContext(match, timeline, position)
-      if (matchesName(match)) score *= NAME_FACTOR
+      if (match.wordMatches.some(isNameMatch)) score *= NAME_FACTOR
       if (dateFilter && matchesDateFilter(match.memory, dateFilter)) score *= DATE_FACTOR
       return { ...match, score }
     })
@@ -77,8 +77,4 @@ function scoreContext(match: MemoryMatch, timeline: MemoryMatch[], position: num
       return { word, hits: [], quality: Math.max(quality, ...contextQualities) - quality }
     }),
   )
-}
-
-function matchesName({ wordMatches }: MemoryMatch): boolean {
-  return wordMatches.some(({ hits }) => hits.some(({ passage }) => isNameField(passage.field)))
 }

@@ -3,7 +3,7 @@ import { compareByRecency, compareByScore, type MemoryMatch } from '../ranking/m
 import { isUpdateOf } from './isUpdateOf'
 import { measureCoverage } from './measureCoverage'
 import { hasExpectedValue } from './memoryFeatures'
-import { findQualifiers, isLocationOnly } from './phraseContext'
+import { findQualifiers, hasOtherHeadNoun, isLocationOnly, isMatched } from './phraseContext'
 
 export interface SourceSelection {
   /** The main source first. Empty if no memory answers the question. */
@@ -22,10 +22,7 @@ export function selectSources(matches: MemoryMatch[], question: QuestionQuery): 
   const bestMatches = selectBestMatches(matches, question).sort(compareByRecency)
   switch (question.selection) {
     case 'all':
-      return {
-        sources: bestMatches.sort(compareByScore).slice(0, MAX_SOURCE_COUNT).sort(compareByRecency),
-        earlier: [],
-      }
+      return { sources: selectListedSources(bestMatches, matches), earlier: [] }
     case 'first':
       return { sources: bestMatches.slice(-1), earlier: [] }
     case 'last':
@@ -41,6 +38,18 @@ function selectBestMatches(matches: MemoryMatch[], question: QuestionQuery): Mem
   return matches.filter((_, index) => (coverages[index] ?? 0) >= minCoverage)
 }
 
+/** If some memory answers, those that name the same things with another verb belong to the list. */
+function selectListedSources(bestMatches: MemoryMatch[], matches: MemoryMatch[]): MemoryMatch[] {
+  if (bestMatches.length === 0) return []
+  const otherMatches = matches.filter((match) => {
+    const subjects = match.wordMatches.filter(
+      ({ word }) => word.role === 'subject' || word.role === 'answerType',
+    )
+    return !bestMatches.includes(match) && subjects.length > 1 && subjects.every(isMatched)
+  })
+  return [...bestMatches, ...otherMatches.sort(compareByScore)].slice(0, MAX_SOURCE_COUNT)
+}
+
 function selectCurrentSource(
   bestMatches: MemoryMatch[],
   matches: MemoryMatch[],
@@ -50,6 +59,7 @@ function selectCurrentSource(
     (match) => !isLocationOnly(match, question.lexicon),
     (match) => hasExpectedValue(match, question),
     (match) => findQualifiers(match, question.lexicon).length === 0,
+    (match) => !hasOtherHeadNoun(match, question.lexicon),
   ])
   if (!anchor) return { sources: [], earlier: [] }
 

@@ -13,22 +13,24 @@ const AUXILIARY = '(?:do|does|did|have|has|had|are|were)'
 export const english = createLexicon({
   language: 'en',
   stemWord: stemEnglishWord,
-  stopWords: `${[...stopwords, ...negations].join(' ')} a im ive much many now currently still ever
+  stopWords: `${[...stopwords, ...negations].join(' ')} a im ive whats whos wheres whens hows mine much many now currently still ever
     also else just please usually really exactly actually anything something everything anyone
     someone thing things stuff`,
-  questionWords: 'what whats which who whos whose where wheres when whens why how hows',
+  questionWords: 'what which whose where when why how',
   verbMarkers: 'i we you he she they',
   optionalWords: `put keep leave store stash hide go get take make use find save note write know
-    remember remind tell say mention show need call do end live happen come look like list
+    remember remind tell say mention show need call do end live sit stay belong happen come look like list
     size color colour number name brand type kind sort price cost amount date day time place
     location spot measurement dimension length width height detail info information idea
-    long big wide tall far often current one`,
+    long big wide tall far often current usual normal exact correct one`,
   linkWords: 'of for to the my our',
-  changeWords: `now new moved moving changed switched swapped replaced updated reset instead anymore
-    old longer relocated transferred raised lowered increased decreased reduced rescheduled renewed`,
+  changeWords: `now new moved changed switched swapped replaced updated reset instead anymore
+    old longer relocated transferred raised lowered increased decreased reduced rescheduled renewed
+ shifted upped doubled halved upgraded`,
   placeWords: 'in into inside on onto under behind above below beside by near at to',
   numberPattern: /\b(?:how (?:much|many)|what time|size|number|code|price|cost)\b/,
   ownerPattern: /\bmy (?!.*\w's)/,
+  auxiliaries: 'do does did',
   wherePattern: /\bwheres?\b/,
   firstTimePattern:
     /\b(?:(?:very )?first time|(?<=\b(?:i|we|my|our|the) )first(?! aid| floor| name)|originally|earliest|at first|first(?=\W*$))\b/,

@@ -10,7 +10,7 @@ export const german = createLexicon({
   language: 'de',
   stemWord: (word) => stemmer(word.replace(PARTICIPLE, '$1')).replace(THIRD_PERSON_ENDING, ''),
   stopWords: `${stopwords.join(' ')} unsere unserem unseren unserer beim viele nochmal eigentlich
-    gerade wurde sachen`,
+    gerade fuer ueber wurde sachen`,
   questionWords: 'was welche welcher welches welchen welchem wer wem wen wo wohin wann warum wie',
   optionalWords: `liegen legen stehen stellen stecken verstecken lassen tun getan finden heißen lauten
     brauchen geben gibt machen sagen wissen speichern notieren größe groesse farbe nummer name marke

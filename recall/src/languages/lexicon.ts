@@ -38,12 +38,14 @@ export interface Lexicon {
   questionWords: Set<string>
   /** The word after one is a verb. */
   verbMarkers: Set<string>
+  /** After one of these come a subject and then its verb: "does Noor wear". */
+  auxiliaries: Set<string>
   /** Stems of light verbs and attribute nouns, which a question has and a note leaves out. */
   optionalStems: Set<string>
   /** Words between a noun and its modifier: "key to the shed". */
   linkWords: Set<string>
-  /** Words that mark a note as an update. */
-  changeWords: Set<string>
+  /** Stems of the words that mark a note as an update. */
+  changeStems: Set<string>
   /** Prepositions of place. */
   placeWords: Set<string>
   /** True if a modifier follows its noun, as in "llave del buzón". */
@@ -64,12 +66,12 @@ export interface Lexicon {
   dates?: DateLexicon
 }
 
-type WordListName = 'questionWords' | 'verbMarkers' | 'linkWords' | 'changeWords' | 'placeWords'
+type WordListName = 'questionWords' | 'verbMarkers' | 'auxiliaries' | 'linkWords' | 'placeWords'
 
 /** A lexicon whose word lists are strings of words separated by white space. */
 type LexiconSource = Pick<Lexicon, 'language'> &
-  Partial<Omit<Lexicon, WordListName | 'stopWords' | 'optionalStems'>> &
-  Partial<Record<WordListName | 'stopWords' | 'optionalWords', string>>
+  Partial<Omit<Lexicon, WordListName | 'stopWords' | 'optionalStems' | 'changeStems'>> &
+  Partial<Record<WordListName | 'stopWords' | 'optionalWords' | 'changeWords', string>>
 
 export function createLexicon(source: LexiconSource): Lexicon {
   const { stemWord = (word) => word, stopWords = '', questionWords = '' } = source
@@ -81,9 +83,10 @@ export function createLexicon(source: LexiconSource): Lexicon {
     stopWords: new Set(splitWords(`${stopWords} ${questionWords}`)),
     questionWords: new Set(splitWords(questionWords)),
     verbMarkers: new Set(splitWords(source.verbMarkers)),
+    auxiliaries: new Set(splitWords(source.auxiliaries)),
     optionalStems: new Set(splitWords(source.optionalWords).map(stemWord)),
     linkWords: new Set(splitWords(source.linkWords)),
-    changeWords: new Set(splitWords(source.changeWords)),
+    changeStems: new Set(splitWords(source.changeWords).map(stemWord)),
     placeWords: new Set(splitWords(source.placeWords)),
   }
 }

@@ -1,7 +1,9 @@
 import { WORD_LEXICONS } from '../languages/detectLanguage'
 import { isHiragana } from '../languages/eastAsian'
 import type { Lexicon } from '../languages/lexicon'
+import { isPastTense } from '../languages/stemEnglishWord'
 import { tokenizeText, type Token } from '../text/tokenizeText'
+import { getSpellingSimilarity } from './spelling'
 
 /**
  * How much it matters that a memory lacks the word.
@@ -17,10 +19,16 @@ export interface QueryWord {
   type: 'word' | 'code' | 'character'
   role: WordRole
   isStopWord: boolean
+  isPossessive: boolean
   /** True if the user may still be typing it. */
   isPrefix: boolean
   /** What separates it from the previous content word: nothing, white space, link words or more. */
   link: 'attached' | 'adjacent' | 'linked' | 'none'
+}
+
+interface Neighbors {
+  previous: Token | undefined
+  next: Token | undefined
 }
 
 // Auxiliaries that are also nouns or names: "can opener", "Will".
@@ -35,7 +43,7 @@ export function parseWords(foldedText: string, lexicon: Lexicon): QueryWord[] {
   const hasGrammar = tokens.some(({ term }) => lexicon.stopWords.has(term))
 
   let pendingLink: QueryWord['link'] = 'none'
-  return tokens.map((token, index) => {
+  const words = tokens.map((token, index): QueryWord => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]]
     const gap = foldedText.slice(previous?.end ?? 0, token.start)
     if (/[,.;:!?。、]/.test(gap)) pendingLink = 'none'
@@ -43,16 +51,43 @@ export function parseWords(foldedText: string, lexicon: Lexicon): QueryWord[] {
 
     const isStopWord =
       contentText[token.start] === ' ' ||
-      isJapaneseParticle(token, previous, next) ||
-      isGrammarWord(token, previous, next, lexicon)
+      isJapaneseParticle(token, { previous, next }) ||
+      isGrammarWord(token, { previous, next }, lexicon)
     const isLinkWord = lexicon.linkWords.has(token.term)
     if (!isStopWord) pendingLink = 'adjacent'
     else pendingLink = isLinkWord && pendingLink !== 'none' ? 'linked' : 'none'
 
     const type = token.type === 'number' ? 'code' : token.type
-    const role = getRole(token, previous, lexicon, hasGrammar)
-    return { text: token.term, type, role, isStopWord, isPrefix: false, link }
+    const role = getRole(token, { previous, next }, lexicon, hasGrammar)
+    return {
+      text: token.term,
+      type,
+      role,
+      isStopWord,
+      isPrefix: false,
+      isPossessive: token.isPossessive,
+      link,
+    }
   })
+  const verb = findMainVerb(words, lexicon)
+  return words.map((word) => (word === verb ? { ...word, role: 'verb' } : word))
+}
+
+/** Finds "wear" in "does Noor wear": the last word of the phrase after an auxiliary. */
+function findMainVerb(
+  words: QueryWord[],
+  { auxiliaries, verbMarkers }: Lexicon,
+): QueryWord | undefined {
+  const auxiliaryIndex = words.findIndex((word) => auxiliaries.has(word.text))
+  if (auxiliaryIndex === -1 || verbMarkers.has(words[auxiliaryIndex + 1]?.text ?? ''))
+    return undefined
+
+  const [, ...rest] = words.slice(auxiliaryIndex).filter((word) => !word.isStopWord)
+  const endIndex = rest.findIndex((word) => word.link !== 'adjacent')
+  const phrase = endIndex === -1 ? rest : rest.slice(0, endIndex)
+  return phrase.every((word) => word.role === 'subject' && word.type === 'word')
+    ? phrase.at(-1)
+    : undefined
 }
 
 /** Joins each run of tokens that has a digit and no white space into one `number` token. */
@@ -77,15 +112,14 @@ function joinCodeTokens(tokens: Token[], text: string): Token[] {
 }
 
 /** A lone hiragana between other scripts is a particle or an inflection. */
-function isJapaneseParticle(token: Token, previous?: Token, next?: Token): boolean {
+function isJapaneseParticle(token: Token, { previous, next }: Neighbors): boolean {
   const neighbors = `${previous?.term ?? ''}${next?.term ?? ''}`
   return isHiragana(token.term) && !isHiragana(neighbors)
 }
 
 function isGrammarWord(
   { term }: Token,
-  previous: Token | undefined,
-  next: Token | undefined,
+  { previous, next }: Neighbors,
   { stopWords, questionWords, verbMarkers }: Lexicon,
 ): boolean {
   if (!stopWords.has(term)) return false
@@ -98,16 +132,24 @@ function isGrammarWord(
   )
 }
 
+function isMisspelledQuestionWord(term: string, { questionWords }: Lexicon): boolean {
+  return [...questionWords].some((questionWord) => getSpellingSimilarity(term, questionWord) > 0)
+}
+
 function getRole(
   { type, term }: Token,
-  previous: Token | undefined,
+  { previous, next }: Neighbors,
   lexicon: Lexicon,
   hasGrammar: boolean,
 ): WordRole {
   if (type === 'number') return 'subject'
   if (lexicon.optionalStems.has(lexicon.stemWord(term)) || isHiragana(term)) return 'optional'
+  if (!previous && isMisspelledQuestionWord(term, lexicon)) return 'optional'
   // Without grammar words the language is a guess, and `term` may be a stop word of another one.
   if (!hasGrammar && WORD_LEXICONS.some(({ stopWords }) => stopWords.has(term))) return 'optional'
-  if (lexicon.questionWords.has(previous?.term ?? '')) return 'answerType'
+  // "What's" is followed by the subject.
+  if (previous && lexicon.questionWords.has(previous.term) && !previous.isPossessive)
+    return 'answerType'
+  if (!next && previous && isPastTense(term)) return 'verb'
   return lexicon.verbMarkers.has(previous?.term ?? '') ? 'verb' : 'subject'
 }

@@ -54,6 +54,19 @@ function getSubstitutionCost(first: string, second: string): number {
   return VOWELS.includes(first) && VOWELS.includes(second) ? TYPICAL_EDIT_COST : OTHER_EDIT_COST
 }
 
+// It has no vowel after its first letter, or starts with consonants that start no word.
+const ABBREVIATION = /^(?:[a-z][b-df-hj-np-tv-xz]{1,4}|[b-df-hj-np-rtv-z][bcdfgkmpqtv][a-z]{1,4})$/
+
+/** True if one word is an unpronounceable contraction of the other: "appt" and "appointment". */
+export function isAbbreviationPair(first: string, second: string): boolean {
+  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first]
+  return (
+    ABBREVIATION.test(shorter) &&
+    !/\d/.test(longer) &&
+    new RegExp(`^${[...shorter].join('.*')}`).test(longer)
+  )
+}
+
 export function getSharedPrefix(first: string, second: string): string {
   let prefix = ''
   for (const letter of first) {

@@ -19,7 +19,7 @@ const MIN_COMPOUND_PART_LENGTH = 4
 
 /** Returns the lookup for the spellings, inflections and completions of `word`. */
 export function planVariantLookup(word: QueryWord, lexicon: Lexicon): VocabularyLookup {
-  const forms = [...getSpellings(word.text), ...getIrregularForms(word.text)]
+  const forms = getForms(word.text)
   const prefixes = forms
     .filter((form) => form.length >= MIN_STEM_LENGTH)
     .map((form) => {
@@ -31,7 +31,7 @@ export function planVariantLookup(word: QueryWord, lexicon: Lexicon): Vocabulary
     })
   if (word.isPrefix) prefixes.push(word.text)
   if (lexicon.hasClosedCompounds && word.text.length >= MIN_COMPOUND_PART_LENGTH) {
-    prefixes.push(createSuffixTerm(word.text))
+    prefixes.push(...getSpellings(word.text).map(createSuffixTerm))
   }
   return { terms: forms, prefixes, misspellings: [] }
 }
@@ -42,12 +42,11 @@ export function findVariants(
   vocabulary: Vocabulary,
 ): QualityByTerm {
   const spellings = getSpellings(word.text)
-  const stems = spellings.map((spelling) => lexicon.stemWord(spelling))
+  const stems = getForms(word.text).map((form) => lexicon.stemWord(form))
   const { terms, prefixes } = planVariantLookup(word, lexicon)
 
-  const variants: QualityByTerm = lexicon.hasClosedCompounds
-    ? findCompounds(word.text, vocabulary)
-    : new Map()
+  const compoundParts = lexicon.hasClosedCompounds ? spellings : []
+  const variants = new Map(compoundParts.flatMap((part) => [...findCompounds(part, vocabulary)]))
   for (const term of vocabulary.keys()) {
     if (!terms.includes(term) && !prefixes.some((prefix) => term.startsWith(prefix))) continue
     if (spellings.includes(term)) variants.set(term, 1)
@@ -115,6 +114,12 @@ function findCompounds(part: string, vocabulary: Vocabulary): QualityByTerm {
     if (term.startsWith(suffixTerm)) compounds.set(parseSuffixTerm(term), APPROXIMATE_QUALITY)
   }
   return compounds
+}
+
+/** Stemmers other than the English one keep the genitive or plural of a name: "Omas". */
+function getForms(text: string): string[] {
+  const baseForm = text.replace(/(?<=..[aio])s$/, '')
+  return [...new Set([...getSpellings(text), baseForm, ...getIrregularForms(text)])]
 }
 
 /** An umlaut is typed as "oe" on a keyboard without it, and is indexed as "o". */

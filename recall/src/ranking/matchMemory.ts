@@ -1,6 +1,7 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { getMemoryTime } from '../dates/getMemoryTime'
 import type { ResolvedWord } from '../query/resolveQuery'
+import { isAbbreviationPair } from '../query/spelling'
 import { getPassages, isSourceField, type Passage } from '../text/getPassages'
 import { findHits, type Hit } from './findHits'
 
@@ -21,6 +22,7 @@ export interface MemoryMatch {
 }
 
 const OPTIONAL_WORD_FACTOR = 0.4
+const ABBREVIATION_QUALITY = 0.8
 const PHRASE_BONUS = 0.15
 const TYPICAL_TOKEN_COUNT = 20
 const LENGTH_PENALTY = 0.1
@@ -38,16 +40,38 @@ export function matchMemory(memory: Memory, words: ResolvedWord[]): MemoryMatch 
 }
 
 export function matchWords(passages: Passage[], words: ResolvedWord[]): WordMatch[] {
-  return words.map((word) => {
-    const match: WordMatch = { word, hits: [], quality: 0 }
-    for (const passage of passages) {
-      for (const hit of findHits(word, passage.tokens)) {
-        match.hits.push({ ...hit, passage })
-        match.quality = Math.max(match.quality, hit.quality)
-      }
-    }
-    return match
+  const hitLists = words.map((word) =>
+    passages.flatMap((passage) =>
+      findHits(word, passage.tokens).map((hit) => ({ ...hit, passage })),
+    ),
+  )
+  return words.map((word, index) => {
+    const directHits = hitLists[index] ?? []
+    const hits =
+      directHits.length > 0 ? directHits : findAbbreviationHits(word, hitLists[index - 1] ?? [])
+    return { word, hits, quality: Math.max(0, ...hits.map((hit) => hit.quality)) }
   })
+}
+
+/** An abbreviation counts only right after the previous query word: "wifi pw". */
+function findAbbreviationHits(
+  word: ResolvedWord,
+  previousHits: WordMatch['hits'],
+): WordMatch['hits'] {
+  return previousHits
+    .filter(({ passage, endIndex }) =>
+      isAbbreviationPair(word.text, passage.tokens[endIndex]?.term ?? ''),
+    )
+    .map(({ passage, endIndex }) => ({
+      passage,
+      startIndex: endIndex,
+      endIndex: endIndex + 1,
+      quality: ABBREVIATION_QUALITY,
+    }))
+}
+
+export function isNameMatch({ hits }: WordMatch): boolean {
+  return hits.some(({ passage }) => passage.field === 'personName' || passage.field === 'placeName')
 }
 
 export function scoreWordMatches(wordMatches: WordMatch[]): number {

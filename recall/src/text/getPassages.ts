@@ -25,10 +25,6 @@ export function getPassages(memory: MemoryContent): Passage[] {
   return passages
 }
 
-export function isNameField(field: SearchableField): boolean {
-  return field === 'personName' || field === 'placeName'
-}
-
 /** False for the fields that a model may have written. */
 export function isSourceField(field: SearchableField): boolean {
   return field !== 'aiSummary' && field !== 'tags'

@@ -38,7 +38,7 @@ export async function generateAnswer(
   if (!mainSource) return NOT_FOUND_ANSWER
   if (isReplaced(mainSource, recallResult)) return quoteAnswer(recallResult, question.text)
 
-  const earlier = mainSource === recallResult.sources[0] ? recallResult.earlier : []
+  const earlier = mainSource.id === recallResult.sources[0]?.id ? recallResult.earlier : []
   const quotedAnswer = quoteAnswer({ sources, earlier }, question.text)
   const isUsable = reply.answer !== '' && isAnswerSupported(reply.answer, sources, question)
   return isUsable
@@ -49,7 +49,7 @@ export async function generateAnswer(
 /** A model may overrule an inferred update, but not one that the user declared. */
 function isReplaced(memory: Memory, { sources, earlier }: RecallResult): boolean {
   return (
-    earlier.includes(memory) &&
+    includesMemory(earlier, memory) &&
     [...sources, ...earlier].some(({ replacesId }) => replacesId === memory.id)
   )
 }
@@ -62,6 +62,10 @@ function createCandidate(memory: Memory, recallResult: RecallResult): AskCandida
 }
 
 function getRelevance(memory: Memory, { sources, earlier }: RecallResult): CandidateRelevance {
-  if (sources.includes(memory)) return 'answer'
-  return earlier.includes(memory) ? 'superseded' : 'related'
+  if (includesMemory(sources, memory)) return 'answer'
+  return includesMemory(earlier, memory) ? 'superseded' : 'related'
+}
+
+function includesMemory(memories: Memory[], { id }: Memory): boolean {
+  return memories.some((memory) => memory.id === id)
 }
