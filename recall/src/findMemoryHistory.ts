@@ -1,12 +1,20 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { followReplacements } from './answering/followReplacements'
+import { isUpdateOf, measureOverlap } from './answering/isUpdateOf'
+import { hasChangeWord, hasSameValueFormat } from './answering/memoryFeatures'
 import { parseTopic } from './answering/parseTopic'
+import { hasOtherHeadNoun, isFollowedByPlace, isMatched } from './answering/phraseContext'
 import { retrieveMatches } from './answering/retrieveMatches'
-import { findVersions } from './answering/selectSources'
 import { getMemoryTime } from './dates/getMemoryTime'
-import { parseQuestion } from './query/parseQuery'
-import { resolveQuery } from './query/resolveQuery'
-import { compareByScore, matchMemory } from './ranking/matchMemory'
+import type { Lexicon } from './languages/lexicon'
+import { parseQuestion, type QuestionQuery } from './query/parseQuery'
+import { getWordShare, resolveQuery } from './query/resolveQuery'
+import {
+  compareByRecency,
+  compareByScore,
+  matchMemory,
+  type MemoryMatch,
+} from './ranking/matchMemory'
 import type { TermIndex } from './termIndex'
 
 /** The other memories about the same thing. Both lists are newest first. */
@@ -16,6 +24,7 @@ export interface MemoryHistory {
 }
 
 const MAX_PREDECESSOR_COUNT = 4
+const MAX_RARE_SHARING_COUNT = 4
 
 export async function findMemoryHistory(
   index: TermIndex,
@@ -53,7 +62,39 @@ async function findTopicVersions(index: TermIndex, memory: Memory): Promise<Memo
 
   const query = await resolveQuery(index, topic)
   const anchor = matchMemory(memory, query.words)
-  const matches = await retrieveMatches(index, query, 'current', null)
-  const otherMatches = matches.filter((match) => match.memory.id !== memory.id)
-  return findVersions(anchor, [anchor, ...otherMatches], topic).map((match) => match.memory)
+  const others = (await retrieveMatches(index, query, 'current', null)).filter(
+    (match) => match.memory.id !== memory.id,
+  )
+  const matches = [anchor, ...others]
+  const question: QuestionQuery = {
+    ...topic,
+    expectedValue: isFollowedByPlace(anchor, topic.lexicon) ? 'place' : null,
+  }
+  const versions = others.filter((other) => {
+    const [newer, older] = compareByRecency(other, anchor) < 0 ? [other, anchor] : [anchor, other]
+    return (
+      older.wordMatches.every(isMatched) &&
+      isUpdateOf(newer, older, question, matches) &&
+      isCorroborated(newer, older, topic.lexicon, matches)
+    )
+  })
+  return [memory, ...versions.map((match) => match.memory)]
+}
+
+/** A topic is only a guess at the question, so an update needs more evidence than it does in Ask. */
+function isCorroborated(
+  newer: MemoryMatch,
+  older: MemoryMatch,
+  lexicon: Lexicon,
+  matches: MemoryMatch[],
+): boolean {
+  const { sharedWords, sharedRatio, sharingCount } = measureOverlap(newer, older, matches)
+  const sharedWordCount = sharedWords.reduce((sum, word) => sum + getWordShare(word), 0)
+  const isAnnounced = hasChangeWord(newer, lexicon)
+  if (sharedWordCount > 1 && (sharedRatio === 1 || isAnnounced)) return true
+  if (isFollowedByPlace(older, lexicon) && isFollowedByPlace(newer, lexicon)) return true
+  if (sharingCount > MAX_RARE_SHARING_COUNT) return false
+  return (
+    hasSameValueFormat(newer, older, lexicon) || (isAnnounced && !hasOtherHeadNoun(newer, lexicon))
+  )
 }

@@ -55,11 +55,10 @@ async function findMatchingMemories(
 ): Promise<RecallResult> {
   const question = parseQuestion(text, getLocalDate(now, timeZone))
   if (!question.dateRange) return matchQuestion(index, question, timeZone)
-  if (question.words.every((word) => word.role === 'optional')) {
-    return listPeriod(index, question.dateRange, timeZone)
-  }
 
-  const result = await matchQuestion(index, question, timeZone)
+  const result = question.words.every((word) => word.role === 'optional')
+    ? await listPeriod(index, question.dateRange, timeZone)
+    : await matchQuestion(index, question, timeZone)
   if (result.sources.length > 0) return result
   // The date may be in the text of a memory: "what is due on 20 January?"
   const undatedResult = await matchQuestion(index, parseQuestion(text, null), timeZone)

@@ -1,31 +1,55 @@
 import type { Lexicon } from '../languages/lexicon'
 import type { QuestionQuery } from '../query/parseQuery'
+import type { ResolvedWord } from '../query/resolveQuery'
 import { isNameMatch, type MemoryMatch } from '../ranking/matchMemory'
+import { foldText } from '../text/foldText'
 import type { Token } from '../text/tokenizeText'
 import {
   getSourceTokens,
-  getValueFormats,
   hasChangeWord,
   hasExpectedValue,
+  hasSameValueFormat,
   statesValue,
 } from './memoryFeatures'
 import { findQualifiers, hasOtherHeadNoun, isLocationOnly, isMatched } from './phraseContext'
 
 /** Points for and against the newer memory being about the same thing. */
 const EVIDENCE = {
-  /** Multiplied by the share of the question's words that the newer memory repeats. */
+  /** Multiplied by `sharedRatio`. */
   sharedWords: 2,
   allWordsShared: 0.5,
-  /** For shared words that no other memory has. It falls with each memory that has them too. */
+  /** For shared words that at most one other memory has. It turns negative for common words. */
   rareWords: 1,
   changeWord: 1,
   sameValueFormat: 1,
   /** The question asks for a place or a number, and the memory states one. */
   expectedValue: 0.5,
-  addedQualifier: -1.5,
-  otherHeadNoun: -0.75,
+  addedQualifier: -2,
+  otherHeadNoun: -1.25,
 }
 const MIN_EVIDENCE = 2.25
+
+/** What two memories have in common, among the words of a question. */
+interface Overlap {
+  sharedWords: ResolvedWord[]
+  /** The share of the older memory's question words that the newer one repeats. */
+  sharedRatio: number
+  /** The number of retrieved memories that have all of `sharedWords`, these two included. */
+  sharingCount: number
+}
+
+export function measureOverlap(
+  newer: MemoryMatch,
+  older: MemoryMatch,
+  matches: MemoryMatch[],
+): Overlap {
+  const olderWords = getMatchedWords(older).filter((word) => word.role !== 'optional')
+  const sharedWords = getMatchedWords(newer).filter((word) => olderWords.includes(word))
+  const sharingCount = matches.filter(({ wordMatches }) =>
+    wordMatches.every((wordMatch) => isMatched(wordMatch) || !sharedWords.includes(wordMatch.word)),
+  ).length
+  return { sharedWords, sharedRatio: sharedWords.length / olderWords.length, sharingCount }
+}
 
 /**
  * Judges whether `newer` states a later location or value of the thing that `older` is about. Both
@@ -37,38 +61,30 @@ export function isUpdateOf(
   question: QuestionQuery,
   matches: MemoryMatch[],
 ): boolean {
-  const { lexicon } = question
-  const olderIndexes = getMatchedIndexes(older)
-  const sharedIndexes = olderIndexes.filter((index) => isMatched(newer.wordMatches[index]))
-  if (sharedIndexes.length === 0 || isAnotherThing(newer, older, question)) return false
-
-  const sharedRatio = sumWeights(older, sharedIndexes) / sumWeights(older, olderIndexes)
-  if (sharedRatio < 1 && !canBePartialUpdate(newer, older, question)) return false
-
-  const sharingCount = matches.filter(({ wordMatches }) =>
-    sharedIndexes.every((index) => isMatched(wordMatches[index])),
-  ).length
-  const olderFormats = getValueFormats(older, lexicon)
-  const hasSameFormat = [...getValueFormats(newer, lexicon)].some((format) =>
-    olderFormats.has(format),
-  )
+  const { lexicon, expectedValue } = question
+  const overlap = measureOverlap(newer, older, matches)
+  const { sharedWords, sharedRatio, sharingCount } = overlap
+  if (sharedWords.length === 0) return false
 
   let evidence = EVIDENCE.sharedWords * sharedRatio
   if (sharedRatio === 1) evidence += EVIDENCE.allWordsShared
   else evidence += EVIDENCE.rareWords * Math.min(1, 2 - Math.log2(sharingCount - 1))
+  if (evidence <= 0 || isAnotherThing(newer, older, question)) return false
+  if (sharedRatio < 1 && !canBePartialUpdate(newer, older, question, overlap)) return false
+
   if (hasChangeWord(newer, lexicon)) evidence += EVIDENCE.changeWord
-  if (hasSameFormat) evidence += EVIDENCE.sameValueFormat
-  if (question.expectedValue && hasExpectedValue(newer, question)) {
-    evidence += EVIDENCE.expectedValue
-  }
+  if (expectedValue && hasExpectedValue(newer, question)) evidence += EVIDENCE.expectedValue
   if (findOwnQualifiers(newer, older, lexicon).length > 0) evidence += EVIDENCE.addedQualifier
-  if (hasOtherHeadNoun(newer, lexicon)) evidence += EVIDENCE.otherHeadNoun
+  // Before a value of the same format, another head noun is a synonym: "PIN" for "passcode".
+  if (hasSameValueFormat(newer, older, lexicon)) evidence += EVIDENCE.sameValueFormat
+  else if (hasOtherHeadNoun(newer, lexicon)) evidence += EVIDENCE.otherHeadNoun
   return evidence >= MIN_EVIDENCE
 }
 
 function isAnotherThing(newer: MemoryMatch, older: MemoryMatch, question: QuestionQuery): boolean {
   const { lexicon } = question
   if (hasExpectedValue(newer, question) !== hasExpectedValue(older, question)) return true
+  if (!isSamePerson(newer, older)) return true
   const hasOtherRole = isLocationOnly(newer, lexicon) !== isLocationOnly(older, lexicon)
   if (hasOtherRole && question.expectedValue === 'place') return true
 
@@ -76,6 +92,13 @@ function isAnotherThing(newer: MemoryMatch, older: MemoryMatch, question: Questi
   const olderQualifiers = findOwnQualifiers(older, newer, lexicon)
   if ([...newerQualifiers, ...olderQualifiers].some((token) => token.isPossessive)) return true
   return newerQualifiers.length > 0 && olderQualifiers.length > 0
+}
+
+/** True too if a name is missing, or is a part of the other. */
+function isSamePerson(newer: MemoryMatch, older: MemoryMatch): boolean {
+  const newerName = foldText(newer.memory.personName ?? '')
+  const olderName = foldText(older.memory.personName ?? '')
+  return newerName.includes(olderName) || olderName.includes(newerName)
 }
 
 /** Returns the qualifiers of `match` that `other` does not mention. */
@@ -86,28 +109,24 @@ function findOwnQualifiers(match: MemoryMatch, other: MemoryMatch, lexicon: Lexi
   )
 }
 
-/** False if the newer memory repeats only a part of the question and has nothing to replace with. */
+/** A memory that repeats only a part of the question must still name the thing and a new value. */
 function canBePartialUpdate(
   newer: MemoryMatch,
   older: MemoryMatch,
-  question: QuestionQuery,
+  { lexicon, expectedValue }: QuestionQuery,
+  { sharedWords, sharedRatio }: Overlap,
 ): boolean {
-  const keepsNames = older.wordMatches.every(
-    (wordMatch, index) => !isNameMatch(wordMatch) || isMatched(newer.wordMatches[index]),
-  )
-  if (!keepsNames) return false
-  return (
-    question.expectedValue === 'place' ||
-    statesValue(newer, question.lexicon) === statesValue(older, question.lexicon)
-  )
+  const keepsNames = older.wordMatches
+    .filter(isNameMatch)
+    .every(({ word }) => sharedWords.includes(word))
+  const subjects = getMatchedWords(older).filter((word) => word.role === 'subject')
+  if (!keepsNames || !subjects.some((word) => sharedWords.includes(word))) return false
+  if (expectedValue !== 'place') return statesValue(newer, lexicon) === statesValue(older, lexicon)
+
+  const headNoun = subjects.at(lexicon.isHeadInitial ? 0 : -1)
+  return sharedRatio >= 0.5 || sharedWords.some((word) => word === headNoun)
 }
 
-function getMatchedIndexes({ wordMatches }: MemoryMatch): number[] {
-  return wordMatches.flatMap((wordMatch, index) =>
-    isMatched(wordMatch) && wordMatch.word.role !== 'optional' ? [index] : [],
-  )
-}
-
-function sumWeights({ wordMatches }: MemoryMatch, indexes: number[]): number {
-  return indexes.reduce((sum, index) => sum + (wordMatches[index]?.word.weight ?? 0), 0)
+function getMatchedWords({ wordMatches }: MemoryMatch): ResolvedWord[] {
+  return wordMatches.filter(isMatched).map(({ word }) => word)
 }

@@ -15,11 +15,11 @@ import {
 // A word that other memories use is the user's own wording, so its absence says more.
 const MISSING_FACTORS: Record<WordRole, { known: number; unknown: number }> = {
   subject: { known: 1, unknown: 1 },
-  verb: { known: 0.8, unknown: 0.4 },
+  verb: { known: 0.7, unknown: 0.4 },
   answerType: { known: 0.8, unknown: 0.4 },
   optional: { known: 0.1, unknown: 0.1 },
 }
-const MISSING_MODIFIER_FACTOR = 1.6
+const MISSING_DECISIVE_WORD_FACTOR = 1.6
 const MATCHED_OPTIONAL_FACTOR = 0.4
 const MATCHED_NAME_FACTOR = 1.7
 const IDENTIFIER_FACTOR = 4
@@ -34,7 +34,7 @@ export function measureCoverage(match: MemoryMatch, question: QuestionQuery): nu
   match.wordMatches.forEach((wordMatch, wordIndex) => {
     const { word } = wordMatch
     const quality = wordMatch.quality >= INFLECTION_QUALITY ? 1 : wordMatch.quality
-    matchedWeight += word.weight * quality * getMatchedFactor(wordMatch)
+    matchedWeight += word.weight * quality * getMatchedFactor(match, wordMatch)
     missingWeight += word.weight * (1 - quality) * getMissingFactor(match, wordIndex, question)
   })
   return matchedWeight / (matchedWeight + missingWeight)
@@ -69,23 +69,48 @@ function findHeadOfMissingModifier(
   return isMatched(head) ? head : undefined
 }
 
-function getMatchedFactor(wordMatch: WordMatch): number {
+function getMatchedFactor(match: MemoryMatch, wordMatch: WordMatch): number {
   if (isIdentifier(wordMatch)) return IDENTIFIER_FACTOR
   if (wordMatch.word.role === 'optional') return MATCHED_OPTIONAL_FACTOR
-  return isNameMatch(wordMatch) ? MATCHED_NAME_FACTOR : 1
+  return isNameOfMemory(match, wordMatch) ? MATCHED_NAME_FACTOR : 1
+}
+
+/** One word of a longer place name is often an ordinary noun: "garden" in "Covent Garden". */
+function isNameOfMemory({ wordMatches }: MemoryMatch, wordMatch: WordMatch): boolean {
+  return (
+    isNameMatch(wordMatch) &&
+    (wordMatches.filter(isNameMatch).length > 1 ||
+      wordMatch.hits.every(
+        ({ passage }) => passage.field !== 'placeName' || passage.tokens.length === 1,
+      ))
+  )
 }
 
 function getMissingFactor(match: MemoryMatch, wordIndex: number, question: QuestionQuery): number {
   const wordMatch = match.wordMatches[wordIndex]
   if (!wordMatch) return 0
   if (isIdentifier(wordMatch)) return IDENTIFIER_FACTOR
-  if (findHeadOfMissingModifier(match, wordIndex, question)) return MISSING_MODIFIER_FACTOR
+  if (findHeadOfMissingModifier(match, wordIndex, question)) return MISSING_DECISIVE_WORD_FACTOR
   const { role, memoryCount } = wordMatch.word
-  const isPossession = role === 'subject' && match.wordMatches[wordIndex - 1]?.word.isPossessive
+  const isOtherThing = role === 'subject' && isMissingHeadNoun(match, wordIndex, question)
   // In "what did I lend Noor?", only the verb says what is asked.
   const isListedVerb = role === 'verb' && memoryCount > 1 && question.selection === 'all'
-  if (isPossession || isListedVerb) return MISSING_MODIFIER_FACTOR
+  if (isOtherThing || isListedVerb) return MISSING_DECISIVE_WORD_FACTOR
   return MISSING_FACTORS[role][memoryCount > 0 ? 'known' : 'unknown']
+}
+
+/** True for "key" in "Noor's key", and in "boat key" if the memory has "boat trailer". */
+function isMissingHeadNoun(
+  match: MemoryMatch,
+  wordIndex: number,
+  { lexicon }: QuestionQuery,
+): boolean {
+  const modifier = getPhraseNeighbor(match, wordIndex, getModifierDirection(lexicon))
+  if (!modifier) return false
+  return (
+    modifier.word.isPossessive ||
+    findAdjacentWord(match, modifier, getHeadDirection(lexicon), lexicon) !== null
+  )
 }
 
 function isIdentifier({ word }: WordMatch): boolean {

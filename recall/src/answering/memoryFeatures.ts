@@ -42,12 +42,21 @@ function statesPlace(match: MemoryMatch, { placeWords }: Lexicon): boolean {
   )
 }
 
+export function hasSameValueFormat(
+  first: MemoryMatch,
+  second: MemoryMatch,
+  lexicon: Lexicon,
+): boolean {
+  const firstFormats = getValueFormats(first, lexicon)
+  return [...getValueFormats(second, lexicon)].some((format) => firstFormats.has(format))
+}
+
 const VALUE_PATTERN =
   /[$€£¥#]?(?:[a-z]+[-!#@_]?)?\d(?:[a-z\d]|[-.,:/](?=[a-z\d]))*(?: ?[$€£¥%円元원]| [a-z]+)?/g
 const MIN_DISTINCTIVE_DIGIT_COUNT = 3
 
 /** Returns the formats of the values in a memory: "4417" and "9026" share one, as do two doses. */
-export function getValueFormats(match: MemoryMatch, lexicon: Lexicon): Set<string> {
+function getValueFormats(match: MemoryMatch, lexicon: Lexicon): Set<string> {
   const text = foldText(
     getSourcePassages(match)
       .map((passage) => passage.text)

@@ -20,14 +20,12 @@ export function parseTopic(text: string): QuestionQuery {
     if (namesThing) topicWords.push({ ...word, role: 'subject' })
   }
 
-  const statesPlace = words.some((word) => lexicon.placeWords.has(word.text))
-  const statesNumber = words.some((word) => word.type === 'code')
   return {
     lexicon,
     words: topicWords.slice(0, MAX_TOPIC_WORD_COUNT),
     dateRange: null,
     selection: 'current',
-    expectedValue: statesPlace && !statesNumber ? 'place' : null,
+    expectedValue: null,
     isAboutUser: false,
   }
 }

@@ -61,7 +61,8 @@ export function findQualifiers(match: MemoryMatch, lexicon: Lexicon): Token[] {
   const direction = getModifierDirection(lexicon)
   return match.wordMatches.flatMap((wordMatch, wordIndex) => {
     if (!isMatched(wordMatch) || wordMatch.word.role !== 'subject') return []
-    if (isMatched(getPhraseNeighbor(match, wordIndex, direction))) return []
+    const modifier = getPhraseNeighbor(match, wordIndex, direction)
+    if (modifier?.word.role === 'subject' && isMatched(modifier)) return []
     return findAdjacentWord(match, wordMatch, direction, lexicon) ?? []
   })
 }
@@ -90,6 +91,20 @@ function followsPlaceWord(hit: PassageHit, lexicon: Lexicon): boolean {
     ({ term }) => placeWords.has(term) || !(stopWords.has(term) || isNameOfThing(term, lexicon)),
   )
   return governingToken !== undefined && placeWords.has(governingToken.term)
+}
+
+/** True if a place follows the query's thing directly: "the passport is now in the safe". */
+export function isFollowedByPlace(match: MemoryMatch, lexicon: Lexicon): boolean {
+  const lastMatch = match.wordMatches.at(-1)
+  return (
+    lastMatch !== undefined &&
+    getSourceHits(lastMatch).some((hit) => {
+      const token = readPhrase(hit, 1).find(
+        ({ term }) => lexicon.placeWords.has(term) || isNameOfThing(term, lexicon),
+      )
+      return token !== undefined && lexicon.placeWords.has(token.term)
+    })
+  )
 }
 
 function getSourceHits({ hits }: WordMatch): PassageHit[] {

@@ -79,7 +79,7 @@ function applyPreferences(
 }
 
 /** Returns `anchor` and the other memories about the same thing, newest first. */
-export function findVersions(
+function findVersions(
   anchor: MemoryMatch,
   matches: MemoryMatch[],
   question: QuestionQuery,

@@ -95,7 +95,7 @@ export function resolveWords(
 }
 
 /** A word has about two Han or Hangul characters, or four of the other unspaced scripts. */
-function getWordShare({ type, text }: QueryWord): number {
+export function getWordShare({ type, text }: QueryWord): number {
   if (type !== 'character') return 1
   return text >= '\u3400' ? 0.5 : 0.25
 }

@@ -6,7 +6,7 @@ const MIN_TWO_TYPO_WORD_LENGTH = 7
 // often turn one real word into another: "chess" and "chest".
 const TYPICAL_EDIT_COST = 1
 const OTHER_EDIT_COST = 1.7
-const MAX_COST_PER_LETTER = 0.345
+const MAX_COST_PER_LETTER = 0.335
 
 export function getMaxEditDistance(word: string): number {
   if (word.length < MIN_TYPO_WORD_LENGTH) return 0

@@ -1,0 +1,252 @@
+import { randomUUID } from 'node:crypto'
+import { findMemoryHistory } from '@memory-companion/recall/findMemoryHistory'
+import { recallMemories } from '@memory-companion/recall/recallMemories'
+import { describe, expect, test } from 'vitest'
+import { buildMemories, createSqliteIndex, type MemoryInput } from './createSqliteIndex'
+
+const getTexts = (memories: { text: string | null }[]) => memories.map((memory) => memory.text)
+
+async function recallTexts(text: string, memories: MemoryInput[], timeZone = 'UTC') {
+  const index = await createSqliteIndex(buildMemories(...memories))
+  const now = new Date('2027-01-07T12:00:00Z')
+  const { candidates, sources, earlier } = await recallMemories(index, { text, now, timeZone })
+  return {
+    candidates: getTexts(candidates),
+    sources: getTexts(sources),
+    earlier: getTexts(earlier),
+  }
+}
+
+test.each([
+  ['Where did I put the garage remote?', 'Garage remote in blue drawer'],
+  ['What colour is the hallway?', 'Hallway is Egyptian Cotton'],
+  ['wher is the extention lead', 'Extension lead behind the TV'],
+  ['Who rang from 07700900461?', 'Electrician 07700 900461'],
+  ['Where is my will?', 'Will is at the solicitor'],
+  ['¿Dónde dejé los pasaportes?', 'Pasaporte en la maleta gris'],
+  ['Wo ist der Schluessel fuer den Keller?', 'Kellerschlüssel hängt neben der Tür'],
+  ['À qui ai-je prêté la perceuse ?', 'Perceuse prêtée à Mathieu'],
+  ['Gdzie jest ładowarka?', 'Ładowarkę zostawiłem w biurze'],
+  ['备用钥匙在哪里', '备用钥匙放在鞋柜第二层'],
+  ['保険証はどこにしまった？', '保険証は青いファイルの中'],
+  ['여권 어디에 뒀지?', '여권은 안방 서랍에 있음'],
+])('answers "%s"', async (question, text) => {
+  expect((await recallTexts(question, [text, 'Tent pegs in the loft'])).sources).toEqual([text])
+})
+
+test.each([
+  ['Where is the shed key?', 'Mailbox key in the clay bowl'],
+  ["What's Noor's winter coat size?", 'Ilse winter coat size 38'],
+  ['Where did I plant the mango?', 'Planted a lemon tree by the tank'],
+  ['Whose number is 07700900416?', 'Electrician number 07700 900461'],
+  ['Where is the chess?', 'Blankets in the chest'],
+  ['¿Cuál es la contraseña del banco?', 'Contraseña del portal: 8841'],
+  ['信箱钥匙在哪里', '备用钥匙放在鞋柜第二层'],
+])('rejects the near miss for "%s"', async (question, text) => {
+  expect((await recallTexts(question, [text])).sources).toEqual([])
+})
+
+test('answers from the name field', async () => {
+  const memories = [{ text: 'Two dachshunds', personName: 'Anouk Peeters' }, 'Tent pegs']
+
+  expect((await recallTexts('What do I know about Anouk?', memories)).sources).toEqual([
+    'Two dachshunds',
+  ])
+})
+
+test('cites every memory that answers a question for a list', async () => {
+  const memories = ['Lent Dev the drill', 'Lent Noor the tent', 'Lent Dev a ladder']
+
+  expect(await recallTexts('What have I lent Dev?', memories)).toMatchObject({
+    sources: ['Lent Dev a ladder', 'Lent Dev the drill'],
+    earlier: [],
+  })
+})
+
+describe('updates', () => {
+  test.each([
+    ['What is the burglar alarm code?', 'Burglar alarm code 7731', 'Changed the alarm to 2958'],
+    ["What is Graham's statin dose?", 'Graham statin dose 10mg', 'GP doubled the statin, 20mg'],
+    ['Where are the ski goggles?', 'Ski goggles in the loft', 'Goggles are in the garage now'],
+    ['What day is bin collection?', 'Bin collection on Monday', 'Bins go out on Wednesday'],
+  ])('a reworded update answers "%s"', async (question, older, newer) => {
+    expect(await recallTexts(question, [older, newer])).toMatchObject({
+      sources: [newer],
+      earlier: [older],
+    })
+  })
+
+  test.each([
+    [
+      'has another modifier',
+      'Where are the ski goggles?',
+      'Ski goggles in the loft',
+      'Swimming goggles in the bag',
+    ],
+    [
+      'has another head noun',
+      'Where is the drill?',
+      'Drill is on the shelf',
+      'Drill bits in the jar',
+    ],
+    [
+      'names it as a location',
+      'Where is the toolbox?',
+      'Toolbox is under the stairs',
+      'Pliers are in the toolbox',
+    ],
+    [
+      'states no place',
+      'Where is the hamster food?',
+      'Hamster food under the sink',
+      'Bought hamster food',
+    ],
+    [
+      'states no number',
+      'What size is the air filter?',
+      'Air filter 16x25',
+      'Changed the air filter',
+    ],
+  ])('a newer memory that %s is no update', async (_case, question, older, newer) => {
+    expect(await recallTexts(question, [older, newer])).toMatchObject({
+      sources: [older],
+      earlier: [],
+    })
+  })
+
+  test('the last of a chain of replacements leads, whatever their dates', async () => {
+    const [firstId, secondId] = [randomUUID(), randomUUID()]
+    const memories = [
+      { text: 'Loft', replacesId: secondId },
+      { id: secondId, text: 'Shed', replacesId: firstId },
+      { id: firstId, text: 'Tent in the garage' },
+    ]
+
+    expect(await recallTexts('Where is the tent?', memories)).toMatchObject({
+      sources: ['Loft'],
+      earlier: ['Shed', 'Tent in the garage'],
+    })
+  })
+
+  test('a cycle of replacements still has an answer', async () => {
+    const [firstId, secondId] = [randomUUID(), randomUUID()]
+    const memories = [
+      { id: firstId, text: 'Tent in the garage', replacesId: secondId },
+      { id: secondId, text: 'Tent in the shed', replacesId: firstId },
+    ]
+
+    expect((await recallTexts('Where is the tent?', memories)).sources).toHaveLength(1)
+  })
+})
+
+describe('time', () => {
+  const readings = [
+    { text: 'Meter reading 100', createdAt: '2025-11-01T10:00:00.000Z' },
+    { text: 'Meter reading 200', createdAt: '2026-03-01T02:00:00.000Z' },
+    { text: 'Meter reading 300', createdAt: '2026-09-01T10:00:00.000Z' },
+  ]
+
+  test.each([
+    ['What was the meter reading the first time?', ['Meter reading 100']],
+    ['What was the meter reading last time?', ['Meter reading 300']],
+    ['What was the meter reading in March?', ['Meter reading 200']],
+    ['What was the meter reading in June?', []],
+  ])('%s', async (question, expectedTexts) => {
+    expect((await recallTexts(question, readings)).sources).toEqual(expectedTexts)
+  })
+
+  test("a date phrase is read in the user's time zone", async () => {
+    const { sources } = await recallTexts('Meter reading in February', readings, 'America/Denver')
+
+    expect(sources).toEqual(['Meter reading 200'])
+  })
+
+  test('a date is also found in the text of a memory', async () => {
+    const { sources } = await recallTexts('What is on 20 January?', ['Dentist 20 January', 'Tent'])
+
+    expect(sources).toEqual(['Dentist 20 January'])
+  })
+})
+
+describe('candidates', () => {
+  const createNotes = (text: string, length: number) => Array.from({ length }, () => text)
+
+  test('are the best 30 matches and the 10 most recent memories', async () => {
+    const { candidates } = await recallTexts('Box?', [
+      ...createNotes('box', 50),
+      ...createNotes('bag', 20),
+    ])
+
+    expect(candidates).toEqual([...createNotes('box', 30), ...createNotes('bag', 10)])
+  })
+
+  test('include an old memory that alone combines two common words', async () => {
+    const memories = ['red box', ...createNotes('red bag', 60), ...createNotes('tan box', 60)]
+
+    expect((await recallTexts('Where is the red box?', memories)).sources).toEqual(['red box'])
+  })
+
+  test('include a memory that was saved right after a match', async () => {
+    const memories = [
+      { text: 'Boiler service today', createdAt: '2024-05-01T10:00:00.000Z' },
+      { text: 'He says the valve is worn', createdAt: '2024-05-01T10:01:00.000Z' },
+      ...createNotes('bag', 20),
+    ]
+
+    expect((await recallTexts('Boiler?', memories)).candidates[1]).toBe('He says the valve is worn')
+  })
+})
+
+describe('the history of a memory', () => {
+  async function findHistoryTexts(inputs: MemoryInput[], position: number) {
+    const memories = buildMemories(...inputs)
+    const history = await findMemoryHistory(
+      await createSqliteIndex(memories),
+      memories[position]!.id,
+    )
+    return { earlier: getTexts(history.earlier), later: getTexts(history.later) }
+  }
+
+  test('has the earlier and later memories about the same thing', async () => {
+    const memories = [
+      'My passport is in the desk',
+      'Moved passport to the suitcase',
+      "Noor's passport is in the safe",
+      'Passport is in my coat now',
+    ]
+
+    expect(await findHistoryTexts(memories, 1)).toEqual({
+      earlier: ['My passport is in the desk'],
+      later: ['Passport is in my coat now'],
+    })
+  })
+
+  test('leads from a reworded update to the original', async () => {
+    const memories = ['Burglar alarm code 7731', 'Builders left, so changed the alarm to 2958']
+
+    expect((await findHistoryTexts(memories, 1)).earlier).toEqual(['Burglar alarm code 7731'])
+  })
+
+  test('omits other things in the same place', async () => {
+    expect(await findHistoryTexts(['Tent in the loft', 'Skis in the loft'], 0)).toEqual({
+      earlier: [],
+      later: [],
+    })
+  })
+
+  test('has the replacement of a photo without text', async () => {
+    const id = randomUUID()
+
+    expect(
+      (
+        await findHistoryTexts(
+          [
+            { id, hasPhoto: true },
+            { text: 'Loft', replacesId: id },
+          ],
+          0,
+        )
+      ).later,
+    ).toEqual(['Loft'])
+  })
+})
