@@ -57,8 +57,8 @@ export interface LibraryMemories {
   listMemories(options?: MemoryListOptions): Promise<Memory[]>
   countMemories(): Promise<number>
   /**
-   * `edit.previous` defaults to the current values of the changed text fields. For a deleted memory
-   * this throws `memory_deleted`, after storing any typed text as a draft with the memory's id.
+   * `edit.previous` defaults to the current values of the changed text fields. Before throwing
+   * `memory_deleted` or `not_found`, this stores any typed text in a draft with the memory's id.
    */
   editMemory(edit: MemoryEdit): Promise<void>
   deleteMemory(id: string): Promise<void>

@@ -39,7 +39,7 @@ export async function recoverRejectedEdit(
   tx: Transaction,
   memory: Memory | null,
   edit: MemoryEdit,
-  rejectionCode: ErrorCode,
+  code: ErrorCode,
   now: string,
 ): Promise<void> {
   const draft = await selectDraft(tx, edit.id)
@@ -47,6 +47,7 @@ export async function recoverRejectedEdit(
   if (!draft && !hasTypedText) return
 
   const fields = applyEditToDraft(draft ?? getUserInput(memory), edit)
+  const rejectionCode = draft?.rejectionCode ?? code
   await upsertDraft(tx, edit.id, { ...fields, updatedAt: now, rejectionCode })
   if (!draft) await copyMemoryPhotoToDraft(tx, edit.id)
 }

@@ -7,13 +7,16 @@ import type { CoreContext } from '../libraryContext'
 import { enqueueMutation } from '../sync/outbox'
 import { selectMemories, selectMemory } from './memoryQueries'
 
-/** If a pull deleted the memory while the user typed, stores a draft and throws `memory_deleted`. */
+/**
+ * While the user types, sync can delete the memory or turn it into a draft. The edit is then stored
+ * in the draft with the memory's id, and the error is rethrown.
+ */
 export async function commitEdit(context: CoreContext, edit: MemoryEdit): Promise<void> {
   const { db, platform } = context
   try {
     await db.runTransaction((tx) => enqueueEdit(tx, context, edit))
   } catch (error) {
-    if (hasErrorCode(error, 'memory_deleted')) {
+    if (hasErrorCode(error, 'memory_deleted', 'not_found')) {
       const now = platform.clock.now().toISOString()
       await db.runTransaction(async (tx) => {
         const [deletedMemory = null] = await selectMemories(tx, 'WHERE id = ?', [edit.id])

@@ -57,6 +57,7 @@ export function createPuller({ api, db }: CoreContext, statusStore: SyncStatusSt
   }
 
   async function pullAllPages(signal: AbortSignal): Promise<void> {
+    isUpToDate = false
     let isComplete = false
     while (!isComplete) isComplete = await pullPage(0, signal)
     isUpToDate = true
