@@ -12,6 +12,9 @@ export function createRunnerOptions(services: Services): RunnerOptions {
     noHandleSignals: true,
     parsedCronItems: [],
     taskList: createTaskList(services),
+    // Without batching, graphile-worker does not await the query that records a job's outcome, and
+    // a database outage becomes an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level: string, message) => {
       if (level === 'error' || level === 'warning') services.logger.warn(message)
     }),

@@ -1,3 +1,4 @@
+import { connectDatabase } from '@memory-companion/server/db/connectDatabase'
 import { runDueJobs } from '@memory-companion/server/jobs/runDueJobs'
 import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { sql } from 'kysely'
@@ -247,4 +248,38 @@ test("a provider's error message is not logged", async ({ harness }) => {
 
   expect(JSON.stringify(harness.logLines)).toContain('Organize attempt failed')
   expect(JSON.stringify(harness.logLines)).not.toContain('padlock')
+})
+
+test('a job with no attempt left is deleted from the queue', async ({ harness }) => {
+  const { db } = harness.services
+  await sql`select graphile_worker.add_job('organize', '{}', max_attempts => 1)`.execute(db)
+  await runDueJobs(harness.services)
+  expect(harness.takeErrors()).toHaveLength(1)
+
+  await runDueJobs(harness.services)
+
+  expect((await sql`select id from graphile_worker.jobs`.execute(db)).rows).toEqual([])
+})
+
+test('a worker recovers from a database outage during a job', async ({ harness }) => {
+  const user = await harness.createUser()
+  const id = await user.saveMemory(buildCapture())
+  const connection = connectDatabase(harness.databaseUrl)
+  const connect = vi.spyOn(connection.pool, 'connect')
+  vi.spyOn(harness.ai, 'organize').mockImplementationOnce(() => {
+    connect.mockRejectedValue(new Error('Connection terminated unexpectedly'))
+    return Promise.resolve(LATE_REPLY)
+  })
+  const worker = await startWorker({ ...harness.services, ...connection })
+  await expect.poll(() => harness.logLines.join(), POLL_OPTIONS).toContain('Job runner exited')
+
+  connect.mockRestore()
+
+  await vi.waitFor(async () => {
+    await harness.advanceTime(5000)
+    expect((await pullMemory(user, id)).aiState).toBe('done')
+  }, POLL_OPTIONS)
+  await worker.stop()
+  await connection.pool.end()
+  harness.takeErrors()
 })
