@@ -14,6 +14,8 @@ import { SetupError } from './startup/setupError'
 import { startMetro } from './web/expoCli'
 import { createMetroProxy } from './web/metroProxy'
 
+const SHUTDOWN_TIMEOUT_MS = 10_000
+
 const cleanups = createCleanupStack()
 let isStopping = false
 
@@ -39,7 +41,7 @@ async function startDevelopment(): Promise<void> {
   const { publicUrl } = backend.services.config
   if (flags['api-only']) return printAddresses('API', publicUrl, devConsole.url)
 
-  const metro = startMetro(publicUrl)
+  const metro = startMetro({ apiUrl: publicUrl, isLoopbackOnly: isLoopbackOnly(settings) })
   cleanups.addCleanup(metro.stop)
   backend.mountWebApp(createMetroProxy(metro.ready))
   await metro.ready
@@ -50,11 +52,10 @@ async function startDevelopment(): Promise<void> {
 
 function createBackendOptions(settings: Settings, databaseUrl: string): BackendOptions {
   const { DATA_DIR, MEDIA_DIR, PUBLIC_URL, PORT, LOG_LEVEL } = settings
-  const isLoopbackOnly = !PUBLIC_URL || LOOPBACK_HOSTNAMES.includes(new URL(PUBLIC_URL).hostname)
   return {
     databaseUrl,
     mediaDirectory: MEDIA_DIR ?? join(DATA_DIR, 'media'),
-    address: { host: isLoopbackOnly ? LOOPBACK_HOST : '0.0.0.0', port: PORT },
+    address: { host: isLoopbackOnly(settings) ? LOOPBACK_HOST : '0.0.0.0', port: PORT },
     clock: createOffsetClock(),
     logger: pino({ level: LOG_LEVEL, base: null }),
     config: {
@@ -63,6 +64,10 @@ function createBackendOptions(settings: Settings, databaseUrl: string): BackendO
       mediaSecret: loadSecret(join(DATA_DIR, 'media-secret')),
     },
   }
+}
+
+function isLoopbackOnly({ PUBLIC_URL }: Settings): boolean {
+  return !PUBLIC_URL || LOOPBACK_HOSTNAMES.includes(new URL(PUBLIC_URL).hostname)
 }
 
 function printAddresses(label: 'App' | 'API', publicUrl: string, consoleUrl: string): void {
@@ -80,6 +85,7 @@ async function stopProcess(exitCode: number): Promise<void> {
   // Ctrl-C arrives twice: from the terminal, and forwarded by npm.
   if (isStopping) return
   isStopping = true
+  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS)
   await cleanups.runCleanups()
   process.exit(exitCode)
 }

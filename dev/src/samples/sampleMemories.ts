@@ -13,25 +13,30 @@ export interface SampleMemory extends MemoryFields {
 
 /** A fictional household's library, newest first. */
 export const SAMPLE_MEMORIES: SampleMemory[] = [
-  { ageDays: 0.02, text: 'Spare car key is in the green teapot' },
+  { ageDays: 0.02, text: 'Spare car key is in the green teapot', kind: 'storedItem' },
   {
     ageDays: 0.06,
-    text: 'Parked on Harbour Street, zone C4',
+    text: 'Parked in zone C4',
     picture: 'parking',
     placeName: 'Harbour Street',
     note: 'Opposite the bakery, facing the water',
     kind: 'place',
   },
   {
-    ageDays: 1.1,
-    text: 'Miso found the only sunny spot',
+    ageDays: 1,
+    text: "Miso's sunny spot",
     picture: 'cat',
     personName: 'Miso',
     placeName: 'Living room',
     collectionName: 'Miso',
     kind: 'photo',
   },
-  { ageDays: 1.9, text: 'Furnace filter 16x25x1, MERV 11', collectionName: 'Home', kind: 'detail' },
+  {
+    ageDays: 1.08,
+    text: 'Furnace filter 16x25x1, MERV 11',
+    collectionName: 'Home',
+    kind: 'detail',
+  },
   {
     ageDays: 2.95,
     text: 'Lent the tall ladder to Ravi',
@@ -57,7 +62,12 @@ export const SAMPLE_MEMORIES: SampleMemory[] = [
     collectionName: 'Home',
     kind: 'detail',
   },
-  { ageDays: 6, text: 'Moved the passports to the fire safe', collectionName: 'Travel' },
+  {
+    ageDays: 6,
+    text: 'Moved the passports to the fire safe',
+    kind: 'storedItem',
+    collectionName: 'Travel',
+  },
   {
     ageDays: 8.9,
     text: 'Receipt for the kettle',

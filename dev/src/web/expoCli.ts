@@ -28,8 +28,14 @@ interface Metro {
 }
 
 /** Runs `expo start` for `dev/app`, on the first free port from 8081. Phones call `apiUrl`. */
-export function startMetro(apiUrl: string): Metro {
-  const expo = spawnExpo(['start', '--port', '0'], {
+export function startMetro({
+  apiUrl,
+  isLoopbackOnly,
+}: {
+  apiUrl: string
+  isLoopbackOnly: boolean
+}): Metro {
+  const expo = spawnExpo(['start', '--port', '0', '--host', isLoopbackOnly ? 'localhost' : 'lan'], {
     EXPO_PUBLIC_API_URL: apiUrl,
     // app/tsconfig.json covers dev/app. Expo would generate a second one.
     EXPO_NO_TYPESCRIPT_SETUP: '1',
