@@ -38,7 +38,6 @@ export const pullRequestSchema = z.object({
     .optional()
     .describe('Seconds to wait for a change when there is none'),
 })
-export type PullRequest = z.infer<typeof pullRequestSchema>
 
 export const pullResponseSchema = z.object({
   memories: z.array(memorySchema),

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { createRequiredTextSchema, type ValidationCode } from './fieldSchemas'
 import { MAX_LENGTH, MAX_TAG_COUNT } from './limits'
 
-export function normalizeTag(tag: string): string {
+function normalizeTag(tag: string): string {
   return tag
     .normalize('NFC')
     .toLowerCase()

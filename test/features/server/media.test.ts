@@ -1,4 +1,5 @@
 import { MAX_UPLOAD_BYTES } from '@memory-companion/domain/photo'
+import { createServer } from '@memory-companion/server/createServer'
 import sharp from 'sharp'
 import { expect, vi } from 'vitest'
 import { test } from '../../harness/test'
@@ -74,10 +75,18 @@ test('only a complete JPEG within the pixel limit is accepted', async ({ harness
 
 test('an upload over the byte limit is rejected', async ({ harness }) => {
   const { full } = await startUpload(await harness.createUser())
+  // The server closes the socket before the body ends, which `fetch` can report as a write error.
+  const server = await createServer(harness.services)
 
-  const response = await uploadFile(full, Buffer.alloc(MAX_UPLOAD_BYTES + 1))
+  const response = await server.inject({
+    method: 'PUT',
+    url: full,
+    headers: { 'content-type': 'image/jpeg' },
+    body: Buffer.alloc(MAX_UPLOAD_BYTES + 1),
+  })
 
-  expect(await readError(response)).toEqual({ status: 413, code: 'payload_too_large' })
+  expect(response.statusCode).toBe(413)
+  expect(response.json()).toMatchObject({ code: 'payload_too_large' })
 })
 
 test('an upload with another content type is rejected', async ({ harness }) => {

@@ -3,13 +3,7 @@ import { sql } from 'kysely'
 import { expect, vi } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
 import { test } from '../../harness/test'
-import {
-  buildCapture,
-  buildCreateMutations,
-  pullPage,
-  pushBatch,
-  saveCollection,
-} from './support/syncRequests'
+import { buildCapture, pullPage, saveCollection } from './support/syncRequests'
 
 const INVALID_CURSOR = { status: 400, body: { code: 'invalid_cursor' } }
 
