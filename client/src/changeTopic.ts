@@ -1,5 +1,13 @@
 /** The part of the library whose reads may return new results. */
 export type ChangeTopic =
-  'memories' | 'drafts' | 'collections' | 'questions' | 'account' | 'photos' | 'sync'
+  | 'memories'
+  | 'drafts'
+  | 'collections'
+  | 'reminders'
+  | 'deviceReport'
+  | 'questions'
+  | 'account'
+  | 'photos'
+  | 'sync'
 
 export type ChangeListener = (topics: ChangeTopic[]) => void

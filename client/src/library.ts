@@ -3,10 +3,12 @@ import type { Collection } from '@memory-companion/domain/collection'
 import type { MemoryEdit } from '@memory-companion/domain/editMemory'
 import type { Memory, MemoryKind } from '@memory-companion/domain/memory'
 import type { PhotoVariant } from '@memory-companion/domain/photo'
+import type { LibraryAlerts } from './alerts/alertScheduler'
 import type { createAsk } from './ask/createAsk'
 import type { ChangeListener } from './changeTopic'
 import type { Draft, DraftFields } from './drafts/draft'
 import type { PreparedPhoto } from './photos/preparedPhoto'
+import type { LibraryReminders } from './reminders/createReminders'
 import type { createSearch } from './search/createSearch'
 
 /** One account's data on this device. Reads and writes are local, and throw an `AppError`. */
@@ -19,6 +21,8 @@ export interface Library {
   drafts: LibraryDrafts
   photos: LibraryPhotos
   collections: LibraryCollections
+  reminders: LibraryReminders
+  alerts: LibraryAlerts
   account: LibraryAccount
   sync: LibrarySync
   search: ReturnType<typeof createSearch>

@@ -1,4 +1,5 @@
 import { selectAccount } from './account/selectAccount'
+import { createAlertScheduler } from './alerts/alertScheduler'
 import type { ApiClient } from './api/apiClient'
 import { createAsk } from './ask/createAsk'
 import type { ChangeTopic } from './changeTopic'
@@ -16,6 +17,7 @@ import { createPhotoDownloader } from './photos/photoDownloader'
 import { createPhotoFiles } from './photos/photoFiles'
 import { resumeFailedUploads } from './photos/uploadQueries'
 import type { Platform, SqliteConnection } from './platform'
+import { createReminders } from './reminders/createReminders'
 import { createSearch } from './search/createSearch'
 import { commitMutation } from './sync/outbox'
 import { createSyncEngine } from './sync/syncEngine'
@@ -50,6 +52,7 @@ export async function openLibrary(
 export async function deleteLibrary(platform: Platform, userId: string): Promise<void> {
   await platform.databases.deleteDatabase(getDatabaseName(userId))
   await platform.files.deletePath(userId)
+  await platform.notifier.clearAlerts()
 }
 
 function getDatabaseName(userId: string): string {
@@ -76,10 +79,12 @@ async function createLibrary(
   const photoFiles = createPhotoFiles(coreContext)
   const captureQueue = createCaptureQueue(coreContext, photoFiles)
   const downloader = createPhotoDownloader(coreContext, photoFiles)
+  const alertScheduler = createAlertScheduler(coreContext)
   const { sync, retryUpload } = await createSyncEngine(coreContext, {
     changes,
     photoFiles,
     downloader,
+    alertScheduler,
   })
   const context: LibraryContext = { ...coreContext, pushPending: sync.pushPending }
 
@@ -92,6 +97,8 @@ async function createLibrary(
       drafts: createDrafts(context, captureQueue),
       photos: createPhotos(context, downloader),
       collections: createCollections(context),
+      reminders: createReminders(context),
+      alerts: alertScheduler,
       account: {
         getAccount: () => db.runRead(selectAccount),
         updateAccount: (update) => commitMutation(context, 'account.update', update),
@@ -103,6 +110,7 @@ async function createLibrary(
     async close() {
       closeController.abort()
       await captureQueue.waitUntilIdle()
+      await alertScheduler.waitUntilIdle()
       await db.close()
       await photoFiles.waitForWrites()
     },

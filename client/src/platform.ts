@@ -1,5 +1,6 @@
 import type { Language } from '@memory-companion/domain/account'
 import type { Clock } from '@memory-companion/domain/clock'
+import type { Notifier } from './alerts/notifier'
 
 export type SqlValue = string | number | null
 
@@ -54,6 +55,7 @@ export interface Platform {
   files: FileStore
   secrets: SecretStore
   network: NetworkMonitor
+  notifier: Notifier
   generateUuid(): string
   getTimeZone(): string
   getLanguage(): Language

@@ -9,6 +9,8 @@ import type { ServerConfig, Services } from '@memory-companion/server/services'
 import { createFakeAiProvider, type FakeAiProvider } from './ai/fakeAiProvider'
 import type { AdjustableClock } from './clock/offsetClock'
 import { startMailCatcher, type MailCatcher } from './mail/mailCatcher'
+import { registerFakePushRoute } from './push/fakePushRoute'
+import { createFakePushSender, type FakePushSender } from './push/fakePushSender'
 import type { CleanupStack } from './startup/cleanupStack'
 import { LOOPBACK_HOST, LOOPBACK_HOSTNAMES } from './startup/ports'
 import { startGateway, type Gateway } from './web/gateway'
@@ -36,6 +38,7 @@ export interface Backend extends Pick<Gateway, 'mountWebApp'> {
   clock: AdjustableClock
   ai: FakeAiProvider
   mail: MailCatcher
+  push: FakePushSender
 }
 
 /** Starts the real API with the fakes, for both development and tests. It starts no worker. */
@@ -53,6 +56,7 @@ export async function startBackend(
 
   const url = `http://${LOOPBACK_HOST}:${gateway.port}`
   const ai = createFakeAiProvider()
+  const push = createFakePushSender()
   const services: Services = {
     ...connection,
     clock,
@@ -60,6 +64,7 @@ export async function startBackend(
     ai: options.overrides?.ai ?? ai,
     mailer: options.overrides?.mailer ?? createSmtpMailer({ url: mail.smtpUrl, from: MAIL_SENDER }),
     media: options.overrides?.media ?? createDiskMediaStore(options.mediaDirectory),
+    push: options.overrides?.push === undefined ? push : options.overrides.push,
     config: {
       planLimits: DEFAULT_PLAN_LIMITS,
       rateLimits: DEFAULT_RATE_LIMITS,
@@ -72,8 +77,9 @@ export async function startBackend(
 
   const api = await createServer(services)
   addCleanup(() => api.close())
+  registerFakePushRoute(api, push)
   options.configureApi?.(api)
   await api.ready()
   gateway.mountApi(api)
-  return { url, services, clock, ai, mail, mountWebApp: gateway.mountWebApp }
+  return { url, services, clock, ai, mail, push, mountWebApp: gateway.mountWebApp }
 }

@@ -16,6 +16,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_image: 422,
   too_many_tags: 422,
   photo_or_text_required: 422,
+  due_time_in_past: 422,
   question_limit_reached: 429,
   sign_in_codes_locked: 429,
   rate_limited: 429,

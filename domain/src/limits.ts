@@ -8,6 +8,7 @@ export const MAX_LENGTH = {
   tag: 30,
   aiSummary: 300,
   collectionName: 60,
+  reminderTitle: 200,
   question: 500,
   searchQuery: 500,
   email: 254,

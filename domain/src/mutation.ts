@@ -5,6 +5,12 @@ import { newMemorySchema } from './createMemory'
 import { memoryEditSchema } from './editMemory'
 import { idSchema } from './fieldSchemas'
 import { TEXT_FIELDS } from './memory'
+import {
+  newReminderSchema,
+  reminderCompletionSchema,
+  reminderEditSchema,
+  reminderSnoozeSchema,
+} from './reminder'
 
 const rowIdSchema = z.object({ id: idSchema })
 
@@ -19,6 +25,12 @@ export const MUTATION_ARGS_SCHEMAS = {
   'collection.create': newCollectionSchema,
   'collection.rename': rowIdSchema.extend({ name: collectionNameSchema }),
   'collection.delete': rowIdSchema,
+  'reminder.create': newReminderSchema,
+  'reminder.edit': reminderEditSchema,
+  'reminder.complete': reminderCompletionSchema,
+  'reminder.reopen': reminderCompletionSchema,
+  'reminder.snooze': reminderSnoozeSchema,
+  'reminder.delete': rowIdSchema,
   'account.update': accountUpdateSchema,
 }
 

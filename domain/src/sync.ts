@@ -1,9 +1,11 @@
 import { z } from 'zod'
 import { accountSchema } from './account'
+import { deviceReportSchema } from './alert'
 import { collectionSchema } from './collection'
 import { MAX_MUTATIONS_PER_PUSH, MAX_PULL_WAIT_SECONDS } from './limits'
 import { memorySchema } from './memory'
 import { questionSchema } from './question'
+import { reminderSchema } from './reminder'
 
 // The fields are validated per mutation, so that a malformed one is rejected alone.
 const uncheckedMutationSchema = z
@@ -15,6 +17,7 @@ export const pushRequestSchema = z.object({
     .array(z.unknown())
     .max(MAX_MUTATIONS_PER_PUSH)
     .pipe(z.array(uncheckedMutationSchema)),
+  device: deviceReportSchema.optional(),
 })
 export type PushRequest = z.infer<typeof pushRequestSchema>
 
@@ -42,6 +45,7 @@ export const pullRequestSchema = z.object({
 export const pullResponseSchema = z.object({
   memories: z.array(memorySchema),
   collections: z.array(collectionSchema),
+  reminders: z.array(reminderSchema),
   questions: z.array(questionSchema),
   account: accountSchema,
   cursor: z.string(),

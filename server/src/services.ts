@@ -6,6 +6,7 @@ import type { RateLimits } from './http/rateLimits'
 import type { AiProvider } from './interfaces/aiProvider'
 import type { Mailer } from './interfaces/mailer'
 import type { MediaStore } from './interfaces/mediaStore'
+import type { PushSender } from './interfaces/pushSender'
 
 export interface ServerConfig {
   /** The origin that devices, signed links and mail use, without a trailing slash. */
@@ -26,6 +27,8 @@ export interface Services extends DatabaseConnection {
   ai: AiProvider
   mailer: Mailer
   media: MediaStore
+  /** Null if push is not configured. Devices then use local notifications only. */
+  push: PushSender | null
   logger: Logger
   config: ServerConfig
 }

@@ -6,6 +6,7 @@ import { fileStore } from './fileStore'
 import { getApiUrl } from './getApiUrl'
 import { getLanguage, getTimeZone } from './locale'
 import { networkMonitor } from './networkMonitor'
+import { notifier } from './notifier'
 import { secretStore } from './secretStore'
 
 /** The host services that an entry point passes to `startApp`. */
@@ -24,6 +25,7 @@ export function createDevice(): Device {
       files: fileStore,
       secrets: secretStore,
       network: networkMonitor,
+      notifier,
       generateUuid: randomUUID,
       getTimeZone,
       getLanguage,

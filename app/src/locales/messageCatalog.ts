@@ -6,6 +6,7 @@ import { errorMessages } from './errorMessages'
 import { homeMessages } from './homeMessages'
 import { memoryLabelMessages } from './memoryLabelMessages'
 import { memoryMessages } from './memoryMessages'
+import { reminderMessages } from './reminderMessages'
 import { searchMessages } from './searchMessages'
 import { shellMessages } from './shellMessages'
 import { signInMessages } from './signInMessages'
@@ -20,6 +21,7 @@ export const messageCatalog = {
   home: homeMessages,
   memory: memoryMessages,
   memoryLabel: memoryLabelMessages,
+  reminder: reminderMessages,
   search: searchMessages,
   shell: shellMessages,
   signIn: signInMessages,

@@ -43,6 +43,7 @@ function createDefaultScript(account: Account): ApiScript {
     'GET /v1/sync/pull': (): PullResponse => ({
       memories: [],
       collections: [],
+      reminders: [],
       questions: [],
       account,
       cursor: 'cursor',

@@ -3,6 +3,7 @@ import { Paths } from 'expo-file-system'
 import { resetImagePicker } from './fakes/expoImagePicker'
 import { resetLocation } from './fakes/expoLocation'
 import { resetNetwork } from './fakes/expoNetwork'
+import { resetNotifications } from './fakes/expoNotifications'
 import { resetSecureStore } from './fakes/expoSecureStore'
 import { resetSqlite } from './fakes/expoSqlite'
 
@@ -14,6 +15,7 @@ jest.mock('expo-image-manipulator', () =>
 jest.mock('expo-image-picker', () => jest.requireActual<object>('./fakes/expoImagePicker'))
 jest.mock('expo-location', () => jest.requireActual<object>('./fakes/expoLocation'))
 jest.mock('expo-network', () => jest.requireActual<object>('./fakes/expoNetwork'))
+jest.mock('expo-notifications', () => jest.requireActual<object>('./fakes/expoNotifications'))
 jest.mock('expo-secure-store', () => jest.requireActual<object>('./fakes/expoSecureStore'))
 jest.mock('expo-sqlite', () => jest.requireActual<object>('./fakes/expoSqlite'))
 jest.mock('react-native-compressor', () => jest.requireActual<object>('./fakes/compressor'))
@@ -54,6 +56,7 @@ beforeEach(() => {
   resetImagePicker()
   resetLocation()
   resetNetwork()
+  resetNotifications()
   resetSecureStore()
   resetSqlite()
   globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'))

@@ -1,4 +1,6 @@
+import { DEVICE_REPORT_SCHEMA_SQL } from '../alerts/deviceReportQueries'
 import type { SqliteConnection } from '../platform'
+import { REMINDERS_SCHEMA_SQL } from '../reminders/reminderQueries'
 import { TERM_INDEX_SCHEMA_SQL } from '../search/localTermIndex'
 import { runAtomically } from './localDatabase'
 
@@ -109,7 +111,12 @@ const DRAFT_AND_PHOTO_TABLES_SQL = `
 
 /** Append only: `PRAGMA user_version` is the number of migrations that a database has run. */
 const MIGRATIONS = [
-  SYNCED_TABLES_SQL + SYNC_TABLES_SQL + DRAFT_AND_PHOTO_TABLES_SQL + TERM_INDEX_SCHEMA_SQL,
+  SYNCED_TABLES_SQL +
+    SYNC_TABLES_SQL +
+    DRAFT_AND_PHOTO_TABLES_SQL +
+    TERM_INDEX_SCHEMA_SQL +
+    REMINDERS_SCHEMA_SQL +
+    DEVICE_REPORT_SCHEMA_SQL,
 ]
 
 export async function runMigrations(connection: SqliteConnection): Promise<void> {

@@ -3,13 +3,12 @@ import type { LibraryDrafts } from '../library'
 import type { CoreContext } from '../libraryContext'
 import { isMemoryIdUsed } from '../memories/memoryQueries'
 import { setDraftPhoto } from '../photos/draftPhotoQueries'
+import { deleteOrphanedReminders } from '../reminders/draftReminders'
 import type { CaptureQueue } from './captureQueue'
 import { deleteDraft, selectDraft, selectDrafts, upsertDraft } from './draftQueries'
 
-export function createDrafts(
-  { db, platform }: CoreContext,
-  captureQueue: CaptureQueue,
-): LibraryDrafts {
+export function createDrafts(context: CoreContext, captureQueue: CaptureQueue): LibraryDrafts {
+  const { db, platform } = context
   const getTimestamp = (): string => platform.clock.now().toISOString()
 
   return {
@@ -37,7 +36,11 @@ export function createDrafts(
         await setDraftPhoto(tx, id, null)
       }),
 
-    deleteDraft: (id) => captureQueue.runTransaction((tx) => deleteDraft(tx, id)),
+    deleteDraft: (id) =>
+      captureQueue.runTransaction(async (tx) => {
+        await deleteDraft(tx, id)
+        await deleteOrphanedReminders(tx, context, [id])
+      }),
   }
 }
 

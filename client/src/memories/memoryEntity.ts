@@ -16,8 +16,8 @@ import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
 
 export const memoryEntity: MutableEntity<Memory, EntityMutation<'memory'>> = {
   tableName: 'memories',
-  // Collection summaries and the redaction of answers are computed from memories on read.
-  topics: ['memories', 'collections', 'questions'],
+  // Collection summaries, redacted answers and cancelled reminders are computed on read.
+  topics: ['memories', 'collections', 'questions', 'reminders'],
   getPulledRows: (page) => page.memories,
 
   applyMutation(memory, { type, args }, now) {

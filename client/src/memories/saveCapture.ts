@@ -5,6 +5,7 @@ import type { CoreContext } from '../libraryContext'
 import { selectDraftPhoto, setDraftPhoto } from '../photos/draftPhotoQueries'
 import type { PhotoPaths } from '../photos/photoFiles'
 import { insertUpload } from '../photos/uploadQueries'
+import { moveCancelledReminders } from '../reminders/draftReminders'
 import { enqueueMutation } from '../sync/outbox'
 import { parseMutationArgs } from '../sync/parseMutationArgs'
 import { hasFreeCapacity } from './hasFreeCapacity'
@@ -53,5 +54,8 @@ export async function saveCapture(
   await enqueueMutation(tx, context, 'memory.create', newMemory)
   if (photoPaths) await insertUpload(tx, newMemory.id, photoPaths)
   if (draft) await deleteDraft(tx, captureId)
+  if (isIdUsed) {
+    await moveCancelledReminders(tx, context, { draftId: captureId, memoryId: newMemory.id })
+  }
   return { status: 'saved', id: newMemory.id }
 }

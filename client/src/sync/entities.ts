@@ -3,6 +3,7 @@ import { accountEntity } from '../account/accountEntity'
 import { collectionEntity } from '../collections/collectionEntity'
 import { memoryEntity } from '../memories/memoryEntity'
 import { questionEntity } from '../questions/questionEntity'
+import { reminderEntity } from '../reminders/reminderEntity'
 import type { MutableEntity, SyncedEntity } from './syncedEntity'
 
 type EntityName<Type = MutationType> = Type extends `${infer Name}.${string}` ? Name : never
@@ -12,6 +13,7 @@ const MUTABLE_ENTITIES: Record<EntityName, MutableEntity> = {
   account: accountEntity,
   collection: collectionEntity,
   memory: memoryEntity,
+  reminder: reminderEntity,
 }
 
 export const SYNCED_ENTITIES: SyncedEntity[] = [...Object.values(MUTABLE_ENTITIES), questionEntity]

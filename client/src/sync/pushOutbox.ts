@@ -1,8 +1,11 @@
+import type { DeviceReport } from '@memory-companion/domain/alert'
 import { AppError } from '@memory-companion/domain/appError'
 import { MAX_MUTATIONS_PER_PUSH } from '@memory-companion/domain/limits'
 import { pushResponseSchema } from '@memory-companion/domain/sync'
+import { markReportSent, selectUnsentReport } from '../alerts/deviceReportQueries'
 import type { SqlReader } from '../db/localDatabase'
 import type { CoreContext } from '../libraryContext'
+import { deleteOrphanedReminders } from '../reminders/draftReminders'
 import { applyPushResults } from './outbox'
 import { selectUnacknowledgedEntries, type OutboxEntry } from './outboxQueries'
 import type { SyncStatusStore } from './syncStatusStore'
@@ -11,42 +14,58 @@ const PUSH_TIMEOUT_MS = 30_000
 // At most 300 kB of UTF-8, so that a batch fits the body limit and the timeout on a slow network.
 const MAX_BATCH_JSON_LENGTH = 100_000
 
-/** Sends the unacknowledged mutations in order. Calls must not overlap. */
+interface PushPayload {
+  batch: OutboxEntry[]
+  report: DeviceReport | null
+}
+
+/** Sends the unacknowledged mutations in order, and the device report. Calls must not overlap. */
 export async function pushOutbox(
   context: CoreContext,
   statusStore: SyncStatusStore,
   signal: AbortSignal,
 ): Promise<void> {
-  let batch = await context.db.runRead(selectNextBatch)
-  while (batch.length > 0) {
-    await statusStore.trackActivity(pushBatch(context, statusStore, batch, signal))
-    batch = await context.db.runRead(selectNextBatch)
+  let payload = await context.db.runRead(selectNextPayload)
+  while (payload.batch.length > 0 || payload.report) {
+    await statusStore.trackActivity(pushBatch(context, statusStore, payload, signal))
+    payload = await context.db.runRead(selectNextPayload)
   }
 }
 
 async function pushBatch(
-  { api, db, platform }: CoreContext,
+  context: CoreContext,
   statusStore: SyncStatusStore,
-  batch: OutboxEntry[],
+  { batch, report }: PushPayload,
   signal: AbortSignal,
 ): Promise<void> {
+  const { api, db, platform } = context
   const mutations = batch.map(({ mutation }) => mutation)
   const request = api.sendRequest({
     method: 'POST',
     path: '/v1/sync/push',
-    body: { mutations },
+    body: { mutations, device: report ?? undefined },
     responseSchema: pushResponseSchema,
     signal,
     timeoutMs: PUSH_TIMEOUT_MS,
   })
   const { results } = await statusStore.trackReachability(request, signal)
   const now = platform.clock.now().toISOString()
-  await db.runTransaction((tx) => applyPushResults(tx, batch, results, now))
+  const rowIds = batch.map(({ rowId }) => rowId)
+  await db.runTransaction(async (tx) => {
+    await applyPushResults(tx, batch, results, now)
+    // A rejected capture that the user had already deleted leaves no draft for its reminders.
+    await deleteOrphanedReminders(tx, context, rowIds)
+    if (report) await markReportSent(tx, report)
+  })
 
   const resultIds = new Set(results.map(({ id }) => id))
   if (mutations.some(({ id }) => !resultIds.has(id))) {
     throw new AppError('service_unavailable', 'The push response lacks the result of a mutation')
   }
+}
+
+async function selectNextPayload(reader: SqlReader): Promise<PushPayload> {
+  return { batch: await selectNextBatch(reader), report: await selectUnsentReport(reader) }
 }
 
 async function selectNextBatch(reader: SqlReader): Promise<OutboxEntry[]> {

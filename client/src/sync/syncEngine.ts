@@ -1,6 +1,7 @@
 import { AppError } from '@memory-companion/domain/appError'
 import { Mutex } from 'async-mutex'
 import { reportTimeZone } from '../account/reportTimeZone'
+import type { AlertScheduler } from '../alerts/alertScheduler'
 import { hasErrorCode, isTransientError } from '../api/apiErrors'
 import type { ChangeTopic } from '../changeTopic'
 import type { Emitter } from '../emitter'
@@ -20,6 +21,7 @@ interface SyncDependencies {
   changes: Emitter<ChangeTopic[]>
   photoFiles: PhotoFiles
   downloader: PhotoDownloader
+  alertScheduler: AlertScheduler
 }
 
 interface SyncEngine {
@@ -29,12 +31,12 @@ interface SyncEngine {
 }
 
 /**
- * Runs push, upload, pull, prefetch and file cleanup as independent loops, so that a slow or failing
- * one never delays another. Everything stops when `context.closeSignal` aborts.
+ * Runs push, upload, pull, prefetch, file cleanup and alert scheduling as independent loops, so that
+ * a slow or failing one never delays another. Everything stops when `context.closeSignal` aborts.
  */
 export async function createSyncEngine(
   context: CoreContext,
-  { changes, photoFiles, downloader }: SyncDependencies,
+  { changes, photoFiles, downloader, alertScheduler }: SyncDependencies,
 ): Promise<SyncEngine> {
   const { db, platform, closeSignal } = context
   const { clock, network } = platform
@@ -50,6 +52,8 @@ export async function createSyncEngine(
   const pullLoop = createRetryLoop(clock, pollContinuously, handleError)
   const prefetchLoop = createRetryLoop(clock, prefetchPhotos, handleError)
   const cleanupLoop = createRetryLoop(clock, photoFiles.deleteReleasedFiles, handleError)
+  const alertLoop = createRetryLoop(clock, alertScheduler.updateAlerts, handleError)
+  const localLoops = [cleanupLoop, alertLoop]
   const networkLoops = [pushLoop, uploadLoop, pullLoop, prefetchLoop]
   let isBackgroundSyncEnabled = false
 
@@ -91,6 +95,7 @@ export async function createSyncEngine(
   function handleDataChange(topics: ChangeTopic[]): void {
     if (topics.every((topic) => topic === 'sync' || topic === 'drafts')) return
     for (const loop of [pushLoop, uploadLoop, prefetchLoop, cleanupLoop]) loop.requestRun()
+    if (topics.includes('reminders') || topics.includes('account')) alertLoop.requestRun()
   }
 
   function handleNetworkChange(hasNetwork: boolean): void {
@@ -119,7 +124,7 @@ export async function createSyncEngine(
   function startBackgroundSync(): void {
     if (closeSignal.aborted) return
     isBackgroundSyncEnabled = true
-    cleanupLoop.start()
+    for (const loop of localLoops) loop.start()
     if (statusStore.hasNetwork()) startNetworkLoops()
     void refreshNetworkState()
   }
@@ -127,7 +132,7 @@ export async function createSyncEngine(
   /** A push or upload in progress continues, because users often leave the app right after Save. */
   function stopBackgroundSync(): void {
     isBackgroundSyncEnabled = false
-    for (const loop of [...networkLoops, cleanupLoop]) loop.stop()
+    for (const loop of [...networkLoops, ...localLoops]) loop.stop()
     pullLoop.abortRun()
     prefetchLoop.abortRun()
   }
@@ -138,6 +143,7 @@ export async function createSyncEngine(
       if (statusStore.hasNetwork()) await task(closeSignal).catch(handleError)
     }
     await photoFiles.deleteReleasedFiles().catch(handleError)
+    await alertScheduler.updateAlerts().catch(handleError)
   }
 
   changes.subscribe(handleDataChange)

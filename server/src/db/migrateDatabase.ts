@@ -4,11 +4,13 @@ import type { DatabaseConnection } from './connectDatabase'
 import { up as migrateCore } from './migrations/001_core'
 import { up as migrateAuth } from './migrations/002_auth'
 import { up as migrateRecall } from './migrations/003_recall'
+import { up as migrateReminders } from './migrations/004_reminders'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
   '002_auth': { up: migrateAuth },
   '003_recall': { up: migrateRecall },
+  '004_reminders': { up: migrateReminders },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

@@ -4,9 +4,10 @@ import type { Memory } from '@memory-companion/domain/memory'
 import type { Generated, JSONColumnType } from 'kysely'
 import type { AskTables } from '../ask/tables'
 import type { AuthTables } from '../auth/tables'
+import type { ReminderTables } from '../reminders/tables'
 import type { SearchTables } from '../search/tables'
 
-export type Tables = CoreTables & AuthTables & SearchTables & AskTables
+export type Tables = CoreTables & AuthTables & SearchTables & AskTables & ReminderTables
 
 /** The columns of every table that pull reads. */
 export interface SyncColumns {

@@ -2,6 +2,8 @@ import { deleteExpiredAuthRows } from '../auth/deleteExpiredAuthRows'
 import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
 import { ORGANIZE_TASK, organizeJobSchema, sweepOrganizeJobs } from '../organize/organizeQueue'
 import { runOrganizeJob } from '../organize/runOrganizeJob'
+import { checkPushReceipts } from '../push/checkPushReceipts'
+import { pushDueReminders } from '../push/pushDueReminders'
 import type { Services } from '../services'
 import { deleteFailedJobs } from './deleteFailedJobs'
 
@@ -22,6 +24,8 @@ export const QUEUE_TASKS: Record<string, QueueTask> = {
 /** Every worker process runs these, so each must be safe to repeat and to run concurrently. */
 export const PERIODIC_TASKS: PeriodicTask[] = [
   { name: 'sweepOrganizeJobs', intervalMs: 15_000, run: sweepOrganizeJobs },
+  { name: 'pushDueReminders', intervalMs: 5000, run: pushDueReminders },
+  { name: 'checkPushReceipts', intervalMs: 60_000, run: checkPushReceipts },
   { name: 'purgeDeletedMemories', intervalMs: 60_000, run: purgeDeletedMemories },
   { name: 'deleteFailedJobs', intervalMs: 3_600_000, run: deleteFailedJobs },
   { name: 'deleteExpiredAuthRows', intervalMs: 3_600_000, run: deleteExpiredAuthRows },

@@ -2,6 +2,7 @@ import type { ServerText } from './serverText'
 
 export const de: ServerText = {
   notFoundAnswer: 'Dazu habe ich keine gespeicherte Erinnerung gefunden.',
+  reminderPushBody: 'Es ist so weit.',
   signInMail: {
     subject: 'Bei Memory Companion anmelden',
     codeInstruction: 'Gib diesen Code in Memory Companion ein:',

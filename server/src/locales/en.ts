@@ -2,6 +2,7 @@ import type { ServerText } from './serverText'
 
 export const en: ServerText = {
   notFoundAnswer: "I couldn't find a saved memory about that.",
+  reminderPushBody: 'It’s time.',
   signInMail: {
     subject: 'Sign in to Memory Companion',
     codeInstruction: 'Type this code in Memory Companion:',

@@ -2,6 +2,7 @@ import type { ServerText } from './serverText'
 
 export const es: ServerText = {
   notFoundAnswer: 'No he encontrado ningún recuerdo guardado sobre eso.',
+  reminderPushBody: 'Es la hora.',
   signInMail: {
     subject: 'Inicia sesión en Memory Companion',
     codeInstruction: 'Escribe este código en Memory Companion:',

@@ -2,6 +2,7 @@ import type { ServerText } from './serverText'
 
 export const fr: ServerText = {
   notFoundAnswer: 'Je n’ai trouvé aucun souvenir enregistré à ce sujet.',
+  reminderPushBody: 'C’est l’heure.',
   signInMail: {
     subject: 'Connectez-vous à Memory Companion',
     codeInstruction: 'Saisissez ce code dans Memory Companion\u00a0:',

@@ -1,6 +1,7 @@
 /** The sentences that the server writes for users. */
 export interface ServerText {
   notFoundAnswer: string
+  reminderPushBody: string
   signInMail: {
     subject: string
     codeInstruction: string

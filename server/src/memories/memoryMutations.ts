@@ -13,6 +13,7 @@ import { needsOrganizing } from '@memory-companion/domain/organizeMemory'
 import { redactQuestionsCiting } from '../ask/redactQuestionsCiting'
 import { resolveCollectionId } from '../collections/collectionRows'
 import { enqueueOrganizeJob, updateAndReorganizeMemory } from '../organize/organizeQueue'
+import { updateMemoryReminders } from '../reminders/reminderRows'
 import type { UserWrite } from '../sync/userWrite'
 import { findMemory, getMemory, insertMemory, updateMemory } from './memoryRows'
 
@@ -47,6 +48,7 @@ export async function handleMemoryDelete(write: UserWrite, { id }: { id: string 
   const previous = await getMemory(write, id)
   await updateMemory(write, previous, deleteMemory(previous, write.now))
   await redactQuestionsCiting(write, id)
+  await updateMemoryReminders(write, id)
 }
 
 export async function handleMemoryRestore(write: UserWrite, { id }: { id: string }): Promise<void> {
@@ -55,6 +57,7 @@ export async function handleMemoryRestore(write: UserWrite, { id }: { id: string
   const memory = restoreMemory(previous, write.now)
   if (!(await canAddMemory(write))) throw new AppError('memory_limit_reached')
   await updateAndReorganizeMemory(write, previous, memory)
+  await updateMemoryReminders(write, id)
 }
 
 export async function handleMemoryRetry(write: UserWrite, { id }: { id: string }): Promise<void> {

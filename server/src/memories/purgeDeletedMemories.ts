@@ -3,6 +3,7 @@ import { purgeMemory } from '@memory-companion/domain/memoryLifecycle'
 import { subMilliseconds } from 'date-fns/subMilliseconds'
 import { describeError } from '../logging/describeError'
 import { getMemoryDirectoryKey } from '../media/mediaKeys'
+import { updateMemoryReminders } from '../reminders/reminderRows'
 import type { Services } from '../services'
 import { withUserWrite, type UserWriteServices } from '../sync/userWrite'
 import { getMemory, updateMemory } from './memoryRows'
@@ -57,6 +58,7 @@ function writeTombstone(
     const memory = await getMemory(write, memoryId)
     if (!memory.deletedAt || memory.deletedAt > cutoff) return false
     if (!memory.isPurged) await updateMemory(write, memory, purgeMemory(memory, write.now))
+    await updateMemoryReminders(write, memoryId)
     return true
   })
 }

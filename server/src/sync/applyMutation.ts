@@ -18,6 +18,14 @@ import {
   handleMemoryRestore,
   handleMemoryRetry,
 } from '../memories/memoryMutations'
+import {
+  handleReminderComplete,
+  handleReminderCreate,
+  handleReminderDelete,
+  handleReminderEdit,
+  handleReminderReopen,
+  handleReminderSnooze,
+} from '../reminders/reminderMutations'
 import type { UserWrite } from './userWrite'
 
 /**
@@ -36,6 +44,12 @@ const MUTATION_HANDLERS: {
   'collection.create': handleCollectionCreate,
   'collection.rename': handleCollectionRename,
   'collection.delete': handleCollectionDelete,
+  'reminder.create': handleReminderCreate,
+  'reminder.edit': handleReminderEdit,
+  'reminder.complete': handleReminderComplete,
+  'reminder.reopen': handleReminderReopen,
+  'reminder.snooze': handleReminderSnooze,
+  'reminder.delete': handleReminderDelete,
   'account.update': updateAccount,
 }
 

@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely'
 import { COLLECTION_COLUMNS } from '../collections/collectionRows'
 import type { Database } from '../db/connectDatabase'
 import { MEMORY_COLUMNS } from '../memories/memoryRows'
+import { REMINDER_COLUMNS } from '../reminders/reminderRows'
 import type { Cursor } from './cursor'
 
 // Cursors store an index into this list, so a new table is appended.
@@ -11,6 +12,7 @@ const SYNCED_TABLES = [
   { name: 'collections', columns: COLLECTION_COLUMNS },
   { name: 'memories', columns: MEMORY_COLUMNS },
   { name: 'questions', columns: questionSchema.keyof().options },
+  { name: 'reminders', columns: REMINDER_COLUMNS },
 ] as const
 
 type RowsByTable = Pick<PullResponse, (typeof SYNCED_TABLES)[number]['name']>

@@ -10,6 +10,7 @@ import {
 import { z } from 'zod'
 import type { SignedInApi } from '../http/api'
 import { createOpenApiTransform } from '../http/openApi'
+import { storeDeviceReport } from '../push/storeDeviceReport'
 import type { Services } from '../services'
 import { createChangeListener } from './changeListener'
 import { decodeCursor } from './cursor'
@@ -26,7 +27,7 @@ type SyncServices = UserWriteServices & Pick<Services, 'pool'>
 const mutationSchemas = Object.entries(MUTATION_ARGS_SCHEMAS).map(([type, args]) =>
   z.object({ id: idSchema, type: z.literal(type), args }).meta({ title: type }),
 )
-const documentedPushRequestSchema = z.object({
+const documentedPushRequestSchema = pushRequestSchema.extend({
   mutations: z.array(z.union(mutationSchemas)).max(MAX_MUTATIONS_PER_PUSH),
 })
 
@@ -47,9 +48,11 @@ function registerPushRoute(api: SignedInApi, services: SyncServices): void {
       },
       config: { swaggerTransform: createOpenApiTransform({ body: documentedPushRequestSchema }) },
     },
-    async ({ userId, body }) => ({
-      results: await pushMutations(services, userId, body.mutations),
-    }),
+    async ({ userId, sessionId, body }) => {
+      // The report is stored first, so an overdue reminder is not pushed to the device that fired it.
+      if (body.device) await storeDeviceReport(services.db, { userId, sessionId }, body.device)
+      return { results: await pushMutations(services, userId, body.mutations) }
+    },
   )
 }
 

@@ -17,6 +17,8 @@ import {
 
 type Scenario = Awaited<ReturnType<typeof createScenario>>
 
+const TIMESTAMP = '2027-01-07T12:00:00Z'
+
 /** These accept a credential, and no id of a user's data. */
 const ROUTES_WITHOUT_IDS = [
   'GET /health',
@@ -69,7 +71,7 @@ const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
 }
 
 /** Ids are scoped to a user, so the creates succeed with rows of `otherUser`. They come last. */
-function buildMutationChecks({ memoryId, collectionId, owner }: Scenario) {
+function buildMutationChecks({ reminderId, memoryId, collectionId, owner }: Scenario) {
   const error = 'not_found'
   const checks: Record<MutationType, { args: object; error?: string }> = {
     'memory.edit': { args: { id: memoryId, changes: { text: 'Changed' } }, error },
@@ -79,8 +81,14 @@ function buildMutationChecks({ memoryId, collectionId, owner }: Scenario) {
     'memory.dismissConflict': { args: { id: memoryId, field: 'text', value: 'Desk' }, error },
     'collection.rename': { args: { id: collectionId, name: 'Changed' }, error },
     'collection.delete': { args: { id: collectionId }, error },
+    'reminder.edit': { args: { id: reminderId, title: 'Changed', editedAt: TIMESTAMP }, error },
+    'reminder.complete': { args: { id: reminderId }, error },
+    'reminder.reopen': { args: { id: reminderId }, error },
+    'reminder.snooze': { args: { id: reminderId, until: TIMESTAMP }, error },
+    'reminder.delete': { args: { id: reminderId }, error },
     'account.update': { args: { id: owner.id, language: 'fr' } },
     'memory.create': { args: buildCapture({ id: memoryId, collectionId }) },
+    'reminder.create': { args: buildCapture({ id: reminderId, title: 'Changed', memoryId }) },
     'collection.create': { args: buildCapture({ id: collectionId, name: 'Changed' }) },
   }
   return checks
@@ -94,8 +102,9 @@ async function createScenario(harness: Harness) {
     text: 'Shed padlock is confidential',
     collectionId,
   })
+  const reminder = buildCapture({ title: 'Change the confidential code', memoryId })
   const rejectedMutation = buildMutation('memory.unknown', {})
-  await pushBatch(owner, [rejectedMutation])
+  await pushBatch(owner, [buildMutation('reminder.create', reminder), rejectedMutation])
   await harness.runUntilIdle()
   const { body } = await owner.request('POST', '/v1/ask', { text: 'What is the shed padlock?' })
   return {
@@ -104,6 +113,7 @@ async function createScenario(harness: Harness) {
     collectionId,
     memoryId,
     questionId: questionSchema.parse(body).id,
+    reminderId: reminder.id,
     rejectedMutationId: rejectedMutation.id,
     ownerPage: await pullPage(owner),
   }

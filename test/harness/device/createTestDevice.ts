@@ -12,6 +12,7 @@ import { readSignInMail } from '../signIn'
 import { createNodeDatabaseStore } from './nodeDatabaseStore'
 import { createNodeFileStore } from './nodeFileStore'
 import { createTestNetwork, type TestNetwork } from './testNetwork'
+import { createTestNotifier, type TestNotifier } from './testNotifier'
 
 export interface DeviceOptions {
   timeZone?: string
@@ -24,6 +25,7 @@ interface DeviceControls {
   client: Client
   platform: Platform
   network: TestNetwork
+  notifier: TestNotifier
   /** Signs in through the client, with the mailed code. */
   signIn(email: string): Promise<void>
   /**
@@ -46,6 +48,7 @@ export async function createTestDevice(
   { timeZone = 'UTC', language = 'en', clock = host.clock }: DeviceOptions = {},
 ): Promise<TestDevice> {
   const network = createTestNetwork()
+  const notifier = createTestNotifier(clock)
   let directory = join(host.directory, randomUUID())
   await mkdir(directory, { recursive: true })
 
@@ -56,6 +59,7 @@ export async function createTestDevice(
     ...createStores(directory, network),
     secrets: createMemorySecretStore(),
     network,
+    notifier,
     generateUuid: randomUUID,
     getTimeZone: () => timeZone,
     getLanguage: () => language,
@@ -66,6 +70,7 @@ export async function createTestDevice(
     client: await createClient(platform),
     platform,
     network,
+    notifier,
     async signIn(email) {
       await device.client.auth.startEmailSignIn(email)
       await device.client.auth.verifyCode(readSignInMail(host.mail, email).code)

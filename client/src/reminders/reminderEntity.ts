@@ -1,0 +1,34 @@
+import { AppError } from '@memory-companion/domain/appError'
+import type { Reminder } from '@memory-companion/domain/reminder'
+import {
+  completeReminder,
+  createReminder,
+  deleteReminder,
+  editReminder,
+  reopenReminder,
+  snoozeReminder,
+} from '@memory-companion/domain/reminderLifecycle'
+import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
+
+export const reminderEntity: MutableEntity<Reminder, EntityMutation<'reminder'>> = {
+  tableName: 'reminders',
+  topics: ['reminders'],
+  getPulledRows: (page) => page.reminders,
+
+  applyMutation(reminder, { type, args }, now) {
+    if (type === 'reminder.create') return reminder ?? createReminder(args)
+    if (!reminder) throw new AppError('not_found', `No reminder has id ${args.id}`)
+    switch (type) {
+      case 'reminder.edit':
+        return editReminder(reminder, args)
+      case 'reminder.complete':
+        return completeReminder(reminder, now, args.dueAt)
+      case 'reminder.reopen':
+        return reopenReminder(reminder, args.dueAt)
+      case 'reminder.snooze':
+        return snoozeReminder(reminder, args.until)
+      case 'reminder.delete':
+        return deleteReminder(reminder, now)
+    }
+  },
+}
