@@ -16,6 +16,7 @@ export function createFakeAiProvider(): FakeAiProvider {
   }
 
   return {
+    externalName: null,
     setFailing(value) {
       isFailing = value
     },

@@ -25,6 +25,8 @@ export type AskCandidate = Pick<
 
 /** A model. Replies are untrusted: the server validates them, and `signal` aborts at the timeout. */
 export interface AiProvider {
+  /** The name that users consent to. Null if the model runs on our own server, which needs none. */
+  externalName: string | null
   /** Resolves to `{ summary, tags, kind }`. `image` is a JPEG. */
   organize(
     image: Uint8Array | null,
