@@ -1,6 +1,7 @@
 import { askMessages } from './askMessages'
 import { browseMessages } from './browseMessages'
 import { captureMessages } from './captureMessages'
+import { collectionMessages } from './collectionMessages'
 import { commonMessages } from './commonMessages'
 import { errorMessages } from './errorMessages'
 import { homeMessages } from './homeMessages'
@@ -8,6 +9,7 @@ import { memoryLabelMessages } from './memoryLabelMessages'
 import { memoryMessages } from './memoryMessages'
 import { reminderMessages } from './reminderMessages'
 import { searchMessages } from './searchMessages'
+import { settingsMessages } from './settingsMessages'
 import { shellMessages } from './shellMessages'
 import { signInMessages } from './signInMessages'
 
@@ -16,6 +18,7 @@ export const messageCatalog = {
   ask: askMessages,
   browse: browseMessages,
   capture: captureMessages,
+  collections: collectionMessages,
   common: commonMessages,
   error: errorMessages,
   home: homeMessages,
@@ -23,6 +26,7 @@ export const messageCatalog = {
   memoryLabel: memoryLabelMessages,
   reminder: reminderMessages,
   search: searchMessages,
+  settings: settingsMessages,
   shell: shellMessages,
   signIn: signInMessages,
 }

@@ -1,0 +1,25 @@
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location'
+import { AppState, Linking } from 'react-native'
+import { mapPermissionResponse, type Permission } from './permissionState'
+
+export const cameraPermission: Permission = {
+  getState: () => getCameraPermissionsAsync().then(mapPermissionResponse),
+  request: () => requestCameraPermissionsAsync(),
+}
+
+export const locationPermission: Permission = {
+  getState: () => getForegroundPermissionsAsync().then(mapPermissionResponse),
+  request: () => requestForegroundPermissionsAsync(),
+}
+
+/** Null on a platform whose settings an app cannot open. */
+export const openSystemSettings: (() => Promise<void>) | null = () => Linking.openSettings()
+
+/** Calls `listener` whenever a permission may have changed. Returns a function that removes it. */
+export function subscribeToPermissionChanges(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') listener()
+  })
+  return () => subscription.remove()
+}

@@ -1,0 +1,73 @@
+import { defineMessages } from './defineMessages'
+
+export const collectionMessages = defineMessages({
+  en: {
+    emptyListTitle: 'No collections yet',
+    emptyListMessage: 'Keep memories together, such as those of a trip, the house or the car.',
+    memoryCount_one: '{{count, number}} memory',
+    memoryCount_other: '{{count, number}} memories',
+    emptyTitle: 'Nothing in here yet',
+    emptyMessage: 'Add memories you already have, or choose this collection when you save one.',
+    addMemories: 'Add memories',
+    addTo: 'Add to {{name}}',
+    rename: 'Rename',
+    deleteTitle: 'Delete this collection?',
+    deleteMessage: 'Its memories are kept. You’ll still find them on Home and in Search.',
+    deleted: 'Collection deleted',
+    missingTitle: 'This collection isn’t here',
+    missingMessage: 'It was deleted, or hasn’t reached this device yet.',
+  },
+  es: {
+    emptyListTitle: 'Aún no hay álbumes',
+    emptyListMessage: 'Agrupa recuerdos, como los de un viaje, la casa o el coche.',
+    memoryCount_one: '{{count, number}} recuerdo',
+    memoryCount_other: '{{count, number}} recuerdos',
+    emptyTitle: 'Aquí aún no hay nada',
+    emptyMessage: 'Añade recuerdos que ya tengas o elige este álbum al guardar uno.',
+    addMemories: 'Añadir recuerdos',
+    addTo: 'Añadir a {{name}}',
+    rename: 'Cambiar nombre',
+    deleteTitle: '¿Eliminar este álbum?',
+    deleteMessage: 'Sus recuerdos se conservan. Seguirán en Inicio y en Buscar.',
+    deleted: 'Álbum eliminado',
+    missingTitle: 'Este álbum no está aquí',
+    missingMessage: 'Se eliminó o aún no ha llegado a este dispositivo.',
+  },
+  de: {
+    emptyListTitle: 'Noch keine Alben',
+    emptyListMessage:
+      'Sammle Einträge, die zusammengehören, etwa zu einer Reise, zum Haus oder zum Auto.',
+    memoryCount_one: '{{count, number}} Eintrag',
+    memoryCount_other: '{{count, number}} Einträge',
+    emptyTitle: 'Hier ist noch nichts',
+    emptyMessage: 'Füge vorhandene Einträge hinzu oder wähle dieses Album beim Speichern.',
+    addMemories: 'Einträge hinzufügen',
+    addTo: 'Zu {{name}} hinzufügen',
+    rename: 'Umbenennen',
+    deleteTitle: 'Album löschen?',
+    deleteMessage:
+      'Die Einträge bleiben erhalten. Du findest sie weiter auf der Startseite und in der Suche.',
+    deleted: 'Album gelöscht',
+    missingTitle: 'Dieses Album ist nicht hier',
+    missingMessage: 'Es wurde gelöscht oder ist noch nicht auf diesem Gerät.',
+  },
+  fr: {
+    emptyListTitle: 'Pas encore de collection',
+    emptyListMessage:
+      'Regroupez des souvenirs, par exemple ceux d’un voyage, de la maison ou de la voiture.',
+    memoryCount_one: '{{count, number}} souvenir',
+    memoryCount_other: '{{count, number}} souvenirs',
+    emptyTitle: 'Encore rien ici',
+    emptyMessage:
+      'Ajoutez des souvenirs existants, ou choisissez cette collection à l’enregistrement.',
+    addMemories: 'Ajouter des souvenirs',
+    addTo: 'Ajouter à {{name}}',
+    rename: 'Renommer',
+    deleteTitle: 'Supprimer cette collection ?',
+    deleteMessage:
+      'Ses souvenirs sont conservés. Vous les retrouverez à l’accueil et dans la recherche.',
+    deleted: 'Collection supprimée',
+    missingTitle: 'Cette collection n’est pas ici',
+    missingMessage: 'Elle a été supprimée ou n’est pas encore arrivée sur cet appareil.',
+  },
+})

@@ -1,0 +1,1 @@
+export { AddMemoriesScreen as default } from '../../../../screens/collections/AddMemoriesScreen'

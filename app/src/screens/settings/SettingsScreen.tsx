@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Screen } from '../../ui/Screen'
+import { ScreenBody } from '../../ui/ScreenBody'
+import { StackHeader } from '../../ui/StackHeader'
+import { GeneralSection } from './GeneralSection'
+import { PermissionsSection } from './PermissionsSection'
+import { SignOutSection } from './SignOutSection'
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Screen avoidsKeyboard={false}>
+      <StackHeader title={t('home.settings')} />
+      <ScreenBody>
+        <GeneralSection />
+        <PermissionsSection />
+        <SignOutSection />
+      </ScreenBody>
+    </Screen>
+  )
+}
