@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { aiConsentSchema } from './aiConsent'
 import { timeZoneSchema } from './fieldSchemas'
 
 export const LANGUAGES = ['en', 'es', 'de', 'fr'] as const
@@ -29,12 +30,15 @@ export const accountSchema = z.object({
   questionsResetAt: z.iso.datetime().nullable().describe('When `questionsToday` returns to 0'),
   language: languageSchema,
   timeZone: z.string(),
+  externalAiName: z.string().nullable().describe('Null if the AI provider runs on this server'),
+  aiConsent: aiConsentSchema.nullable().describe("The user's latest answer"),
 })
 export type Account = z.infer<typeof accountSchema>
 
 export const accountUpdateSchema = z.object({
   language: languageSchema.optional(),
   timeZone: timeZoneSchema.optional(),
+  aiConsent: aiConsentSchema.optional(),
 })
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>
 

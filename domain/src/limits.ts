@@ -10,6 +10,7 @@ export const MAX_LENGTH = {
   collectionName: 60,
   reminderTitle: 200,
   question: 500,
+  answer: 20_000,
   searchQuery: 500,
   email: 254,
 } as const

@@ -12,8 +12,9 @@ export function restoreMemory(memory: Memory, now: string): Memory {
 }
 
 /** Returns the tombstone of a deleted memory: its id and timestamps, and no content. */
-export function purgeMemory({ id, createdAt, deletedAt }: Memory, now: string): Memory {
-  const emptyMemory = createMemory({ id, createdAt })
+export function purgeMemory({ id, createdAt, deletedAt, keepFromAi }: Memory, now: string): Memory {
+  // An offline device's edit of this memory becomes a draft, which inherits `keepFromAi`.
+  const emptyMemory = createMemory({ id, createdAt, keepFromAi })
   return { ...emptyMemory, aiState: 'done', updatedAt: now, deletedAt, isPurged: true }
 }
 

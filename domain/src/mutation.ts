@@ -5,6 +5,7 @@ import { newMemorySchema } from './createMemory'
 import { memoryEditSchema } from './editMemory'
 import { idSchema } from './fieldSchemas'
 import { TEXT_FIELDS } from './memory'
+import { answerReportSchema } from './question'
 import {
   newReminderSchema,
   reminderCompletionSchema,
@@ -31,6 +32,7 @@ export const MUTATION_ARGS_SCHEMAS = {
   'reminder.reopen': reminderCompletionSchema,
   'reminder.snooze': reminderSnoozeSchema,
   'reminder.delete': rowIdSchema,
+  'question.report': answerReportSchema,
   'account.update': accountUpdateSchema,
 }
 

@@ -1,5 +1,10 @@
 import { z } from 'zod'
-import { createRequiredTextSchema, idSchema } from './fieldSchemas'
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from './fieldSchemas'
 import { MAX_LENGTH } from './limits'
 
 export const newQuestionSchema = z.object({
@@ -7,6 +12,10 @@ export const newQuestionSchema = z.object({
   text: createRequiredTextSchema(MAX_LENGTH.question),
 })
 export type NewQuestion = z.infer<typeof newQuestionSchema>
+
+export const REPORT_REASONS = ['wrong', 'outdated', 'missedMemory', 'offensive'] as const
+const reportReasonSchema = z.enum(REPORT_REASONS)
+export type ReportReason = z.infer<typeof reportReasonSchema>
 
 export const questionSchema = z.object({
   id: z.uuid(),
@@ -17,9 +26,24 @@ export const questionSchema = z.object({
     .describe('`redacted`: a cited memory was deleted'),
   citedMemoryIds: z.array(z.uuid()).describe('The main source first'),
   earlierMemoryIds: z.array(z.uuid()).describe('Memories superseded by the main source'),
+  reportReason: reportReasonSchema.nullable().default(null).describe('Null unless reported'),
   createdAt: z.iso.datetime(),
 })
 export type Question = z.infer<typeof questionSchema>
+
+const MAX_REPORTED_SOURCE_COUNT = 500
+
+/** Contains the whole question, because the server has no row for one that was answered offline. */
+export const answerReportSchema = questionSchema.extend({
+  id: idSchema,
+  text: newQuestionSchema.shape.text,
+  answer: createTextSchema(MAX_LENGTH.answer),
+  citedMemoryIds: z.array(idSchema).max(MAX_REPORTED_SOURCE_COUNT),
+  earlierMemoryIds: z.array(idSchema).max(MAX_REPORTED_SOURCE_COUNT),
+  reportReason: reportReasonSchema,
+  createdAt: timestampSchema,
+})
+export type AnswerReport = z.infer<typeof answerReportSchema>
 
 export type Answer = Pick<Question, 'answer' | 'answerType' | 'citedMemoryIds' | 'earlierMemoryIds'>
 

@@ -22,6 +22,8 @@ const DEFAULT_ACCOUNT: Account = {
   questionsResetAt: null,
   language: 'en',
   timeZone: 'UTC',
+  externalAiName: null,
+  aiConsent: null,
 }
 
 interface RenderAppOptions {

@@ -8,7 +8,11 @@ export const accountEntity: MutableEntity<Account, EntityMutation<'account'>> = 
 
   applyMutation(account, { args }) {
     if (!account) return null
-    const { language = account.language, timeZone = account.timeZone } = args
-    return { ...account, language, timeZone }
+    const {
+      language = account.language,
+      timeZone = account.timeZone,
+      aiConsent = account.aiConsent,
+    } = args
+    return { ...account, language, timeZone, aiConsent }
   },
 }

@@ -1,4 +1,9 @@
-import { newQuestionSchema, questionSchema, type Question } from '@memory-companion/domain/question'
+import {
+  newQuestionSchema,
+  questionSchema,
+  type Question,
+  type ReportReason,
+} from '@memory-companion/domain/question'
 import { quoteAnswer } from '@memory-companion/recall/quoteAnswer'
 import { recallMemories } from '@memory-companion/recall/recallMemories'
 import { hasErrorCode, isTransientError } from '../api/apiErrors'
@@ -6,6 +11,7 @@ import type { LibraryContext } from '../libraryContext'
 import { insertQuestion, selectQuestions } from '../questions/questionQueries'
 import { createLocalTermIndex } from '../search/localTermIndex'
 import { parseRequest } from '../search/parseRequest'
+import { commitMutation } from '../sync/outbox'
 
 export interface Ask {
   /**
@@ -15,6 +21,8 @@ export interface Ask {
   askQuestion(text: string): Promise<Question>
   /** Returns the most recent questions, oldest first. */
   listQuestions(): Promise<Question[]>
+  /** Queues a report for the operator, with the question and its answer. */
+  reportAnswer(question: Question, reportReason: ReportReason): Promise<void>
 }
 
 type QuestionInput = Pick<Question, 'id' | 'text'>
@@ -43,6 +51,9 @@ export function createAsk(context: LibraryContext): Ask {
       const questions = await db.runRead((reader) => selectQuestions(reader, MAX_HISTORY_LENGTH))
       return questions.reverse()
     },
+
+    reportAnswer: (question, reportReason) =>
+      commitMutation(context, 'question.report', { ...question, reportReason }),
   }
 }
 
@@ -69,7 +80,7 @@ function askLocally({ db, platform }: LibraryContext, input: QuestionInput): Pro
       timeZone: platform.getTimeZone(),
     })
     const answer = quoteAnswer(recallResult, input.text)
-    const question = { ...input, ...answer, createdAt: now.toISOString() }
+    const question = { ...input, ...answer, reportReason: null, createdAt: now.toISOString() }
     await insertQuestion(tx, question)
     return question
   })

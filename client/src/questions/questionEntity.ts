@@ -1,8 +1,10 @@
 import type { Question } from '@memory-companion/domain/question'
-import type { SyncedEntity } from '../sync/syncedEntity'
+import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
 
-export const questionEntity: SyncedEntity<Question> = {
+export const questionEntity: MutableEntity<Question, EntityMutation<'question'>> = {
   tableName: 'questions',
   topics: ['questions'],
   getPulledRows: (page) => page.questions,
+  applyMutation: (question, { args }) =>
+    question && { ...question, reportReason: args.reportReason },
 }

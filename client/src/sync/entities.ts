@@ -13,10 +13,11 @@ const MUTABLE_ENTITIES: Record<EntityName, MutableEntity> = {
   account: accountEntity,
   collection: collectionEntity,
   memory: memoryEntity,
+  question: questionEntity,
   reminder: reminderEntity,
 }
 
-export const SYNCED_ENTITIES: SyncedEntity[] = [...Object.values(MUTABLE_ENTITIES), questionEntity]
+export const SYNCED_ENTITIES: SyncedEntity[] = Object.values(MUTABLE_ENTITIES)
 
 export function getMutatedEntity({ type }: Mutation): MutableEntity {
   return MUTABLE_ENTITIES[type.split('.')[0] as EntityName]

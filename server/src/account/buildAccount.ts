@@ -1,12 +1,12 @@
 import type { Account } from '@memory-companion/domain/account'
 import type { Selectable } from 'kysely'
 import type { Tables } from '../db/tables'
-import type { ServerConfig } from '../services'
+import type { Services } from '../services'
 
 /** Returns the account as it is at `now`, with plan expiry and the question reset applied. */
 export function buildAccount(
+  { config, ai }: Pick<Services, 'config' | 'ai'>,
   user: Selectable<Tables['users']>,
-  planLimits: ServerConfig['planLimits'],
   now: string,
 ): Account {
   const isPlanExpired = user.planExpiresAt !== null && user.planExpiresAt <= now
@@ -17,10 +17,12 @@ export function buildAccount(
     email: user.email,
     plan,
     planExpiresAt: user.planExpiresAt,
-    limits: planLimits[plan],
+    limits: config.planLimits[plan],
     questionsToday: isQuotaReset ? 0 : user.questionsToday,
     questionsResetAt: isQuotaReset ? null : user.questionsResetAt,
     language: user.language,
     timeZone: user.timeZone,
+    externalAiName: ai.externalName,
+    aiConsent: user.aiConsent,
   }
 }

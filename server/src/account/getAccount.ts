@@ -5,10 +5,11 @@ import { buildAccount } from './buildAccount'
 
 /** Reads the account without locking it. */
 export async function getAccount(
-  { db, clock, config }: Pick<Services, 'db' | 'clock' | 'config'>,
+  services: Pick<Services, 'db' | 'clock' | 'config' | 'ai'>,
   userId: string,
 ): Promise<Account> {
+  const { db, clock } = services
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst()
   if (!user) throw new AppError('unauthorized', `User ${userId} does not exist`)
-  return buildAccount(user, config.planLimits, clock.now().toISOString())
+  return buildAccount(services, user, clock.now().toISOString())
 }

@@ -6,5 +6,10 @@ export async function updateAccount(
   update: AccountUpdate,
 ): Promise<void> {
   if (Object.keys(update).length === 0) return
-  await tx.updateTable('users').set(update).where('id', '=', userId).execute()
+  const isBackfillPending = update.aiConsent?.isGranted
+  await tx
+    .updateTable('users')
+    .set({ ...update, isBackfillPending })
+    .where('id', '=', userId)
+    .execute()
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Account } from '@memory-companion/domain/account'
+import { canUseAi } from '@memory-companion/domain/aiConsent'
 import type { NewQuestion, Question } from '@memory-companion/domain/question'
 import { quoteAnswer } from '@memory-companion/recall/quoteAnswer'
 import { recallMemories } from '@memory-companion/recall/recallMemories'
@@ -51,7 +52,9 @@ async function prepareAnswer(
   const { candidates } = recallResult
   try {
     const question = { text, ...getUserLocale(account, now.toISOString()) }
-    const answer = await generateAnswer(services, question, recallResult)
+    const answer = canUseAi(account)
+      ? await generateAnswer(services, question, recallResult)
+      : quoteAnswer(recallResult, text)
     return { answer, candidates, hasProviderFailed: false }
   } catch (error) {
     services.logger.warn({ error: describeError(error) }, 'AiProvider.ask failed')

@@ -1,4 +1,5 @@
 import { removeUnstorableCharacters } from '@memory-companion/domain/fieldSchemas'
+import { MAX_LENGTH } from '@memory-companion/domain/limits'
 import type { Memory } from '@memory-companion/domain/memory'
 import { NOT_FOUND_ANSWER, type Answer } from '@memory-companion/domain/question'
 import { isAnswerSupported } from '@memory-companion/recall/isAnswerSupported'
@@ -9,10 +10,8 @@ import { callWithTimeout } from '../ai/callWithTimeout'
 import type { AskCandidate, AskQuestion } from '../interfaces/aiProvider'
 import type { Services } from '../services'
 
-const MAX_ANSWER_LENGTH = 20_000
-
 const replySchema = z.object({
-  answer: z.string().max(MAX_ANSWER_LENGTH).overwrite(removeUnstorableCharacters).trim(),
+  answer: z.string().max(MAX_LENGTH.answer).overwrite(removeUnstorableCharacters).trim(),
   citedIds: z.array(z.unknown()),
 })
 

@@ -22,7 +22,7 @@ export async function storeQuestion(
 ): Promise<Question> {
   const { tx, userId, version, now, account } = write
   const answer = await revalidateAnswer(write, input.text, prepared)
-  const question = { ...input, ...answer, createdAt: now }
+  const question = { ...input, ...answer, reportReason: null, createdAt: now }
   if (answer.answerType === 'notFound') {
     question.answer = getServerText(account.language).notFoundAnswer
   }

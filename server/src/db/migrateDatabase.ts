@@ -5,12 +5,14 @@ import { up as migrateCore } from './migrations/001_core'
 import { up as migrateAuth } from './migrations/002_auth'
 import { up as migrateRecall } from './migrations/003_recall'
 import { up as migrateReminders } from './migrations/004_reminders'
+import { up as migrateConsentAndReports } from './migrations/005_consent_and_reports'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
   '002_auth': { up: migrateAuth },
   '003_recall': { up: migrateRecall },
   '004_reminders': { up: migrateReminders },
+  '005_consent_and_reports': { up: migrateConsentAndReports },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

@@ -1,4 +1,5 @@
 import type { Language, Plan } from '@memory-companion/domain/account'
+import type { AiConsent } from '@memory-companion/domain/aiConsent'
 import type { Collection } from '@memory-companion/domain/collection'
 import type { Memory } from '@memory-companion/domain/memory'
 import type { Generated, JSONColumnType } from 'kysely'
@@ -36,6 +37,9 @@ interface UsersTable {
   deletionRequestedAt: string | null
   language: Generated<Language>
   timeZone: Generated<string>
+  aiConsent: AiConsent | null
+  /** True from a grant of consent until the memories skipped without it are queued. */
+  isBackfillPending: Generated<boolean>
   version: Generated<number>
   /** The number of memories that are not deleted. Triggers maintain it. */
   memoryCount: Generated<number>

@@ -1,5 +1,6 @@
 import { deleteExpiredAuthRows } from '../auth/deleteExpiredAuthRows'
 import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
+import { backfillSkippedMemories } from '../organize/backfillSkippedMemories'
 import { ORGANIZE_TASK, organizeJobSchema, sweepOrganizeJobs } from '../organize/organizeQueue'
 import { runOrganizeJob } from '../organize/runOrganizeJob'
 import { checkPushReceipts } from '../push/checkPushReceipts'
@@ -24,6 +25,7 @@ export const QUEUE_TASKS: Record<string, QueueTask> = {
 /** Every worker process runs these, so each must be safe to repeat and to run concurrently. */
 export const PERIODIC_TASKS: PeriodicTask[] = [
   { name: 'sweepOrganizeJobs', intervalMs: 15_000, run: sweepOrganizeJobs },
+  { name: 'backfillSkippedMemories', intervalMs: 5000, run: backfillSkippedMemories },
   { name: 'pushDueReminders', intervalMs: 5000, run: pushDueReminders },
   { name: 'checkPushReceipts', intervalMs: 60_000, run: checkPushReceipts },
   { name: 'purgeDeletedMemories', intervalMs: 60_000, run: purgeDeletedMemories },

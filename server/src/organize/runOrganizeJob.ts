@@ -1,3 +1,4 @@
+import { canUseAi } from '@memory-companion/domain/aiConsent'
 import type { Memory } from '@memory-companion/domain/memory'
 import { applyOrganizeResult, organizeResultSchema } from '@memory-companion/domain/organizeMemory'
 import { callWithTimeout } from '../ai/callWithTimeout'
@@ -55,7 +56,7 @@ async function requestResult(
   { db, clock, ai, media }: OrganizeServices,
   { account, memory }: OrganizeAttempt,
 ): Promise<(current: Memory) => Memory> {
-  if (memory.keepFromAi) return (current) => ({ ...current, aiState: 'done' })
+  if (memory.keepFromAi || !canUseAi(account)) return (current) => ({ ...current, aiState: 'done' })
 
   const image = memory.photoKey ? await readPhoto(media, memory.photoKey) : null
   const libraryTags = await listLibraryTags(db, account.id)

@@ -5,7 +5,7 @@ import { getAccount } from '../account/getAccount'
 import type { Services } from '../services'
 import { createPostgresTermIndex } from './postgresTermIndex'
 
-export type SearchServices = Pick<Services, 'db' | 'clock' | 'config'>
+export type SearchServices = Pick<Services, 'db' | 'clock' | 'config' | 'ai'>
 
 export async function searchLibrary(
   services: SearchServices,

@@ -5,6 +5,7 @@ import {
   type MutationType,
 } from '@memory-companion/domain/mutation'
 import { updateAccount } from '../account/updateAccount'
+import { handleAnswerReport } from '../ask/handleAnswerReport'
 import {
   handleCollectionCreate,
   handleCollectionDelete,
@@ -50,6 +51,7 @@ const MUTATION_HANDLERS: {
   'reminder.reopen': handleReminderReopen,
   'reminder.snooze': handleReminderSnooze,
   'reminder.delete': handleReminderDelete,
+  'question.report': handleAnswerReport,
   'account.update': updateAccount,
 }
 

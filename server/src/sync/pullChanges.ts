@@ -8,7 +8,7 @@ import { groupRowsByTable, readChangedRows, type ChangedRow } from './readChange
 
 const PAGE_SIZE = 500
 
-export type PullServices = Pick<Services, 'db' | 'clock' | 'config'>
+export type PullServices = Pick<Services, 'db' | 'clock' | 'config' | 'ai'>
 
 interface SyncState {
   epoch: string
@@ -39,7 +39,7 @@ export async function pullChanges(
 
 /** Throws `invalid_cursor` if `cursor` is not a position in the user's current history. */
 async function readSyncState(
-  { db, clock, config }: PullServices,
+  { db, clock, config, ai }: PullServices,
   userId: string,
   cursor: Cursor | null,
 ): Promise<SyncState> {
@@ -54,7 +54,7 @@ async function readSyncState(
   if (cursor && (cursor.epoch !== epoch || cursor.userId !== userId || cursor.version > version)) {
     throw new AppError('invalid_cursor', 'cursor has another epoch or user, or a future version')
   }
-  const account = buildAccount(row, config.planLimits, clock.now().toISOString())
+  const account = buildAccount({ config, ai }, row, clock.now().toISOString())
   return { epoch, version, account }
 }
 

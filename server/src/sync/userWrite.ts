@@ -6,7 +6,7 @@ import type { Tables } from '../db/tables'
 import type { Services } from '../services'
 import { notifyChange } from './changeListener'
 
-export type UserWriteServices = Pick<Services, 'db' | 'clock' | 'config' | 'logger'>
+export type UserWriteServices = Pick<Services, 'db' | 'clock' | 'config' | 'logger' | 'ai'>
 
 /** A transaction that holds the lock on one user's row. */
 export interface UserWrite {
@@ -38,7 +38,7 @@ export async function withUserWrite<Result>(
     if (!user) throw new AppError('unauthorized', `User ${userId} does not exist`)
 
     const now = services.clock.now().toISOString()
-    const account = buildAccount(user, services.config.planLimits, now)
+    const account = buildAccount(services, user, now)
     return operation({ tx, userId, version: user.version, now, account })
   })
   await notifyChange(services, userId)

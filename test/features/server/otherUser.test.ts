@@ -71,7 +71,7 @@ const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
 }
 
 /** Ids are scoped to a user, so the creates succeed with rows of `otherUser`. They come last. */
-function buildMutationChecks({ reminderId, memoryId, collectionId, owner }: Scenario) {
+function buildMutationChecks({ reminderId, memoryId, collectionId, owner, ownerPage }: Scenario) {
   const error = 'not_found'
   const checks: Record<MutationType, { args: object; error?: string }> = {
     'memory.edit': { args: { id: memoryId, changes: { text: 'Changed' } }, error },
@@ -87,6 +87,7 @@ function buildMutationChecks({ reminderId, memoryId, collectionId, owner }: Scen
     'reminder.snooze': { args: { id: reminderId, until: TIMESTAMP }, error },
     'reminder.delete': { args: { id: reminderId }, error },
     'account.update': { args: { id: owner.id, language: 'fr' } },
+    'question.report': { args: { ...ownerPage.questions[0], reportReason: 'wrong' } },
     'memory.create': { args: buildCapture({ id: memoryId, collectionId }) },
     'reminder.create': { args: buildCapture({ id: reminderId, title: 'Changed', memoryId }) },
     'collection.create': { args: buildCapture({ id: collectionId, name: 'Changed' }) },
