@@ -10,6 +10,7 @@ import type { Draft, DraftFields } from './drafts/draft'
 import type { PreparedPhoto } from './photos/preparedPhoto'
 import type { LibraryReminders } from './reminders/createReminders'
 import type { createSearch } from './search/createSearch'
+import type { RevertedChange } from './sync/syncedEntity'
 
 /** One account's data on this device. Reads and writes are local, and throw an `AppError`. */
 export interface Library {
@@ -52,6 +53,8 @@ export interface MemoryListOptions {
   limit?: number
 }
 
+export type DeletedMemory = Memory & { deletedAt: string }
+
 export interface LibraryMemories {
   /** Replaces the draft with the same id, if any. Saving an id twice creates one memory. */
   saveMemory(capture: Capture): Promise<SaveResult>
@@ -59,6 +62,8 @@ export interface LibraryMemories {
   getMemory(id: string): Promise<Memory | null>
   /** Newest first, without deleted memories. */
   listMemories(options?: MemoryListOptions): Promise<Memory[]>
+  /** The memories that can still be restored, most recently deleted first. */
+  listDeletedMemories(): Promise<DeletedMemory[]>
   countMemories(): Promise<number>
   /**
    * `edit.previous` defaults to the current values of the changed text fields. Before throwing
@@ -130,6 +135,8 @@ export interface LibrarySync {
   pushPending(): Promise<void>
   /** Counts the drafts, and the rows that have unsent changes or an unconfirmed photo. */
   countUnsyncedItems(): Promise<number>
+  /** Reports each rejected change that leaves no draft. Returns a function that unsubscribes. */
+  subscribeToRevertedChanges(listener: (change: RevertedChange) => void): () => void
   /** Syncs automatically until `stopBackgroundSync`. */
   startBackgroundSync(): void
   stopBackgroundSync(): void

@@ -21,6 +21,8 @@ const SYNCED_TABLES_SQL = `
   CREATE INDEX memories_by_photo ON memories (has_photo, created_at, id) WHERE deleted_at IS NULL;
   CREATE INDEX memories_by_collection ON memories (collection_id, created_at, id)
     WHERE deleted_at IS NULL AND collection_id IS NOT NULL;
+  CREATE INDEX memories_by_deletion_time ON memories (deleted_at, id)
+    WHERE deleted_at IS NOT NULL AND NOT data ->> 'isPurged';
 
   CREATE TABLE collections (
     id TEXT PRIMARY KEY,

@@ -11,12 +11,15 @@ import { selectDraft, upsertDraft } from './draftQueries'
 
 type MemoryMutation = EntityMutation<'memory'>
 
-/** Stores a rejected capture, or the text of a rejected edit, as a draft with the memory's id. */
+/**
+ * Stores a rejected capture, or the text of a rejected edit, as a draft with the memory's id.
+ * Returns true if it stored one, or if the user has since deleted the memory.
+ */
 export async function recoverRejectedInput(
   tx: Transaction,
   { mutation, code, previousRow, laterMutations, now }: Rejection<Memory, MemoryMutation>,
-): Promise<void> {
-  if (isDeletedBy(laterMutations)) return
+): Promise<boolean> {
+  if (isDeletedBy(laterMutations)) return true
 
   if (mutation.type === 'memory.create') {
     const { id, createdAt } = mutation.args
@@ -29,27 +32,29 @@ export async function recoverRejectedInput(
       rejectionCode: code,
     })
     await copyMemoryPhotoToDraft(tx, id)
-  } else if (mutation.type === 'memory.edit') {
-    await recoverRejectedEdit(tx, previousRow, mutation.args, code, now)
+    return true
   }
+  if (mutation.type !== 'memory.edit') return false
+  return recoverRejectedEdit(tx, previousRow, mutation.args, code, now)
 }
 
-/** Stores `memory` with `edit` applied as a draft, unless `edit` has no text to lose. */
+/** Stores `memory` with `edit` applied as a draft. Returns false if there is no text to preserve. */
 export async function recoverRejectedEdit(
   tx: Transaction,
   memory: Memory | null,
   edit: MemoryEdit,
   code: ErrorCode,
   now: string,
-): Promise<void> {
+): Promise<boolean> {
   const draft = await selectDraft(tx, edit.id)
   const hasTypedText = TEXT_FIELDS.some((field) => edit.changes?.[field])
-  if (!draft && !hasTypedText) return
+  if (!draft && !hasTypedText) return false
 
   const fields = applyEditToDraft(draft ?? getUserInput(memory), edit)
   const rejectionCode = draft?.rejectionCode ?? code
   await upsertDraft(tx, edit.id, { ...fields, updatedAt: now, rejectionCode })
   if (!draft) await copyMemoryPhotoToDraft(tx, edit.id)
+  return true
 }
 
 function isDeletedBy(mutations: MemoryMutation[]): boolean {

@@ -2,7 +2,7 @@ import { AppError } from '@memory-companion/domain/appError'
 import type { Memory } from '@memory-companion/domain/memory'
 import type { SqlReader, Transaction } from '../db/localDatabase'
 import type { CaptureQueue } from '../drafts/captureQueue'
-import type { LibraryMemories, MemoryListOptions } from '../library'
+import type { DeletedMemory, LibraryMemories, MemoryListOptions } from '../library'
 import type { CoreContext } from '../libraryContext'
 import type { SqlValue } from '../platform'
 import { commitMutation, enqueueMutation } from '../sync/outbox'
@@ -25,6 +25,7 @@ export function createMemories(
       ),
     getMemory: (id) => db.runRead((reader) => selectMemory(reader, id)),
     listMemories: (options = {}) => db.runRead((reader) => selectMemoryPage(reader, options)),
+    listDeletedMemories: () => db.runRead(selectDeletedMemories),
     countMemories: () => db.runRead(countMemories),
     editMemory: (edit) => commitEdit(context, edit),
     deleteMemory: (id) => commitMutation(context, 'memory.delete', { id }),
@@ -42,6 +43,14 @@ async function enqueueRestore(tx: Transaction, context: CoreContext, id: string)
   if (await selectMemory(tx, id)) return
   if (!(await hasFreeCapacity(tx))) throw new AppError('memory_limit_reached')
   await enqueueMutation(tx, context, 'memory.restore', { id })
+}
+
+function selectDeletedMemories(reader: SqlReader): Promise<DeletedMemory[]> {
+  return selectMemories(
+    reader,
+    `WHERE deleted_at IS NOT NULL AND NOT data ->> 'isPurged' ORDER BY deleted_at DESC, id DESC`,
+    [],
+  ) as Promise<DeletedMemory[]>
 }
 
 function selectMemoryPage(reader: SqlReader, options: MemoryListOptions): Promise<Memory[]> {

@@ -2,7 +2,7 @@ import { AppError } from '@memory-companion/domain/appError'
 import type { SqlReader } from '../db/localDatabase'
 import type { LibraryPhotos } from '../library'
 import type { CoreContext } from '../libraryContext'
-import { selectMemory } from '../memories/memoryQueries'
+import { selectMemories } from '../memories/memoryQueries'
 import { selectDraftPhoto } from './draftPhotoQueries'
 import { recordFullPhotoAccess, selectCachedPath, type StoredPhoto } from './photoCacheQueries'
 import type { PhotoDownloader } from './photoDownloader'
@@ -38,11 +38,13 @@ export function createPhotos(
       const localPaths = await db.runRead((reader) => selectUnsyncedPaths(reader, id))
       if (localPaths) return files.getFileUri(localPaths[variant])
 
-      const memory = await db.runRead((reader) => selectMemory(reader, id))
+      const [memory] = await db.runRead((reader) => selectMemories(reader, 'WHERE id = ?', [id]))
       const storageKey = variant === 'full' ? memory?.photoKey : memory?.thumbKey
       if (!storageKey) return null
       const photo = { memoryId: id, variant, storageKey }
-      return (await getCachedUri(photo)) ?? getDownloadedUri(photo)
+      const cachedUri = await getCachedUri(photo)
+      // The server issues no links for a deleted memory.
+      return cachedUri || memory?.deletedAt ? cachedUri : getDownloadedUri(photo)
     },
   }
 }

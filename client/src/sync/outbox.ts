@@ -7,6 +7,7 @@ import { getMutatedEntity } from './entities'
 import { selectEntriesOfRows, selectPulledEntries, type OutboxEntry } from './outboxQueries'
 import { parseMutationArgs } from './parseMutationArgs'
 import { insertServerCopy, recomputeRows, replayEntry, selectServerCopies } from './serverCopies'
+import type { RevertedChange } from './syncedEntity'
 import { selectVisibleRows, storeVisibleRows } from './visibleRows'
 
 /** Runs `enqueueMutation` in a transaction of its own. */
@@ -53,18 +54,21 @@ export async function applyPushResults(
   sentEntries: OutboxEntry[],
   results: PushResponse['results'],
   now: string,
-): Promise<void> {
+): Promise<RevertedChange[]> {
   await tx.executeSql(
     `UPDATE outbox SET acknowledged_version = value ->> 'version'
      FROM json_each(?) WHERE outbox.id = value ->> 'id'`,
     [JSON.stringify(results.filter(({ error }) => !error))],
   )
+  const revertedChanges: RevertedChange[] = []
   for (const entry of sentEntries) {
     const error = results.find(({ id }) => id === entry.mutation.id)?.error
-    if (error) await rejectEntry(tx, entry, error, now)
+    const revertedChange = error ? await rejectEntry(tx, entry, error, now) : null
+    if (revertedChange) revertedChanges.push(revertedChange)
   }
   // A long poll can deliver the outcome before the push response arrives.
   await deletePulledEntries(tx)
+  return revertedChanges
 }
 
 /** Deletes the acknowledged entries whose effects the server's copies now include. */
@@ -72,29 +76,32 @@ export async function deletePulledEntries(tx: Transaction): Promise<void> {
   await deleteEntries(tx, await selectPulledEntries(tx))
 }
 
+/** Returns null if the rejection needs no report. */
 async function rejectEntry(
   tx: Transaction,
   rejectedEntry: OutboxEntry,
   error: string,
   now: string,
-): Promise<void> {
+): Promise<RevertedChange | null> {
   const { mutation, rowId } = rejectedEntry
   const entity = getMutatedEntity(mutation)
   const rowEntries = await selectEntriesOfRows(tx, entity.tableName, [rowId])
   const index = rowEntries.findIndex((entry) => entry.mutation.id === mutation.id)
   // The entry was deleted together with its row's rejected create.
-  if (index === -1) return
+  if (index === -1) return null
 
   const serverCopy = (await selectServerCopies(tx, entity, [rowId])).get(rowId) ?? null
   const earlierEntries = rowEntries.slice(0, index)
-  await entity.onMutationRejected?.(tx, {
+  const code = isApiErrorCode(error) ? error : 'invalid_input'
+  const isHandled = await entity.onMutationRejected?.(tx, {
     mutation,
-    code: isApiErrorCode(error) ? error : 'invalid_input',
+    code,
     previousRow: earlierEntries.reduce((row, entry) => replayEntry(entity, row, entry), serverCopy),
     laterMutations: rowEntries.slice(index + 1).map((entry) => entry.mutation),
     now,
   })
   await deleteEntries(tx, mutation.type.endsWith('.create') ? rowEntries : [rejectedEntry])
+  return isHandled ? null : { type: mutation.type, code }
 }
 
 async function deleteEntries(tx: Transaction, entries: OutboxEntry[]): Promise<void> {

@@ -8,11 +8,17 @@ import type { CoreContext } from '../libraryContext'
 import { deleteOrphanedReminders } from '../reminders/draftReminders'
 import { applyPushResults } from './outbox'
 import { selectUnacknowledgedEntries, type OutboxEntry } from './outboxQueries'
+import type { RevertedChange } from './syncedEntity'
 import type { SyncStatusStore } from './syncStatusStore'
 
 const PUSH_TIMEOUT_MS = 30_000
 // At most 300 kB of UTF-8, so that a batch fits the body limit and the timeout on a slow network.
 const MAX_BATCH_JSON_LENGTH = 100_000
+
+interface PushObservers {
+  statusStore: SyncStatusStore
+  onChangeReverted: (change: RevertedChange) => void
+}
 
 interface PushPayload {
   batch: OutboxEntry[]
@@ -22,19 +28,19 @@ interface PushPayload {
 /** Sends the unacknowledged mutations in order, and the device report. Calls must not overlap. */
 export async function pushOutbox(
   context: CoreContext,
-  statusStore: SyncStatusStore,
+  observers: PushObservers,
   signal: AbortSignal,
 ): Promise<void> {
   let payload = await context.db.runRead(selectNextPayload)
   while (payload.batch.length > 0 || payload.report) {
-    await statusStore.trackActivity(pushBatch(context, statusStore, payload, signal))
+    await observers.statusStore.trackActivity(pushBatch(context, observers, payload, signal))
     payload = await context.db.runRead(selectNextPayload)
   }
 }
 
 async function pushBatch(
   context: CoreContext,
-  statusStore: SyncStatusStore,
+  { statusStore, onChangeReverted }: PushObservers,
   { batch, report }: PushPayload,
   signal: AbortSignal,
 ): Promise<void> {
@@ -51,12 +57,14 @@ async function pushBatch(
   const { results } = await statusStore.trackReachability(request, signal)
   const now = platform.clock.now().toISOString()
   const rowIds = batch.map(({ rowId }) => rowId)
-  await db.runTransaction(async (tx) => {
-    await applyPushResults(tx, batch, results, now)
+  const revertedChanges = await db.runTransaction(async (tx) => {
+    const changes = await applyPushResults(tx, batch, results, now)
     // A rejected capture that the user had already deleted leaves no draft for its reminders.
     await deleteOrphanedReminders(tx, context, rowIds)
     if (report) await markReportSent(tx, report)
+    return changes
   })
+  for (const change of revertedChanges) onChangeReverted(change)
 
   const resultIds = new Set(results.map(({ id }) => id))
   if (mutations.some(({ id }) => !resultIds.has(id))) {

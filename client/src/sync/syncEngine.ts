@@ -4,7 +4,7 @@ import { reportTimeZone } from '../account/reportTimeZone'
 import type { AlertScheduler } from '../alerts/alertScheduler'
 import { hasErrorCode, isTransientError } from '../api/apiErrors'
 import type { ChangeTopic } from '../changeTopic'
-import type { Emitter } from '../emitter'
+import { createEmitter, type Emitter } from '../emitter'
 import type { LibrarySync, SyncStatus } from '../library'
 import type { CoreContext } from '../libraryContext'
 import type { PhotoDownloader } from '../photos/photoDownloader'
@@ -14,6 +14,7 @@ import { createUploader } from '../photos/uploader'
 import { createPuller } from './puller'
 import { pushOutbox } from './pushOutbox'
 import { createRetryLoop } from './retryLoop'
+import type { RevertedChange } from './syncedEntity'
 import { countUnsyncedItems, selectSyncState } from './syncState'
 import { createSyncStatusStore } from './syncStatusStore'
 
@@ -46,6 +47,8 @@ export async function createSyncEngine(
   const puller = createPuller(context, statusStore)
   const uploader = createUploader(context, () => uploadLoop.requestRun())
   const pushMutex = new Mutex()
+  const revertedChanges = createEmitter<RevertedChange>(handleError)
+  const pushObservers = { statusStore, onChangeReverted: revertedChanges.emit }
 
   const pushLoop = createRetryLoop(clock, pushChanges, handleError)
   const uploadLoop = createRetryLoop(clock, uploader.uploadPhotos, handleError)
@@ -62,7 +65,7 @@ export async function createSyncEngine(
       throw new AppError('network_unavailable', 'The device is offline')
     try {
       await reportTimeZone(context)
-      await pushMutex.runExclusive(() => pushOutbox(context, statusStore, signal))
+      await pushMutex.runExclusive(() => pushOutbox(context, pushObservers, signal))
     } finally {
       uploadLoop.requestRun()
     }
@@ -160,6 +163,7 @@ export async function createSyncEngine(
       syncNow,
       pushPending: () => pushChanges(closeSignal),
       countUnsyncedItems: () => db.runRead(countUnsyncedItems),
+      subscribeToRevertedChanges: revertedChanges.subscribe,
       startBackgroundSync,
       stopBackgroundSync,
     },

@@ -23,6 +23,12 @@ export interface Rejection<Row, RowMutation> {
   now: string
 }
 
+/** A mutation that the server rejected, and whose effect the device has therefore removed. */
+export interface RevertedChange {
+  type: MutationType
+  code: ErrorCode
+}
+
 /** A kind of row that pull delivers. */
 export interface SyncedEntity<Row extends SyncedRow = SyncedRow> {
   /** A table with the columns `id` and `data`. */
@@ -43,6 +49,9 @@ export interface MutableEntity<
 > extends SyncedEntity<Row> {
   /** Pure. `row` is null if it does not exist. Throws an `AppError` to reject `mutation`. */
   applyMutation(row: Row | null, mutation: RowMutation, now: string): Row | null
-  /** Preserves the user's input, in the transaction that removes the rejected mutation. */
-  onMutationRejected?(tx: Transaction, rejection: Rejection<Row, RowMutation>): Promise<void>
+  /**
+   * Preserves the user's input, in the transaction that removes the rejected mutation. Resolves to
+   * true if the rejection is handled. Otherwise it is reported as a `RevertedChange`.
+   */
+  onMutationRejected?(tx: Transaction, rejection: Rejection<Row, RowMutation>): Promise<boolean>
 }
