@@ -24,11 +24,22 @@ const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024
 const REQUEST_TIMEOUT_MS = 300_000
 const CORS_MAX_AGE_SECONDS = 7200
 
+export interface TransportOptions {
+  /** The PEM certificate chain and private key. Without them the server speaks plain HTTP. */
+  https?: { cert: string; key: string }
+  /** The addresses and CIDR ranges whose `X-Forwarded-*` headers are trusted. */
+  trustProxy?: string[]
+}
+
 /** Builds the API. The caller may register more plugins, and then calls `listen`. */
-export async function createServer(services: Services): Promise<Api> {
+export async function createServer(
+  services: Services,
+  transport: TransportOptions = {},
+): Promise<Api> {
   const { logger, config } = services
   // Fastify's own logger stays off, because it prints URLs and error messages.
   const server = Fastify({
+    ...transport,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,

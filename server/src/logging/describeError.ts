@@ -1,4 +1,4 @@
-interface ErrorDescription {
+export interface ErrorDescription {
   name: string
   code?: string
   stackFrames?: string[]

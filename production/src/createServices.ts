@@ -1,0 +1,30 @@
+import { systemClock } from '@memory-companion/domain/clock'
+import { connectDatabase } from '@memory-companion/server/db/connectDatabase'
+import { DEFAULT_RATE_LIMITS } from '@memory-companion/server/http/rateLimits'
+import type { Services } from '@memory-companion/server/services'
+import type { Logger } from 'pino'
+import { createAiProvider } from './services/ai'
+import { createMailer } from './services/mail'
+import { createMediaStore } from './services/media'
+import type { Settings } from './settings/settings'
+
+export async function createServices(settings: Settings, logger: Logger): Promise<Services> {
+  const { core } = settings
+  return {
+    ...connectDatabase(core.DATABASE_URL),
+    clock: systemClock,
+    logger,
+    ai: await createAiProvider(settings.ai),
+    mailer: createMailer(settings.mail),
+    media: await createMediaStore(settings.media),
+    push: null,
+    config: {
+      publicUrl: core.PUBLIC_URL,
+      tokenSecret: core.TOKEN_SECRET,
+      mediaSecret: core.MEDIA_SECRET,
+      planLimits: settings.planLimits,
+      rateLimits: DEFAULT_RATE_LIMITS,
+      allowedOrigins: [],
+    },
+  }
+}

@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
+import { migrateDatabase } from '@memory-companion/server/db/migrateDatabase'
+import { startWorker } from '@memory-companion/server/jobs/startWorker'
+import { createServices } from './createServices'
+import { startApi } from './http/startApi'
+import { exitOnCrash, exitOnSignal } from './processExit'
+import { createMonitoring } from './services/monitoring'
+import { parseSettings } from './settings/settings'
+
+const ENV_FILE_PATH = '.env'
+// The build writes the web app beside the bundle of this file.
+const WEB_DIRECTORY = fileURLToPath(new URL('web', import.meta.url))
+
+try {
+  await startProcess()
+} catch (error) {
+  console.error(`Start-up failed: ${formatErrorChain(error)}`)
+  process.exit(1)
+}
+
+async function startProcess(): Promise<void> {
+  if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH)
+  const settings = parseSettings(process.env)
+  const monitoring = await createMonitoring(settings.monitoring)
+  exitOnCrash(monitoring)
+
+  const services = await createServices(settings, monitoring.logger)
+  await migrateDatabase(services).catch((cause: unknown) => {
+    throw new Error('Cannot migrate the database at DATABASE_URL', { cause })
+  })
+
+  const role = settings.process.PROCESS_ROLE
+  const api = role === 'worker' ? null : await startApi(services, settings, WEB_DIRECTORY)
+  const worker = role === 'api' ? null : await startWorker(services)
+  exitOnSignal(monitoring, async () => {
+    await Promise.all([api?.close(), worker?.stop()])
+    await services.pool.end()
+  })
+  monitoring.logger.info({ role, url: api?.listeningOrigin }, 'Process started')
+}
+
+/** Start-up handles no user content, so its error messages may be printed. */
+function formatErrorChain(error: unknown): string {
+  if (!(error instanceof Error)) return String(error)
+  if (error instanceof AggregateError) return error.errors.map(formatErrorChain).join(', ')
+  return error.cause ? `${error.message}: ${formatErrorChain(error.cause)}` : error.message
+}

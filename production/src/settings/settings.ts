@@ -1,0 +1,26 @@
+import type { z } from 'zod'
+import { aiSettingsSchema } from '../services/ai'
+import { mailSettingsSchema } from '../services/mail'
+import { mediaSettingsSchema } from '../services/media'
+import { monitoringSettingsSchema } from '../services/monitoring'
+import { coreSettingsSchema } from './coreSettings'
+import { parseSettingGroups, type Environment } from './parseSettingGroups'
+import { planLimitSettingsSchema } from './planLimitSettings'
+import { processSettingsSchema } from './processSettings'
+
+/** Each schema receives the whole environment, and its keys are variable names. */
+const SETTING_GROUPS = {
+  core: coreSettingsSchema,
+  process: processSettingsSchema,
+  planLimits: planLimitSettingsSchema,
+  media: mediaSettingsSchema,
+  mail: mailSettingsSchema,
+  ai: aiSettingsSchema,
+  monitoring: monitoringSettingsSchema,
+}
+
+export type Settings = z.output<z.ZodObject<typeof SETTING_GROUPS>>
+
+export function parseSettings(environment: Environment): Settings {
+  return parseSettingGroups(SETTING_GROUPS, environment)
+}
