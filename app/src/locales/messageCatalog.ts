@@ -1,3 +1,5 @@
+import { aiConsentMessages } from './aiConsentMessages'
+import { answerReportMessages } from './answerReportMessages'
 import { askMessages } from './askMessages'
 import { browseMessages } from './browseMessages'
 import { captureMessages } from './captureMessages'
@@ -7,6 +9,7 @@ import { errorMessages } from './errorMessages'
 import { homeMessages } from './homeMessages'
 import { memoryLabelMessages } from './memoryLabelMessages'
 import { memoryMessages } from './memoryMessages'
+import { recentlyDeletedMessages } from './recentlyDeletedMessages'
 import { reminderMessages } from './reminderMessages'
 import { searchMessages } from './searchMessages'
 import { settingsMessages } from './settingsMessages'
@@ -15,6 +18,8 @@ import { signInMessages } from './signInMessages'
 
 /** Every string of the app, by key prefix and then by language. */
 export const messageCatalog = {
+  aiConsent: aiConsentMessages,
+  answerReport: answerReportMessages,
   ask: askMessages,
   browse: browseMessages,
   capture: captureMessages,
@@ -24,6 +29,7 @@ export const messageCatalog = {
   home: homeMessages,
   memory: memoryMessages,
   memoryLabel: memoryLabelMessages,
+  recentlyDeleted: recentlyDeletedMessages,
   reminder: reminderMessages,
   search: searchMessages,
   settings: settingsMessages,

@@ -42,9 +42,9 @@ export function createPhotos(
       const storageKey = variant === 'full' ? memory?.photoKey : memory?.thumbKey
       if (!storageKey) return null
       const photo = { memoryId: id, variant, storageKey }
-      const cachedUri = await getCachedUri(photo)
       // The server issues no links for a deleted memory.
-      return cachedUri || memory?.deletedAt ? cachedUri : getDownloadedUri(photo)
+      if (memory?.deletedAt) return getCachedUri(photo)
+      return (await getCachedUri(photo)) ?? getDownloadedUri(photo)
     },
   }
 }
