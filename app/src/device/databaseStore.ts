@@ -12,5 +12,10 @@ export const databaseStore: DatabaseStore = {
     }
   },
 
-  deleteDatabase: (name) => deleteDatabaseAsync(name),
+  async deleteDatabase(name) {
+    // expo-sqlite throws for a missing database, so opening it first makes deletion idempotent.
+    const database = await openDatabaseAsync(name)
+    await database.closeAsync()
+    await deleteDatabaseAsync(name)
+  },
 }

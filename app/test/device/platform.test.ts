@@ -172,6 +172,10 @@ describe('databases', () => {
 
     expect(await connection.executeQuery('SELECT name FROM sqlite_master', [])).toEqual([])
   })
+
+  test('deleting a missing database succeeds', async () => {
+    await expect(databases.deleteDatabase('missing.db')).resolves.toBeUndefined()
+  })
 })
 
 describe('secrets', () => {
