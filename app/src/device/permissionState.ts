@@ -4,7 +4,7 @@ export type PermissionState = 'granted' | 'denied' | 'undetermined'
 export interface Permission {
   getState(): Promise<PermissionState | 'notRequired'>
   /** Resolves when the user has answered the system's prompt. */
-  request(): Promise<unknown>
+  requestAccess(): Promise<unknown>
 }
 
 export function mapPermissionResponse(response: {

@@ -5,12 +5,12 @@ import { mapPermissionResponse, type Permission } from './permissionState'
 
 export const cameraPermission: Permission = {
   getState: () => getCameraPermissionsAsync().then(mapPermissionResponse),
-  request: () => requestCameraPermissionsAsync(),
+  requestAccess: () => requestCameraPermissionsAsync(),
 }
 
 export const locationPermission: Permission = {
   getState: () => getForegroundPermissionsAsync().then(mapPermissionResponse),
-  request: () => requestForegroundPermissionsAsync(),
+  requestAccess: () => requestForegroundPermissionsAsync(),
 }
 
 /** Null on a platform whose settings an app cannot open. */

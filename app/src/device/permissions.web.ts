@@ -4,7 +4,7 @@ import type { Permission } from './permissionState'
 /** A browser takes photos through its file chooser, which no site permission governs. */
 export const cameraPermission: Permission = {
   getState: () => Promise.resolve('notRequired'),
-  request: () => Promise.resolve(),
+  requestAccess: () => Promise.resolve(),
 }
 
 export const locationPermission: Permission = {
@@ -13,7 +13,7 @@ export const locationPermission: Permission = {
     return state === 'prompt' ? 'undetermined' : state
   },
   // A browser shows its prompt only when a page reads the position.
-  request: getCurrentPlace,
+  requestAccess: getCurrentPlace,
 }
 
 export const openSystemSettings = null

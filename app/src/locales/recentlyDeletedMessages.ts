@@ -37,6 +37,6 @@ export const recentlyDeletedMessages = defineMessages({
     until: 'Jusqu’au {{time}}',
     restore: 'Restaurer {{title}}',
     limitReached:
-      'Votre forfait est plein. Pour restaurer ce souvenir, supprimez-en un autre ou changez de forfait.',
+      'Votre offre est pleine. Pour restaurer ce souvenir, supprimez-en un autre ou changez d’offre.',
   },
 })

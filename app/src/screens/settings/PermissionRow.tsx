@@ -1,65 +1,50 @@
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import type { LucideIcon } from 'lucide-react-native'
 import Check from 'lucide-react-native/icons/check'
 import ExternalLink from 'lucide-react-native/icons/external-link'
-import { useEffect, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { openSystemSettings, subscribeToPermissionChanges } from '../../device/permissions'
-import type { Permission } from '../../device/permissionState'
+import type { PermissionControl, PermissionName } from '../../data/usePermission'
+import { openSystemSettings } from '../../device/permissions'
 import { Icon } from '../../ui/Icon'
 import { ListRow } from '../../ui/ListRow'
 import { Text } from '../../ui/Text'
 
-interface PermissionRowProps {
-  name: 'camera' | 'location' | 'notifications'
+interface PermissionRowProps extends PermissionControl {
+  name: PermissionName
   icon: LucideIcon
-  permission: Permission
 }
 
 /** Shows a permission's state. A press requests it, or opens the system's settings if denied. */
-export function PermissionRow({ name, icon, permission }: PermissionRowProps): ReactElement {
+export function PermissionRow({
+  name,
+  icon,
+  permission,
+  requestPermission,
+}: PermissionRowProps): ReactElement {
   const { t } = useTranslation()
-  const { data: state, refetch } = useQuery({
-    queryKey: ['permission', name],
-    queryFn: () => permission.getState(),
-    staleTime: 0,
-  })
-  const change = useMutation({
-    mutationFn: async () => (state === 'denied' ? openSystemSettings?.() : permission.request()),
-    onSettled: () => refetch(),
-  })
-  useEffect(() => subscribeToPermissionChanges(() => void refetch()), [refetch])
-
+  const settingsLaunch = useMutation({ mutationFn: async () => openSystemSettings?.() })
   const rowProps = {
     icon,
     label: t(`settings.permission.${name}`),
-    description: t(`settings.permissionState.${state ?? 'unknown'}`),
+    description: t(`settings.permissionState.${permission ?? 'unknown'}`),
   }
-  if (state === 'undetermined') {
-    return (
-      <ListRow
-        {...rowProps}
-        trailing={
-          <Text variant="section" color="accent">
-            {t('settings.allow')}
-          </Text>
-        }
-        onPress={() => change.mutate()}
-      />
+
+  if (permission === 'undetermined') {
+    const allowLabel = (
+      <Text variant="section" color="accent">
+        {t('settings.allow')}
+      </Text>
     )
+    return <ListRow {...rowProps} trailing={allowLabel} onPress={requestPermission} />
   }
-  if (state === 'denied') {
-    return openSystemSettings ? (
-      <ListRow
-        {...rowProps}
-        trailing={<Icon icon={ExternalLink} color="accent" />}
-        onPress={() => change.mutate()}
-      />
-    ) : (
-      <ListRow {...rowProps} description={t('settings.permissionState.deniedInBrowser')} />
-    )
+  if (permission === 'denied' && openSystemSettings) {
+    const linkIcon = <Icon icon={ExternalLink} color="accent" />
+    return <ListRow {...rowProps} trailing={linkIcon} onPress={() => settingsLaunch.mutate()} />
   }
-  return (
-    <ListRow {...rowProps} trailing={state === 'granted' && <Icon icon={Check} color="accent" />} />
-  )
+  if (permission === 'denied') {
+    return <ListRow {...rowProps} description={t('settings.permissionState.deniedInBrowser')} />
+  }
+  const checkIcon = permission === 'granted' && <Icon icon={Check} color="accent" />
+  return <ListRow {...rowProps} trailing={checkIcon} />
 }

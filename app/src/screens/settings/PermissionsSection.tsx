@@ -3,25 +3,22 @@ import Camera from 'lucide-react-native/icons/camera'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  getNotificationPermission,
-  requestNotificationPermission,
-} from '../../device/notificationPermission'
+import { usePermission } from '../../data/usePermission'
 import { cameraPermission, locationPermission } from '../../device/permissions'
+import { useNotificationPermission } from '../../reminders/useNotificationPermission'
 import { PermissionRow } from './PermissionRow'
 import { SettingsSection } from './SettingsSection'
 
 export function PermissionsSection(): ReactElement {
   const { t } = useTranslation()
-  const notificationPermission = {
-    getState: getNotificationPermission,
-    request: requestNotificationPermission,
-  }
+  const camera = usePermission('camera', cameraPermission)
+  const location = usePermission('location', locationPermission)
+  const notifications = useNotificationPermission()
   return (
     <SettingsSection title={t('settings.permissions')}>
-      <PermissionRow name="camera" icon={Camera} permission={cameraPermission} />
-      <PermissionRow name="location" icon={MapPin} permission={locationPermission} />
-      <PermissionRow name="notifications" icon={Bell} permission={notificationPermission} />
+      <PermissionRow name="camera" icon={Camera} {...camera} />
+      <PermissionRow name="location" icon={MapPin} {...location} />
+      <PermissionRow name="notifications" icon={Bell} {...notifications} />
     </SettingsSection>
   )
 }
