@@ -1,17 +1,16 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
-import { useMemo, useRef, useState, type ReactElement } from 'react'
+import { useMemo, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useToday } from '../data/useToday'
 import { formatMonth } from '../locales/formatDate'
 import { Text } from '../ui/Text'
 import { spacing } from '../ui/theme'
+import { useGridColumns } from '../ui/useGridColumns'
 import { buildGridRows, type GridRow, type Period } from './buildGridRows'
 import { MemoryTile } from './MemoryTile'
-
-const TARGET_COLUMN_WIDTH = 200
 
 interface MemoryGridProps {
   /** Newest first. */
@@ -21,16 +20,14 @@ interface MemoryGridProps {
   onEndReached: () => void
 }
 
-/** A virtualized grid of memories, grouped by date. Larger text gives it fewer columns. */
+/** A virtualized grid of memories, grouped by date. */
 export function MemoryGrid({
   memories,
   header,
   empty,
   onEndReached,
 }: MemoryGridProps): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions()
-  const [gridWidth, setGridWidth] = useState(windowWidth)
-  const columnCount = Math.max(1, Math.round(gridWidth / (TARGET_COLUMN_WIDTH * fontScale)))
+  const { columnCount, handleLayout } = useGridColumns()
   const today = useToday()
   const rows = useMemo(
     () => buildGridRows(memories, columnCount, today),
@@ -40,13 +37,7 @@ export function MemoryGrid({
   useScrollToTop(listRef)
 
   return (
-    <View
-      style={styles.grid}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that another one covers can report a width of 0.
-        if (layout.width > 0) setGridWidth(layout.width)
-      }}
-    >
+    <View style={styles.grid} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={rows}

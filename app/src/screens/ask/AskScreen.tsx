@@ -2,6 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { AiConsentNotice } from '../../aiConsent/AiConsentNotice'
 import { EmptyState } from '../../ui/EmptyState'
 import { QueryFallback } from '../../ui/QueryFallback'
 import { Screen } from '../../ui/Screen'
@@ -39,6 +40,7 @@ export function AskScreen(): ReactElement {
           </Text>
         )}
       </StackHeader>
+      <AiConsentNotice />
       {renderHistory()}
       <ScreenFooter>
         {isLimitReached && <QuestionLimitNotice questionText={composer.text} />}

@@ -7,6 +7,7 @@ import { FIELD_ICONS } from '../../memories/fieldIcons'
 import { Chip } from '../../ui/Chip'
 import { Text } from '../../ui/Text'
 import { LabeledCard } from './LabeledCard'
+import { MissingConsentCard } from './MissingConsentCard'
 
 interface SummaryCardProps {
   memory: Memory
@@ -14,7 +15,7 @@ interface SummaryCardProps {
 }
 
 /** The AI summary, or the reason why there is none. */
-export function SummaryCard({ memory, onRetry }: SummaryCardProps): ReactElement | null {
+export function SummaryCard({ memory, onRetry }: SummaryCardProps): ReactElement {
   const { t } = useTranslation()
   const { aiState, aiSummary, keepFromAi } = memory
 
@@ -41,7 +42,7 @@ export function SummaryCard({ memory, onRetry }: SummaryCardProps): ReactElement
       </LabeledCard>
     )
   }
-  if (!aiSummary) return null
+  if (!aiSummary) return <MissingConsentCard />
   return (
     <LabeledCard icon={AI_STATE_ICONS.done} label={t('memoryLabel.field.aiSummary')}>
       <Text selectable>{aiSummary}</Text>

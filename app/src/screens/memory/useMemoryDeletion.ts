@@ -2,6 +2,7 @@ import type { Memory } from '@memory-companion/domain/memory'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { useLibrary } from '../../data/contexts'
+import { useMemoryRestoration } from '../../memories/useMemoryRestoration'
 import { navigateBack } from '../../shell/navigateBack'
 import { showToast } from '../../ui/toast'
 
@@ -9,17 +10,14 @@ import { showToast } from '../../ui/toast'
 export function useMemoryDeletion(): UseMutationResult<void, Error, Memory> {
   const { t } = useTranslation()
   const { memories } = useLibrary()
-  const restoration = useMutation({
-    mutationFn: (memoryId: string) => memories.restoreMemory(memoryId),
-    onSuccess: () => showToast(t('memory.restored')),
-  })
+  const restoreMemory = useMemoryRestoration()
   return useMutation({
     mutationFn: ({ id }: Memory) => memories.deleteMemory(id),
     onSuccess(_result, { id }) {
       navigateBack()
       showToast(t('memory.deleted'), {
         label: t('memory.undo'),
-        onPress: () => restoration.mutate(id),
+        onPress: () => restoreMemory(id),
       })
     },
   })
