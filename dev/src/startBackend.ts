@@ -1,4 +1,5 @@
 import { createSmtpMailer } from '@memory-companion/adapters/mail/smtpMailer'
+import { tesseractReader } from '@memory-companion/adapters/photoText/tesseractReader'
 import { DEFAULT_PLAN_LIMITS } from '@memory-companion/domain/account'
 import { createServer } from '@memory-companion/server/createServer'
 import { connectDatabase } from '@memory-companion/server/db/connectDatabase'
@@ -64,6 +65,7 @@ export async function startBackend(
     ai: options.overrides?.ai ?? ai,
     mailer: options.overrides?.mailer ?? createSmtpMailer({ url: mail.smtpUrl, from: MAIL_SENDER }),
     media: options.overrides?.media ?? createDiskMediaStore(options.mediaDirectory),
+    photoTextReader: options.overrides?.photoTextReader ?? tesseractReader,
     push: options.overrides?.push === undefined ? push : options.overrides.push,
     config: {
       planLimits: DEFAULT_PLAN_LIMITS,

@@ -1,3 +1,4 @@
+import { tesseractReader } from '@memory-companion/adapters/photoText/tesseractReader'
 import { systemClock } from '@memory-companion/domain/clock'
 import { connectDatabase } from '@memory-companion/server/db/connectDatabase'
 import { DEFAULT_RATE_LIMITS } from '@memory-companion/server/http/rateLimits'
@@ -17,6 +18,7 @@ export async function createServices(settings: Settings, logger: Logger): Promis
     ai: await createAiProvider(settings.ai),
     mailer: createMailer(settings.mail),
     media: await createMediaStore(settings.media),
+    photoTextReader: tesseractReader,
     push: null,
     config: {
       publicUrl: core.PUBLIC_URL,

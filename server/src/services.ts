@@ -6,6 +6,7 @@ import type { RateLimits } from './http/rateLimits'
 import type { AiProvider } from './interfaces/aiProvider'
 import type { Mailer } from './interfaces/mailer'
 import type { MediaStore } from './interfaces/mediaStore'
+import type { PhotoTextReader } from './interfaces/photoTextReader'
 import type { PushSender } from './interfaces/pushSender'
 
 export interface ServerConfig {
@@ -27,6 +28,7 @@ export interface Services extends DatabaseConnection {
   ai: AiProvider
   mailer: Mailer
   media: MediaStore
+  photoTextReader: PhotoTextReader
   /** Null if push is not configured. Devices then use local notifications only. */
   push: PushSender | null
   logger: Logger

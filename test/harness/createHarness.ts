@@ -10,6 +10,7 @@ import { generateSecret } from '@memory-companion/dev/startup/loadSecret'
 import { LOOPBACK_HOST } from '@memory-companion/dev/startup/ports'
 import { DEFAULT_PLAN_LIMITS } from '@memory-companion/domain/account'
 import type { Session } from '@memory-companion/domain/auth'
+import type { PhotoTextReader } from '@memory-companion/server/interfaces/photoTextReader'
 import type { ServerConfig } from '@memory-companion/server/services'
 import { acquireDatabase } from './acquireDatabase'
 import { createPhoto, type PhotoOptions } from './createPhoto'
@@ -21,6 +22,9 @@ import { runUntilIdle } from './runUntilIdle'
 import { readSignInMail, signIn } from './signIn'
 
 const START_TIME = new Date('2027-01-07T12:00:00Z')
+
+/** The default, because real OCR takes seconds for each photo. */
+const NO_TEXT_READER: PhotoTextReader = { readLines: () => Promise.resolve([]) }
 
 export interface HarnessOptions extends NonNullable<BackendOptions['overrides']> {
   planLimits?: Partial<ServerConfig['planLimits']>
@@ -77,7 +81,7 @@ async function startHarness(options: HarnessOptions, cleanups: CleanupStack): Pr
       address: { host: LOOPBACK_HOST, port: 0 },
       clock,
       logger,
-      overrides,
+      overrides: { photoTextReader: NO_TEXT_READER, ...overrides },
       configureApi: watchApi,
       config: {
         tokenSecret: generateSecret(),

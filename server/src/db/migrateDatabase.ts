@@ -6,6 +6,7 @@ import { up as migrateAuth } from './migrations/002_auth'
 import { up as migrateRecall } from './migrations/003_recall'
 import { up as migrateReminders } from './migrations/004_reminders'
 import { up as migrateConsentAndReports } from './migrations/005_consent_and_reports'
+import { up as migratePhotoText } from './migrations/008_photo_text'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '003_recall': { up: migrateRecall },
   '004_reminders': { up: migrateReminders },
   '005_consent_and_reports': { up: migrateConsentAndReports },
+  '008_photo_text': { up: migratePhotoText },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

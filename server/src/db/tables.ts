@@ -52,5 +52,8 @@ interface MemoriesTable extends Omit<Memory, 'conflicts'>, SyncColumns {
   organizeLeaseId: string | null
   /** No attempt starts before this time: the expiry of the lease, or the end of the retry delay. */
   organizeDueAt: string | null
+  /** Null unless the photo awaits reading. No attempt to read it starts before this time. */
+  photoTextDueAt: string | null
+  photoTextAttemptCount: Generated<number>
   isMediaPurged: Generated<boolean>
 }

@@ -5,13 +5,22 @@ import { QUEUE_TASKS } from './tasks'
 
 const JOB_CONCURRENCY = 4
 
-export function createRunnerOptions(services: Services): RunnerOptions {
+export interface RunnerScope {
+  /** Default: every task. */
+  acceptsTask?: (taskName: string) => boolean
+  concurrency?: number
+}
+
+export function createRunnerOptions(
+  services: Services,
+  { acceptsTask = () => true, concurrency = JOB_CONCURRENCY }: RunnerScope = {},
+): RunnerOptions {
   return {
     pgPool: services.pool,
-    concurrency: JOB_CONCURRENCY,
+    concurrency,
     noHandleSignals: true,
     parsedCronItems: [],
-    taskList: createTaskList(services),
+    taskList: createTaskList(services, acceptsTask),
     // Without batching, graphile-worker does not await the query that records a job's outcome, and
     // a database outage becomes an unhandled rejection that ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -21,9 +30,10 @@ export function createRunnerOptions(services: Services): RunnerOptions {
   }
 }
 
-function createTaskList(services: Services): TaskList {
+function createTaskList(services: Services, acceptsTask: (taskName: string) => boolean): TaskList {
   const taskList: TaskList = {}
   for (const [name, runTask] of Object.entries(QUEUE_TASKS)) {
+    if (!acceptsTask(name)) continue
     taskList[name] = async (payload) => {
       try {
         await runTask(services, payload)

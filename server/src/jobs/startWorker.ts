@@ -1,11 +1,18 @@
 import { run, type Runner } from 'graphile-worker'
 import { describeError } from '../logging/describeError'
+import { PHOTO_TEXT_TASK } from '../photoText/photoTextQueue'
 import type { Services } from '../services'
-import { createRunnerOptions } from './createRunnerOptions'
+import { createRunnerOptions, type RunnerScope } from './createRunnerOptions'
 import { scheduleTask } from './scheduleTask'
 import { PERIODIC_TASKS } from './tasks'
 
 const RESTART_INTERVAL_MS = 5000
+
+/** OCR is CPU-bound and has its own runner, so that a backlog of photos delays no other job. */
+const RUNNER_SCOPES: RunnerScope[] = [
+  { acceptsTask: (taskName) => taskName !== PHOTO_TEXT_TASK },
+  { acceptsTask: (taskName) => taskName === PHOTO_TEXT_TASK, concurrency: 1 },
+]
 
 interface Worker {
   /** Resolves when the running jobs and periodic tasks have finished. */
@@ -14,25 +21,27 @@ interface Worker {
 
 /** Runs queued jobs and periodic tasks until stopped. Any number of workers may share a database. */
 export async function startWorker(services: Services): Promise<Worker> {
-  const runner = await startSupervisedRunner(services)
+  const runners = await Promise.all(
+    RUNNER_SCOPES.map((scope) => startSupervisedRunner(services, scope)),
+  )
   const scheduledTasks = PERIODIC_TASKS.map((task) =>
     scheduleTask(services, { ...task, run: () => task.run(services) }),
   )
   return {
     async stop() {
-      await Promise.all([runner.stop(), ...scheduledTasks.map((task) => task.stop())])
+      await Promise.all([...runners, ...scheduledTasks].map((component) => component.stop()))
     },
   }
 }
 
 /** graphile-worker exits when it cannot record a job's outcome, as in an outage. This restarts it. */
-async function startSupervisedRunner(services: Services): Promise<Worker> {
+async function startSupervisedRunner(services: Services, scope: RunnerScope): Promise<Worker> {
   const { logger } = services
   let runner: Runner | null = null
 
   async function ensureRunner(): Promise<void> {
     if (runner) return
-    runner = await run(createRunnerOptions(services))
+    runner = await run(createRunnerOptions(services, scope))
     runner.events.once('stop', () => {
       runner = null
       logger.info('Job runner exited')

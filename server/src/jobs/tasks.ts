@@ -1,12 +1,15 @@
 import { deleteExpiredAuthRows } from '../auth/deleteExpiredAuthRows'
 import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
 import { backfillSkippedMemories } from '../organize/backfillSkippedMemories'
-import { ORGANIZE_TASK, organizeJobSchema, sweepOrganizeJobs } from '../organize/organizeQueue'
+import { ORGANIZE_TASK, sweepOrganizeJobs } from '../organize/organizeQueue'
 import { runOrganizeJob } from '../organize/runOrganizeJob'
+import { PHOTO_TEXT_TASK, sweepPhotoTextJobs } from '../photoText/photoTextQueue'
+import { runPhotoTextJob } from '../photoText/runPhotoTextJob'
 import { checkPushReceipts } from '../push/checkPushReceipts'
 import { pushDueReminders } from '../push/pushDueReminders'
 import type { Services } from '../services'
 import { deleteFailedJobs } from './deleteFailedJobs'
+import { memoryJobSchema } from './memoryJobs'
 
 type QueueTask = (services: Services, payload: unknown) => Promise<void>
 
@@ -18,12 +21,14 @@ interface PeriodicTask {
 
 /** The handlers of queued jobs, by task identifier. */
 export const QUEUE_TASKS: Record<string, QueueTask> = {
-  [ORGANIZE_TASK]: (services, payload) =>
-    runOrganizeJob(services, organizeJobSchema.parse(payload)),
+  [ORGANIZE_TASK]: (services, payload) => runOrganizeJob(services, memoryJobSchema.parse(payload)),
+  [PHOTO_TEXT_TASK]: (services, payload) =>
+    runPhotoTextJob(services, memoryJobSchema.parse(payload)),
 }
 
 /** Every worker process runs these, so each must be safe to repeat and to run concurrently. */
 export const PERIODIC_TASKS: PeriodicTask[] = [
+  { name: 'sweepPhotoTextJobs', intervalMs: 15_000, run: sweepPhotoTextJobs },
   { name: 'sweepOrganizeJobs', intervalMs: 15_000, run: sweepOrganizeJobs },
   { name: 'backfillSkippedMemories', intervalMs: 5000, run: backfillSkippedMemories },
   { name: 'pushDueReminders', intervalMs: 5000, run: pushDueReminders },

@@ -1,8 +1,8 @@
 import { AppError } from '@memory-companion/domain/appError'
 import type { Memory } from '@memory-companion/domain/memory'
 import type { Database } from '../db/connectDatabase'
-import { findMemory } from '../memories/memoryRows'
-import { updateAndReorganizeMemory } from '../organize/organizeQueue'
+import { findMemory, updateMemory } from '../memories/memoryRows'
+import { requestPhotoText } from '../photoText/photoTextQueue'
 import type { Services } from '../services'
 import { withUserWrite, type UserWriteServices } from '../sync/userWrite'
 import { getMemoryDirectoryKey, getPhotoKey, type PhotoFile } from './mediaKeys'
@@ -39,7 +39,7 @@ export async function readPhotoFile(
   return bytes
 }
 
-/** Stores the keys of both uploaded files on the memory and starts organizing it. Idempotent. */
+/** Stores the keys of both uploaded files on the memory and starts processing it. Idempotent. */
 export async function confirmUpload(
   services: MediaServices,
   userId: string,
@@ -59,7 +59,8 @@ export async function confirmUpload(
       throw new AppError('upload_incomplete', `Memory ${memoryId} lacks its full or thumb file`)
     }
     const memory: Memory = { ...previous, ...keys, aiState: 'processing', updatedAt: write.now }
-    await updateAndReorganizeMemory(write, previous, memory)
+    await updateMemory(write, previous, memory)
+    await requestPhotoText(write, memoryId)
   })
   return keys
 }

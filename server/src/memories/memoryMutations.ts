@@ -13,6 +13,7 @@ import { needsOrganizing } from '@memory-companion/domain/organizeMemory'
 import { redactQuestionsCiting } from '../ask/redactQuestionsCiting'
 import { resolveCollectionId } from '../collections/collectionRows'
 import { enqueueOrganizeJob, updateAndReorganizeMemory } from '../organize/organizeQueue'
+import { requestPhotoText } from '../photoText/photoTextQueue'
 import { updateMemoryReminders } from '../reminders/reminderRows'
 import type { UserWrite } from '../sync/userWrite'
 import { findMemory, getMemory, insertMemory, updateMemory } from './memoryRows'
@@ -63,6 +64,7 @@ export async function handleMemoryRestore(write: UserWrite, { id }: { id: string
 export async function handleMemoryRetry(write: UserWrite, { id }: { id: string }): Promise<void> {
   const previous = await getMemory(write, id)
   await updateAndReorganizeMemory(write, previous, retryMemory(previous, write.now))
+  if (previous.photoKey && !previous.photoText) await requestPhotoText(write, id)
 }
 
 export async function handleConflictDismissal(

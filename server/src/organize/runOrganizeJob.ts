@@ -5,6 +5,7 @@ import { callWithTimeout } from '../ai/callWithTimeout'
 import { getUserLocale } from '../ai/getUserLocale'
 import type { OrganizeContext } from '../interfaces/aiProvider'
 import type { MediaStore } from '../interfaces/mediaStore'
+import type { MemoryJob } from '../jobs/memoryJobs'
 import { scheduleTask } from '../jobs/scheduleTask'
 import { describeError } from '../logging/describeError'
 import type { Services } from '../services'
@@ -13,12 +14,12 @@ import { listLibraryTags } from './listLibraryTags'
 import {
   completeAttempt,
   failAttempt,
+  getFailureTransition,
   LEASE_RENEWAL_INTERVAL_MS,
   renewLease,
   startAttempt,
   type OrganizeAttempt,
 } from './organizeAttempt'
-import type { OrganizeJob } from './organizeQueue'
 
 const MAX_PROMPT_TAG_COUNT = 50
 
@@ -27,7 +28,7 @@ type OrganizeServices = UserWriteServices & Pick<Services, 'ai' | 'media'>
 /** Runs one attempt. The provider call holds neither the user's lock nor a database connection. */
 export async function runOrganizeJob(
   services: OrganizeServices,
-  { userId, memoryId }: OrganizeJob,
+  { userId, memoryId }: MemoryJob,
 ): Promise<void> {
   const attempt = await withUserWrite(services, userId, (write) => startAttempt(write, memoryId))
   if (!attempt) return
@@ -42,7 +43,12 @@ export async function runOrganizeJob(
     await withUserWrite(services, userId, (write) => completeAttempt(write, attempt, applyResult))
   } catch (error) {
     services.logger.warn(
-      { memoryId, attemptIndex: attempt.index, error: describeError(error) },
+      {
+        memoryId,
+        attemptIndex: attempt.index,
+        aiStateTransition: getFailureTransition(attempt),
+        error: describeError(error),
+      },
       'Organize attempt failed',
     )
     await withUserWrite(services, userId, (write) => failAttempt(write, attempt))
