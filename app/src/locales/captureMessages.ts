@@ -32,7 +32,7 @@ export const captureMessages = defineMessages({
     invalidForm: 'Please correct the marked field first.',
     draftSaved: 'Draft saved',
     draftStatus: {
-      unfinished: 'Not saved yet. Tap to finish.',
+      unfinished: 'Not saved yet.',
       limitReached: 'Your plan was full. Save it once there’s room.',
       memoryDeleted: 'The memory you edited was deleted on another device.',
       rejected: 'This couldn’t be saved. Check it and save again.',
@@ -82,7 +82,7 @@ export const captureMessages = defineMessages({
     invalidForm: 'Corrige primero el campo marcado.',
     draftSaved: 'Borrador guardado',
     draftStatus: {
-      unfinished: 'Sin guardar. Toca para terminar.',
+      unfinished: 'Aún sin guardar.',
       limitReached: 'Tu plan estaba lleno. Guárdalo cuando haya sitio.',
       memoryDeleted: 'El recuerdo que editaste se eliminó en otro dispositivo.',
       rejected: 'No se pudo guardar. Revísalo y vuelve a guardarlo.',

@@ -20,7 +20,7 @@ export function MemoryTile({ memory }: { memory: Memory }): ReactElement {
   return (
     <Touchable style={[styles.tile, surfaceStyle]} onPress={() => openMemory(memory.id)}>
       {memory.hasPhoto ? (
-        <View>
+        <View style={styles.photoContent}>
           <MemoryPhoto memoryId={memory.id} variant="thumb" style={styles.photo} />
           <Text variant="section" numberOfLines={1} style={styles.caption}>
             {getMemoryTitle(memory)}
@@ -60,13 +60,14 @@ function TileFooter({ memory }: { memory: Memory }): ReactElement {
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minHeight: 160,
+    minHeight: 180,
     justifyContent: 'space-between',
     overflow: 'hidden',
     borderRadius: radii.md,
   },
   photoTile: { backgroundColor: colors.surface, borderColor: colors.line, borderWidth: 1 },
-  photo: { width: '100%', aspectRatio: 4 / 3 },
+  photoContent: { flexGrow: 1 },
+  photo: { flexGrow: 1, minHeight: 124 },
   caption: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   textContent: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.sm },
   footer: {

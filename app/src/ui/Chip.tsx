@@ -10,6 +10,7 @@ const VARIANT_COLORS = {
   outline: { fill: 'surface', border: 'line', content: 'ink' },
   selected: { fill: 'ink', border: 'ink', content: 'background' },
   accent: { fill: 'softAccent', border: 'softAccent', content: 'accent' },
+  plain: { fill: 'background', border: 'background', content: 'muted' },
 } satisfies Record<string, Record<string, ColorName>>
 
 interface ChipProps extends TouchableProps {
@@ -47,11 +48,13 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
   },

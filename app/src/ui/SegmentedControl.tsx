@@ -42,13 +42,13 @@ export function SegmentedControl<Value extends string>({
   )
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isDark }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: radii.md,
-    backgroundColor: colors.line,
+    backgroundColor: isDark ? colors.surface : colors.line,
   },
   segment: {
     flexGrow: 1,
@@ -61,5 +61,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: isDark ? colors.line : colors.surface },
 }))

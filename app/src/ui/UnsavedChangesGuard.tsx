@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from './ConfirmDialog'
-import { useUnloadWarning } from './useUnloadWarning'
+import { useBrowserExitGuard } from './useBrowserExitGuard'
 
 /** While `hasChanges` is true, asks before any button, gesture or link closes the screen. */
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
@@ -11,7 +11,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action))
-  useUnloadWarning(hasChanges)
+  useBrowserExitGuard(hasChanges)
 
   if (!blockedAction) return null
   return (

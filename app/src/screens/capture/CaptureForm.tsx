@@ -66,6 +66,7 @@ export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): 
   })
 
   function selectSource(source: CaptureSource): void {
+    if (submission.isError) submission.reset()
     if (source === 'text') textInputRef.current?.focus()
     else draft.choosePhoto(source, form.state.values)
   }

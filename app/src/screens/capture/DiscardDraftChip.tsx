@@ -27,6 +27,7 @@ export function DiscardDraftChip({
   return (
     <>
       <Chip
+        variant="plain"
         icon={Trash}
         label={t('capture.discardDraft')}
         disabled={disabled}

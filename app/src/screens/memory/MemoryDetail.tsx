@@ -4,16 +4,16 @@ import { router } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import MoveRight from 'lucide-react-native/icons/move-right'
 import Pencil from 'lucide-react-native/icons/pencil'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useLibrary } from '../../data/contexts'
 import { navigateBack } from '../../shell/navigateBack'
 import { Button } from '../../ui/Button'
 import { IconButton } from '../../ui/IconButton'
 import { Screen } from '../../ui/Screen'
 import { ScreenFooter } from '../../ui/ScreenFooter'
-import { spacing } from '../../ui/theme'
+import { createStyleHook, spacing } from '../../ui/theme'
 import { ConflictList } from './ConflictList'
 import { ContextCard } from './ContextCard'
 import { HistorySection } from './HistorySection'
@@ -23,6 +23,9 @@ import { PhotoTextCard } from './PhotoTextCard'
 import { SummaryCard } from './SummaryCard'
 import { TagList } from './TagList'
 
+/** From this scroll offset, text may be behind the toolbar instead of the photo. */
+const OPAQUE_TOOLBAR_MIN_OFFSET = 160
+
 interface MemoryDetailProps {
   memory: Memory
   onDelete: () => void
@@ -30,7 +33,10 @@ interface MemoryDetailProps {
 
 export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElement {
   const { t } = useTranslation()
+  const styles = useStyles()
   const { memories } = useLibrary()
+  const [isScrolled, setIsScrolled] = useState(false)
+  const isToolbarOpaque = isScrolled || !memory.hasPhoto
   const retry = useMutation({ mutationFn: () => memories.retryMemory(memory.id) })
 
   function openEditor(): void {
@@ -44,7 +50,7 @@ export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElem
   return (
     <Screen avoidsKeyboard={false}>
       <View style={styles.body}>
-        <View style={styles.toolbar}>
+        <View style={[styles.toolbar, isToolbarOpaque && styles.opaqueToolbar]}>
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigateBack} />
           <MemoryActions
             memory={memory}
@@ -54,7 +60,13 @@ export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElem
             onDelete={onDelete}
           />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_TOOLBAR_MIN_OFFSET)
+          }
+        >
           <MemoryHeading memory={memory} />
           <View style={styles.sections}>
             <HistorySection memoryId={memory.id} direction="later" />
@@ -89,19 +101,20 @@ export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElem
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   body: { flex: 1 },
   toolbar: {
     position: 'absolute',
-    top: spacing.md,
-    left: spacing.lg,
-    right: spacing.lg,
+    width: '100%',
     zIndex: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     pointerEvents: 'box-none',
   },
+  opaqueToolbar: { backgroundColor: colors.background, pointerEvents: 'auto' },
   sections: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: '45%' },
-})
+}))

@@ -11,14 +11,16 @@ import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../ui/theme'
 import { Touchable } from '../../ui/Touchable'
 import { PhotoViewer } from './PhotoViewer'
 
-const PHOTO_HEIGHT_RATIO = 0.4
+const PHOTO_ASPECT_RATIO = 6 / 5
+const PHOTO_MAX_WINDOW_FRACTION = 0.55
 const LARGE_TEXT_MAX_LENGTH = 160
 
 /** The photo with its caption, or the text on its kind's tint. */
 export function MemoryHeading({ memory }: { memory: Memory }): ReactElement {
   const { t } = useTranslation()
   const { tints } = useTheme()
-  const { height: windowHeight } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
+  const photoHeight = Math.min(width / PHOTO_ASPECT_RATIO, height * PHOTO_MAX_WINDOW_FRACTION)
   const [isViewerOpen, setIsViewerOpen] = useState(false)
 
   const subtitle = (
@@ -48,11 +50,7 @@ export function MemoryHeading({ memory }: { memory: Memory }): ReactElement {
   return (
     <View>
       <Touchable aria-label={t('memory.viewPhoto')} onPress={() => setIsViewerOpen(true)}>
-        <MemoryPhoto
-          memoryId={memory.id}
-          variant="full"
-          style={{ height: windowHeight * PHOTO_HEIGHT_RATIO }}
-        />
+        <MemoryPhoto memoryId={memory.id} variant="full" style={{ height: photoHeight }} />
       </Touchable>
       <View style={styles.caption}>
         {subtitle}

@@ -3,7 +3,7 @@ import type { Memory } from '@memory-companion/domain/memory'
 import { tagSchema } from '@memory-companion/domain/tags'
 import { useMutation } from '@tanstack/react-query'
 import Check from 'lucide-react-native/icons/check'
-import Minus from 'lucide-react-native/icons/minus'
+import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import X from 'lucide-react-native/icons/x'
 import { useState, type ReactElement } from 'react'
@@ -50,7 +50,7 @@ export function TagList({ memory: { id, tags } }: { memory: Memory }): ReactElem
       />
       {tags.length > 0 && (
         <IconButton
-          icon={isRemoving ? Check : Minus}
+          icon={isRemoving ? Check : Pencil}
           color={isRemoving ? 'accent' : 'ink'}
           label={t(isRemoving ? 'memory.done' : 'memory.removeTags')}
           onPress={() => setMode(isRemoving ? 'search' : 'remove')}
