@@ -35,7 +35,7 @@ export function cropPassage(passage: Passage, query: string, maxLength: number):
   if (text.length <= maxLength) return text
 
   const windows = matchWords([passage], resolveInPassages(query, [passage]))
-    .flatMap(({ hits }) => hits.slice(0, 5))
+    .flatMap(({ hits }) => hits)
     .map((hit) => (tokens[hit.startIndex]?.start ?? 0) - LEADING_CONTEXT_LENGTH)
     .sort((first, second) => first - second)
     .map((offset) => createWindow(passage, offset, maxLength))

@@ -13,6 +13,7 @@ interface LocalCalendar {
   today: string
 }
 
+const MAX_DATE_COUNT = 20
 const DETACHED_UNIT = /(\d) (mg|mcg|μg|ug|g|kg|ml|iu)\b/g
 const LETTER_CODE = /\b(?=[A-Za-z]{5,}\b)[A-Za-z]+[A-Z][A-Za-z]*/g
 
@@ -40,11 +41,15 @@ export function isAnswerSupported(
 }
 
 function removeSourceDates(text: string, sources: Memory[], calendar: LocalCalendar): string {
-  const phrase = parseDatePhrase(text, detectLanguage(text), calendar.today)
-  if (!phrase) return text
-
-  const filter = createDateFilter(phrase.range, calendar.timeZone)
-  const isSourceDate = sources.some((memory) => matchesDateFilter(memory, filter))
-  const remainingClaims = removeSourceDates(phrase.remainingText, sources, calendar)
-  return isSourceDate ? remainingClaims : `${remainingClaims} , ${phrase.text}`
+  const lexicon = detectLanguage(text)
+  const otherDates: string[] = []
+  let remainingText = text
+  for (let dateCount = 0; dateCount < MAX_DATE_COUNT; dateCount++) {
+    const phrase = parseDatePhrase(remainingText, lexicon, calendar.today)
+    if (!phrase) break
+    const filter = createDateFilter(phrase.range, calendar.timeZone)
+    if (!sources.some((memory) => matchesDateFilter(memory, filter))) otherDates.push(phrase.text)
+    remainingText = phrase.remainingText
+  }
+  return [remainingText, ...otherDates].join(' , ')
 }

@@ -1,9 +1,10 @@
 import type { Lexicon } from '../languages/lexicon'
 import type { QuestionQuery } from '../query/parseQuery'
 import type { ResolvedWord } from '../query/resolveQuery'
-import { isNameMatch, type MemoryMatch } from '../ranking/matchMemory'
+import { isNameMatch, type MemoryMatch, type WordMatch } from '../ranking/matchMemory'
 import { foldText } from '../text/foldText'
 import type { Token } from '../text/tokenizeText'
+import { isAboutAnotherThing } from './measureCoverage'
 import {
   getSourceTokens,
   hasChangeWord,
@@ -11,7 +12,13 @@ import {
   hasSameValueFormat,
   statesValue,
 } from './memoryFeatures'
-import { findQualifiers, hasOtherHeadNoun, isLocationOnly, isMatched } from './phraseContext'
+import {
+  findAdjacentWord,
+  findQualifiers,
+  hasOtherHeadNoun,
+  isLocationOnly,
+  isMatched,
+} from './phraseContext'
 
 /** Points for and against the newer memory being about the same thing. */
 const EVIDENCE = {
@@ -25,6 +32,8 @@ const EVIDENCE = {
   /** The question asks for a place or a number, and the memory states one. */
   expectedValue: 0.5,
   addedQualifier: -2,
+  /** In a reworded sentence with a value of the same format, the added word is usually a verb. */
+  addedQualifierInRewording: -0.5,
   otherHeadNoun: -1.25,
 }
 const MIN_EVIDENCE = 2.25
@@ -69,22 +78,30 @@ export function isUpdateOf(
   let evidence = EVIDENCE.sharedWords * sharedRatio
   if (sharedRatio === 1) evidence += EVIDENCE.allWordsShared
   else evidence += EVIDENCE.rareWords * Math.min(1, 2 - Math.log2(sharingCount - 1))
-  if (evidence <= 0 || isAnotherThing(newer, older, question)) return false
+  if (evidence <= 0 || areDifferentThings(newer, older, question)) return false
   if (sharedRatio < 1 && !canBePartialUpdate(newer, older, question, overlap)) return false
 
   if (hasChangeWord(newer, lexicon)) evidence += EVIDENCE.changeWord
   if (expectedValue && hasExpectedValue(newer, question)) evidence += EVIDENCE.expectedValue
-  if (findOwnQualifiers(newer, older, lexicon).length > 0) evidence += EVIDENCE.addedQualifier
+  const hasSameFormat = hasSameValueFormat(newer, older, lexicon)
+  if (findOwnQualifiers(newer, older, lexicon).length > 0) {
+    const isRewording = sharedRatio < 1 && hasSameFormat
+    evidence += isRewording ? EVIDENCE.addedQualifierInRewording : EVIDENCE.addedQualifier
+  }
   // Before a value of the same format, another head noun is a synonym: "PIN" for "passcode".
-  if (hasSameValueFormat(newer, older, lexicon)) evidence += EVIDENCE.sameValueFormat
+  if (hasSameFormat) evidence += EVIDENCE.sameValueFormat
   else if (hasOtherHeadNoun(newer, lexicon)) evidence += EVIDENCE.otherHeadNoun
   return evidence >= MIN_EVIDENCE
 }
 
-function isAnotherThing(newer: MemoryMatch, older: MemoryMatch, question: QuestionQuery): boolean {
+function areDifferentThings(
+  newer: MemoryMatch,
+  older: MemoryMatch,
+  question: QuestionQuery,
+): boolean {
   const { lexicon } = question
   if (hasExpectedValue(newer, question) !== hasExpectedValue(older, question)) return true
-  if (!isSamePerson(newer, older)) return true
+  if (isAboutAnotherThing(newer, question) || !isSamePerson(newer, older)) return true
   const hasOtherRole = isLocationOnly(newer, lexicon) !== isLocationOnly(older, lexicon)
   if (hasOtherRole && question.expectedValue === 'place') return true
 
@@ -119,12 +136,37 @@ function canBePartialUpdate(
   const keepsNames = older.wordMatches
     .filter(isNameMatch)
     .every(({ word }) => sharedWords.includes(word))
-  const subjects = getMatchedWords(older).filter((word) => word.role === 'subject')
+  const subjects = getSubjectMatches(older).map(({ word }) => word)
   if (!keepsNames || !subjects.some((word) => sharedWords.includes(word))) return false
+  if (substitutesSubject(newer, older, lexicon)) return false
   if (expectedValue !== 'place') return statesValue(newer, lexicon) === statesValue(older, lexicon)
 
   const headNoun = subjects.at(lexicon.isHeadInitial ? 0 : -1)
   return sharedRatio >= 0.5 || sharedWords.some((word) => word === headNoun)
+}
+
+/** True for "Ilse shoes 28" after "Noor shoes 32", whatever the word order of the question. */
+function substitutesSubject(newer: MemoryMatch, older: MemoryMatch, lexicon: Lexicon): boolean {
+  const newerWords = getMatchedWords(newer)
+  const droppedHits = getSubjectMatches(older)
+    .filter(({ word }) => !newerWords.includes(word))
+    .flatMap(({ hits }) => hits)
+  return newer.wordMatches.some((wordMatch, index) => {
+    const followedDroppedWord = older.wordMatches[index]?.hits.some(({ passage, startIndex }) =>
+      droppedHits.some((hit) => hit.passage === passage && hit.endIndex === startIndex),
+    )
+    return followedDroppedWord && findAdjacentWord(newer, wordMatch, -1, lexicon)
+  })
+}
+
+/** In "what insulin dose", the word in the position of the answer type is a part of the subject. */
+function getSubjectMatches({ wordMatches }: MemoryMatch): WordMatch[] {
+  return wordMatches
+    .filter(({ word }, index) => {
+      const startsPhrase = wordMatches[index + 1]?.word.link === 'adjacent'
+      return word.role === 'subject' || (word.role === 'answerType' && startsPhrase)
+    })
+    .filter(isMatched)
 }
 
 function getMatchedWords({ wordMatches }: MemoryMatch): ResolvedWord[] {

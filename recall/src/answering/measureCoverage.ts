@@ -2,13 +2,13 @@ import type { QuestionQuery } from '../query/parseQuery'
 import type { WordRole } from '../query/parseWords'
 import { INFLECTION_QUALITY } from '../query/wordVariants'
 import { isNameMatch, type MemoryMatch, type WordMatch } from '../ranking/matchMemory'
-
 import {
   findAdjacentWord,
   findQualifiers,
   getHeadDirection,
   getModifierDirection,
   getPhraseNeighbor,
+  isLocationOnly,
   isMatched,
 } from './phraseContext'
 
@@ -28,6 +28,7 @@ const MIN_IDENTIFIER_LENGTH = 4
 /** Returns how much of the question the memory covers, from 0 to 1, weighted by rarity and role. */
 export function measureCoverage(match: MemoryMatch, question: QuestionQuery): number {
   if (!matchesSubject(match) || isAboutAnotherThing(match, question)) return 0
+  if (isIncidentalMatch(match, question)) return 0
 
   let matchedWeight = 0
   let missingWeight = 0
@@ -40,6 +41,15 @@ export function measureCoverage(match: MemoryMatch, question: QuestionQuery): nu
   return matchedWeight / (matchedWeight + missingWeight)
 }
 
+/** True for "stapler is in the office" if the question is "what colour is the office?". */
+function isIncidentalMatch(match: MemoryMatch, question: QuestionQuery): boolean {
+  const { selection, expectedValue, lexicon } = question
+  const matchesOneOfSeveral =
+    match.wordMatches.length > 1 && match.wordMatches.filter(isMatched).length === 1
+  const asksForAttribute = selection === 'current' && expectedValue === null
+  return asksForAttribute && matchesOneOfSeveral && isLocationOnly(match, lexicon)
+}
+
 function matchesSubject({ wordMatches }: MemoryMatch): boolean {
   const subjects = wordMatches.filter(({ word }) => word.role === 'subject')
   if (subjects.length > 0) return subjects.some(isMatched)
@@ -48,7 +58,7 @@ function matchesSubject({ wordMatches }: MemoryMatch): boolean {
 }
 
 /** True for "mailbox key" if the question has "shed key", and for "Noor's key" if it has "my key". */
-function isAboutAnotherThing(match: MemoryMatch, question: QuestionQuery): boolean {
+export function isAboutAnotherThing(match: MemoryMatch, question: QuestionQuery): boolean {
   const { lexicon, isAboutUser } = question
   if (isAboutUser && findQualifiers(match, lexicon).some((token) => token.isPossessive)) return true
 

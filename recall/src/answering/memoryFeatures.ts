@@ -52,7 +52,7 @@ export function hasSameValueFormat(
 }
 
 const VALUE_PATTERN =
-  /[$€£¥#]?(?:[a-z]+[-!#@_]?)?\d(?:[a-z\d]|[-.,:/](?=[a-z\d]))*(?: ?[$€£¥%円元원]| [a-z]+)?/g
+  /[$€£¥#]?(?:\b[a-z]+[-!#@_]?)?\d(?:[a-z\d]|[-.,:/](?=[a-z\d]))*(?: ?[$€£¥%円元원]| [a-z]+)?/g
 const MIN_DISTINCTIVE_DIGIT_COUNT = 3
 
 /** Returns the formats of the values in a memory: "4417" and "9026" share one, as do two doses. */

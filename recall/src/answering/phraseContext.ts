@@ -1,6 +1,5 @@
 import { isHiragana } from '../languages/eastAsian'
 import type { Lexicon } from '../languages/lexicon'
-import { isPastTense } from '../languages/stemEnglishWord'
 import type { MemoryMatch, WordMatch } from '../ranking/matchMemory'
 import { isSourceField } from '../text/getPassages'
 import type { Token } from '../text/tokenizeText'
@@ -8,9 +7,8 @@ import type { Token } from '../text/tokenizeText'
 type PassageHit = WordMatch['hits'][number]
 type Direction = -1 | 1
 
-export const MIN_MATCH_QUALITY = 0.5
+const MIN_MATCH_QUALITY = 0.5
 const PHRASE_GAP = /^(?:['’]s?)?[ -]?$/
-
 const MAX_PLACE_PHRASE_LENGTH = 3
 
 export function isMatched(wordMatch: WordMatch | undefined): boolean {
@@ -59,10 +57,13 @@ export function findAdjacentWord(
 /** Returns the words by which the memory narrows the thing that the query names. */
 export function findQualifiers(match: MemoryMatch, lexicon: Lexicon): Token[] {
   const direction = getModifierDirection(lexicon)
+  const matchesAllSubjects = match.wordMatches
+    .filter(({ word }) => word.role === 'subject')
+    .every(isMatched)
   return match.wordMatches.flatMap((wordMatch, wordIndex) => {
     if (!isMatched(wordMatch) || wordMatch.word.role !== 'subject') return []
     const modifier = getPhraseNeighbor(match, wordIndex, direction)
-    if (modifier?.word.role === 'subject' && isMatched(modifier)) return []
+    if (modifier?.word.role === 'subject' && matchesAllSubjects) return []
     return findAdjacentWord(match, wordMatch, direction, lexicon) ?? []
   })
 }
@@ -126,9 +127,9 @@ function readPhrase({ passage, startIndex, endIndex }: PassageHit, direction: Di
   return phrase
 }
 
-/** False for numbers, grammar words and recognizable verbs. */
+/** False for numbers, single letters, grammar words and recognizable verbs. */
 export function isNameOfThing(term: string, lexicon: Lexicon): boolean {
-  if (/\d/.test(term) || isHiragana(term) || isPastTense(term)) return false
+  if (/\d|^[a-z]$/.test(term) || isHiragana(term) || lexicon.isVerbForm(term)) return false
   if (lexicon.particlePattern && term.search(lexicon.particlePattern) === 0) return false
   const stem = lexicon.stemWord(term)
   return (
@@ -139,7 +140,10 @@ export function isNameOfThing(term: string, lexicon: Lexicon): boolean {
   )
 }
 
+/** True if `token` matches a query word, or is the initials of several. */
 function isQueryToken({ wordMatches }: MemoryMatch, token: Token): boolean {
+  const initials = wordMatches.map(({ word }) => word.text[0]).join('')
+  if (token.term.length > 1 && initials.includes(token.term)) return true
   return wordMatches.some(({ hits }) =>
     hits.some((hit) => hit.passage.tokens.slice(hit.startIndex, hit.endIndex).includes(token)),
   )

@@ -28,7 +28,8 @@ export function selectSources(matches: MemoryMatch[], question: QuestionQuery): 
     case 'last':
       return { sources: bestMatches.slice(0, 1), earlier: [] }
     case 'current':
-      return selectCurrentSource(bestMatches, matches, question)
+      // Within a date range every word looks rare, so partial matches are no evidence of an update.
+      return selectCurrentSource(bestMatches, question.dateRange ? bestMatches : matches, question)
   }
 }
 

@@ -50,16 +50,21 @@ function createMonthRules(language: string, dates: DateLexicon): DateRule[] {
     (name) => `${name}|${name.slice(0, 4)}|${name.slice(0, 3)}`,
   )
   const month = `(${names.join('|')})`
+  const eastAsianMonths = [
+    '(?:1[0-2]|0?[1-9])[月월]',
+    ...names.filter((name) => name.includes('月')),
+  ]
   const year = createYearGroup(dates)
 
   function getRange([yearText, monthText, day]: (string | undefined)[], today: Date): DateRange {
-    const index = Number(monthText) ? Number(monthText) - 1 : findSourceIndex(names, monthText)
+    const monthNumber = parseInt(monthText ?? '', 10)
+    const index = monthNumber ? monthNumber - 1 : findSourceIndex(names, monthText)
     return resolveYear(yearText, dates, today, (value) => getDateRange(value, index, day))
   }
 
   return [
     createRule(
-      `(?:${year}[年년]?の? ?)?(1[0-2]|0?[1-9])[月월]份?(?: ?(\\d\\d?)[日号일])?`,
+      `(?:${year}[年년]?の? ?)?(${eastAsianMonths.join('|')})份?(?: ?(\\d\\d?)[日号일])?`,
       getRange,
     ),
     createRule(`${DAY}${CONNECTOR}${month}(?:${CONNECTOR}${year})?`, ([day, name, value], today) =>

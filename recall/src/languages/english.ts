@@ -1,6 +1,6 @@
 import { stopwords } from '@orama/stopwords/english'
 import { createLexicon } from './lexicon'
-import { stemEnglishWord } from './stemEnglishWord'
+import { isPastTense, stemEnglishWord } from './stemEnglishWord'
 
 // "doesn't" is tokenized as "doesn", and typed as "doesnt" too.
 const negations = stopwords
@@ -13,6 +13,7 @@ const AUXILIARY = '(?:do|does|did|have|has|had|are|were)'
 export const english = createLexicon({
   language: 'en',
   stemWord: stemEnglishWord,
+  isVerbForm: isPastTense,
   stopWords: `${[...stopwords, ...negations].join(' ')} a im ive whats whos wheres whens hows mine much many now currently still ever
     also else just please usually really exactly actually anything something everything anyone
     someone thing things stuff`,
@@ -21,8 +22,8 @@ export const english = createLexicon({
   optionalWords: `put keep leave store stash hide go get take make use find save note write know
     remember remind tell say mention show need call do end live sit stay belong happen come look like list
     size color colour number name brand type kind sort price cost amount date day time place
-    location spot measurement dimension length width height detail info information idea
-    long big wide tall far often current usual normal exact correct one`,
+    location spot measurement dimension length width height detail info information idea way tip advice
+    long big wide tall far often current usual normal exact correct extra one`,
   linkWords: 'of for to the my our',
   changeWords: `now new moved changed switched swapped replaced updated reset instead anymore
     old longer relocated transferred raised lowered increased decreased reduced rescheduled renewed
@@ -40,7 +41,8 @@ export const english = createLexicon({
     [
       '\\b(?:all|every\\w*|list)\\b',
       `^(?:what|who) ${AUXILIARY}\\b`,
-      '^where (?:have|has)\\b',
+      '^(?:where (?:have|has)|things)\\b',
+      "^what(?:'?s| is) (?:in|inside|on)\\b",
       `^(?:what|which) (?:\\w+ )?\\w+[^s\\W]s ${AUXILIARY}\\b`,
       '^what (?:is|am) .* (?:to|for|about|of|into)\\W*$',
     ].join('|'),
@@ -60,7 +62,7 @@ export const english = createLexicon({
     units: ['days?', 'weeks?', 'months?', 'years?'],
     numerals: 'a|one two three four five six seven eight nine ten'.split(' '),
     seasons: ['spring', 'summer', 'autumn|fall', 'winter'],
-    prepositions: 'in|on|during|from|of|this',
+    prepositions: '(?:back )?in|on|during|from|of|this',
     previous: 'last',
   },
 })

@@ -14,7 +14,7 @@ export const french = createLexicon({
     coûter date jour heure endroit dimension`,
   linkWords: 'de du des d la le l les mon ma pour',
   changeWords: 'maintenant désormais nouveau nouvel nouvelle changé déplacé déplacée remplacé',
-  placeWords: 'dans sous derrière sur chez au',
+  placeWords: 'dans sous derrière sur chez à au',
   isHeadInitial: true,
   numberPattern: /\b(?:combien|taille|numero|code|prix)\b/,
   wherePattern: /^\W*ou\b|\bou\W*$/,

@@ -3,12 +3,13 @@ import { stopwords } from '@orama/stopwords/german'
 import { createLexicon } from './lexicon'
 
 // Snowball leaves the affixes of participles and the third person: "gekauft", "kauft".
-const PARTICIPLE = /^(?:ab|an|auf|aus|ein|um|weg)?ge(.{3,}?)(?:e?t|en)$/
+const PARTICIPLE = /^(?:(?:ab|an|auf|aus|ein|um|weg)?ge|ver)(.{3,}?)(?:e?t|en)$/
 const THIRD_PERSON_ENDING = /(?<=.{3}[^aeiou])e?t$/
 
 export const german = createLexicon({
   language: 'de',
   stemWord: (word) => stemmer(word.replace(PARTICIPLE, '$1')).replace(THIRD_PERSON_ENDING, ''),
+  isVerbForm: (word) => PARTICIPLE.test(word),
   stopWords: `${stopwords.join(' ')} unsere unserem unseren unserer beim viele nochmal eigentlich
     gerade fuer ueber wurde sachen`,
   questionWords: 'was welche welcher welches welchen welchem wer wem wen wo wohin wann warum wie',

@@ -33,6 +33,8 @@ export interface DateLexicon extends Record<RelativePeriod, string> {
 export interface Lexicon {
   language: string
   stemWord(word: string): string
+  /** True for an inflected form that can only be a verb. */
+  isVerbForm(word: string): boolean
   stopWords: Set<string>
   /** The word after one names the type of the answer, or is the verb: "which bulb", "wo liegt". */
   questionWords: Set<string>
@@ -52,8 +54,10 @@ export interface Lexicon {
   isHeadInitial: boolean
   /** True if compound nouns are written as one word. */
   hasClosedCompounds: boolean
-  /** Grammar that is not delimited by spaces. */
+  /** Stop words that are not delimited by spaces. */
   particlePattern?: RegExp
+  /** Optional words that are not delimited by spaces. */
+  optionalPattern?: RegExp
   wherePattern?: RegExp
   /** Matches a question whose answer has digits. */
   numberPattern?: RegExp
@@ -76,6 +80,7 @@ type LexiconSource = Pick<Lexicon, 'language'> &
 export function createLexicon(source: LexiconSource): Lexicon {
   const { stemWord = (word) => word, stopWords = '', questionWords = '' } = source
   return {
+    isVerbForm: () => false,
     isHeadInitial: false,
     hasClosedCompounds: false,
     ...source,

@@ -16,7 +16,7 @@ export const otherLanguages = [
     language: 'it',
     stemWord: stemItalianWord,
     stopWords: italianStopWords.join(' '),
-    questionWords: 'cosa che quale qual quali chi dove dov quando come quanto quanti',
+    questionWords: 'cosa che quale qual quali chi quando quanto quanti',
     verbMarkers: 'ho abbiamo si',
     optionalWords: 'messo lasciato chiama numero nome taglia',
     linkWords: 'di del della dello dei delle dell',
@@ -66,7 +66,7 @@ export const otherLanguages = [
   createLexicon({
     language: 'tr',
     stopWords: 'bir bu ve ile için mi mu benim bizim var',
-    questionWords: 'ne nedir neydi hangi kim kime nerede nereye nasıl kaç',
+    questionWords: 'ne nedir neydi hangi kime nerede nereye nasıl kaç',
   }),
   createLexicon({
     language: 'hi',
@@ -74,4 +74,16 @@ export const otherLanguages = [
     questionWords: 'क्या कौन कहाँ कहां कब कैसे कितना',
     optionalWords: 'रखा रखी रखे',
   }),
+  ...Object.entries({
+    ar: 'أين ما ماذا متى كم',
+    cs: 'kde kdy kdo jaký jaká kolik',
+    da: 'hvor hvad hva hvem hvornår hvilken',
+    el: 'πού τι πότε ποιος ποιο πόσο',
+    fi: 'missä mikä mitä kuka milloin',
+    he: 'איפה מה מי מתי כמה',
+    id: 'mana dimana apa siapa kapan berapa',
+    ro: 'unde când cât',
+    uk: 'де що хто коли який скільки',
+    vi: 'đâu gì nào',
+  }).map(([language, questionWords]) => createLexicon({ language, questionWords })),
 ]

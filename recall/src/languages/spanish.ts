@@ -13,13 +13,13 @@ export const spanish = createLexicon({
   questionWords:
     'qué cuál cuáles quién quiénes dónde adónde cuándo cómo cuánto cuánta cuántos cuántas',
   verbMarkers: 'he ha hemos han yo le les me se',
-  optionalWords: `poner puse puso pusimos guardar dejar esconder quedar llamar usar llevar saber sé
+  optionalWords: `poner puse puso pusimos guardar dejar esconder quedar llamar usar usa uso usamos llevar saber sé
     decir dijo hacer hice ir fui fuimos anotar necesitar talla tamaño color número nombre marca tipo
     precio costar cuesta fecha día hora lugar medida`,
   linkWords: 'de del la el los las mi para',
   changeWords:
     'ahora nuevo nueva nuevos nuevas cambié cambió cambiamos cambiaron moví movimos pasé',
-  placeWords: 'en dentro debajo detrás encima junto al',
+  placeWords: 'en dentro debajo detrás encima junto a al',
   isHeadInitial: true,
   numberPattern: /\b(?:cuant[oa]s?|talla|numero|codigo|precio)\b/,
   wherePattern: /\b(?:a)?donde\b/,

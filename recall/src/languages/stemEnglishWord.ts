@@ -2,7 +2,7 @@ import { stemmer } from '@orama/stemmers/english'
 import { splitWords } from './lexicon'
 
 // Forms that are also common nouns ("saw", "bit", "rose", "ground") are left out.
-const IRREGULAR_FORMS = `
+const IRREGULAR_VERBS = `
   become/became begin/began/begun bend/bent bite/bitten bleed/bled blow/blew/blown
   break/broke/broken bring/brought build/built burn/burnt buy/bought catch/caught
   choose/chose/chosen come/came deal/dealt dig/dug do/done draw/drew/drawn drink/drank/drunk
@@ -13,23 +13,30 @@ const IRREGULAR_FORMS = `
   meet/met pay/paid ride/rode/ridden run/ran say/said see/seen sell/sold send/sent sing/sang/sung
   sit/sat sleep/slept speak/spoke/spoken spend/spent stand/stood steal/stole/stolen stick/stuck
   swim/swam/swum take/took/taken teach/taught tear/tore/torn tell/told think/thought
-  throw/threw/thrown try/tried/tries wake/woke wear/wore/worn win/won write/wrote/written
+  throw/threw/thrown try/tried/tries wake/woke wear/wore/worn win/won write/wrote/written`
+const IRREGULAR_NOUNS = `
   child/children foot/feet half/halves knife/knives loaf/loaves man/men mouse/mice person/people
   scarf/scarves shelf/shelves tooth/teeth wife/wives woman/women`
 
-const BASE_FORMS = new Map(
-  splitWords(IRREGULAR_FORMS).flatMap((entry) => {
-    const [baseForm = '', ...forms] = entry.split('/')
-    return forms.map((form) => [form, baseForm] as const)
-  }),
-)
+const VERB_BASE_FORMS = parseBaseForms(IRREGULAR_VERBS)
+const BASE_FORMS = new Map([...VERB_BASE_FORMS, ...parseBaseForms(IRREGULAR_NOUNS)])
+
+function parseBaseForms(entries: string): Map<string, string> {
+  return new Map(
+    splitWords(entries).flatMap((entry) => {
+      const [baseForm = '', ...forms] = entry.split('/')
+      return forms.map((form) => [form, baseForm] as const)
+    }),
+  )
+}
 
 export function stemEnglishWord(word: string): string {
-  return stemmer(BASE_FORMS.get(word) ?? word)
+  // Porter's stem of "allergy" ends in a letter that the stem of "allergic" lacks.
+  return stemmer(BASE_FORMS.get(word) ?? word).replace(/(?<=...[gm])i$/, '')
 }
 
 export function isPastTense(word: string): boolean {
-  return /^[a-z]{2,}[^e]ed$/.test(word) || BASE_FORMS.has(word)
+  return /^[a-z]{2,}[^e]ed$/.test(word) || VERB_BASE_FORMS.has(word)
 }
 
 /** Returns the forms of `word` that a lookup of its stem as a prefix would miss. */

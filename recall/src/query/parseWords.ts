@@ -1,7 +1,6 @@
 import { WORD_LEXICONS } from '../languages/detectLanguage'
 import { isHiragana } from '../languages/eastAsian'
 import type { Lexicon } from '../languages/lexicon'
-import { isPastTense } from '../languages/stemEnglishWord'
 import { tokenizeText, type Token } from '../text/tokenizeText'
 import { getSpellingSimilarity } from './spelling'
 
@@ -37,9 +36,8 @@ const AMBIGUOUS_AUXILIARIES = new Set(['can', 'will', 'may'])
 /** Splits `foldedText` into words, stop words included, and gives each its role. */
 export function parseWords(foldedText: string, lexicon: Lexicon): QueryWord[] {
   const tokens = joinCodeTokens(tokenizeText(foldedText), foldedText)
-  const contentText = lexicon.particlePattern
-    ? foldedText.replace(lexicon.particlePattern, (particle) => ' '.repeat(particle.length))
-    : foldedText
+  const contentText = blankMatches(foldedText, lexicon.particlePattern)
+  const requiredText = blankMatches(foldedText, lexicon.optionalPattern)
   const hasGrammar = tokens.some(({ term }) => lexicon.stopWords.has(term))
 
   let pendingLink: QueryWord['link'] = 'none'
@@ -58,7 +56,10 @@ export function parseWords(foldedText: string, lexicon: Lexicon): QueryWord[] {
     else pendingLink = isLinkWord && pendingLink !== 'none' ? 'linked' : 'none'
 
     const type = token.type === 'number' ? 'code' : token.type
-    const role = getRole(token, { previous, next }, lexicon, hasGrammar)
+    const role =
+      requiredText[token.start] === ' '
+        ? 'optional'
+        : getRole(token, { previous, next }, lexicon, hasGrammar)
     return {
       text: token.term,
       type,
@@ -71,6 +72,11 @@ export function parseWords(foldedText: string, lexicon: Lexicon): QueryWord[] {
   })
   const verb = findMainVerb(words, lexicon)
   return words.map((word) => (word === verb ? { ...word, role: 'verb' } : word))
+}
+
+/** Replaces the matches of `pattern` by spaces, so that offsets stay valid. */
+function blankMatches(text: string, pattern: RegExp | undefined): string {
+  return pattern ? text.replace(pattern, (match) => ' '.repeat(match.length)) : text
 }
 
 /** Finds "wear" in "does Noor wear": the last word of the phrase after an auxiliary. */
@@ -143,13 +149,13 @@ function getRole(
   hasGrammar: boolean,
 ): WordRole {
   if (type === 'number') return 'subject'
-  if (lexicon.optionalStems.has(lexicon.stemWord(term)) || isHiragana(term)) return 'optional'
+  if (lexicon.optionalStems.has(lexicon.stemWord(term))) return 'optional'
   if (!previous && isMisspelledQuestionWord(term, lexicon)) return 'optional'
   // Without grammar words the language is a guess, and `term` may be a stop word of another one.
   if (!hasGrammar && WORD_LEXICONS.some(({ stopWords }) => stopWords.has(term))) return 'optional'
   // "What's" is followed by the subject.
   if (previous && lexicon.questionWords.has(previous.term) && !previous.isPossessive)
     return 'answerType'
-  if (!next && previous && isPastTense(term)) return 'verb'
+  if (!next && previous && lexicon.isVerbForm(term)) return 'verb'
   return lexicon.verbMarkers.has(previous?.term ?? '') ? 'verb' : 'subject'
 }

@@ -1,4 +1,6 @@
 const VOWELS = 'aeiouy'
+/** Latin letters are confusable if they are neighbors here: on the keyboard, or in sound. */
+const CONFUSABLE_LETTERS = 'qwertyuiop asdfghjkl zxcvbnm kcsz gj fv dt pb'
 const MIN_TYPO_WORD_LENGTH = 4
 const MIN_TWO_TYPO_WORD_LENGTH = 7
 
@@ -20,14 +22,16 @@ export function getSpellingSimilarity(typed: string, term: string): number {
 
   const cost = getEditCost(typed, term)
   const costPerLetter = cost / Math.min(typed.length, term.length)
-  const isTypo = cost < (maxDistance + 1) * TYPICAL_EDIT_COST && costPerLetter < MAX_COST_PER_LETTER
+  const isTypo =
+    cost <= Math.max(maxDistance * TYPICAL_EDIT_COST, OTHER_EDIT_COST) &&
+    costPerLetter < MAX_COST_PER_LETTER
   return isTypo ? 1 - costPerLetter : 0
 }
 
 /** Damerau-Levenshtein distance with a cost for each type of edit. */
 function getEditCost(typed: string, term: string): number {
   const width = term.length + 1
-  const costs = new Float32Array((typed.length + 1) * width)
+  const costs = new Float64Array((typed.length + 1) * width)
   const getCost = (row: number, column: number): number =>
     row < 0 || column < 0 ? Infinity : (costs[row * width + column] ?? Infinity)
 
@@ -51,7 +55,12 @@ function getEditCost(typed: string, term: string): number {
 
 function getSubstitutionCost(first: string, second: string): number {
   if (first === second) return 0
-  return VOWELS.includes(first) && VOWELS.includes(second) ? TYPICAL_EDIT_COST : OTHER_EDIT_COST
+  if (VOWELS.includes(first) && VOWELS.includes(second)) return TYPICAL_EDIT_COST
+  const isPlausible =
+    first > 'z' ||
+    CONFUSABLE_LETTERS.includes(first + second) ||
+    CONFUSABLE_LETTERS.includes(second + first)
+  return isPlausible ? OTHER_EDIT_COST : Infinity
 }
 
 // It has no vowel after its first letter, or starts with consonants that start no word.

@@ -77,7 +77,7 @@ export function findApproximateVariants(
   if (getMaxEditDistance(text) === 0) return new Map()
 
   // A search has too few words to show whether its language has closed compounds.
-  const variants: QualityByTerm = word.isPrefix ? findCompounds(text, vocabulary) : new Map()
+  const variants: QualityByTerm = new Map(word.isPrefix ? findCompounds(text, vocabulary) : [])
   const swappedText = swapFirstLetters(text)
   for (const term of vocabulary.keys()) {
     if ((term[0] !== text[0] && term !== swappedText) || lexicon.stopWords.has(term)) continue

@@ -21,6 +21,8 @@ export interface MemoryMatch {
   score: number
 }
 
+// Bounds the work on a text that repeats a word many times.
+const MAX_HITS_PER_WORD = 6
 const OPTIONAL_WORD_FACTOR = 0.4
 const ABBREVIATION_QUALITY = 0.8
 const PHRASE_BONUS = 0.15
@@ -40,17 +42,23 @@ export function matchMemory(memory: Memory, words: ResolvedWord[]): MemoryMatch 
 }
 
 export function matchWords(passages: Passage[], words: ResolvedWord[]): WordMatch[] {
-  const hitLists = words.map((word) =>
-    passages.flatMap((passage) =>
-      findHits(word, passage.tokens).map((hit) => ({ ...hit, passage })),
-    ),
-  )
+  const hitLists = words.map((word) => findBestHits(word, passages))
   return words.map((word, index) => {
     const directHits = hitLists[index] ?? []
     const hits =
       directHits.length > 0 ? directHits : findAbbreviationHits(word, hitLists[index - 1] ?? [])
     return { word, hits, quality: Math.max(0, ...hits.map((hit) => hit.quality)) }
   })
+}
+
+function findBestHits(word: ResolvedWord, passages: Passage[]): WordMatch['hits'] {
+  const selectBest = <Item extends Hit>(hits: Item[]): Item[] =>
+    hits.sort((first, second) => second.quality - first.quality).slice(0, MAX_HITS_PER_WORD)
+  return selectBest(
+    passages.flatMap((passage) =>
+      selectBest(findHits(word, passage.tokens)).map((hit) => ({ ...hit, passage })),
+    ),
+  )
 }
 
 /** An abbreviation counts only right after the previous query word: "wifi pw". */

@@ -96,6 +96,14 @@ describe('updates', () => {
       'Pliers are in the toolbox',
     ],
     [
+      'shares only the verb',
+      'Where did I plant the fig?',
+      'Planted the fig by the wall',
+      'Planted garlic in the new bed',
+    ],
+    ['has another owner', 'What size of shoes does Noor wear?', 'Noor shoes 32', 'Ilse shoes 28'],
+    ['announces another code', 'What is the garage code?', 'Garage code 4471', 'New gym code 5521'],
+    [
       'states no place',
       'Where is the hamster food?',
       'Hamster food under the sink',

@@ -11,6 +11,7 @@ import {
   insertMemory,
   updateMemory,
 } from '@memory-companion/server/memories/memoryRows'
+import { indexMemories } from '@memory-companion/server/search/indexMemory'
 import { createPostgresTermIndex } from '@memory-companion/server/search/postgresTermIndex'
 import { withUserWrite } from '@memory-companion/server/sync/userWrite'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
@@ -184,4 +185,14 @@ describe.each([
     expect(await findTexts(index, {}, { termGroups: [['padlock']] })).toEqual([])
     expect(await index.getMemories([id])).toEqual([])
   })
+})
+
+test('the PostgreSQL term index sums the counts of memories that are indexed together', async () => {
+  const user = await harness.createUser()
+  const changes = buildMemories('red box', 'red bag').map((memory) => ({ previous: null, memory }))
+
+  await withUserWrite(harness.services, user.id, (write) => indexMemories(write, changes))
+
+  const index = createPostgresTermIndex(harness.services.db, user.id)
+  expect(await findCounts(index, { terms: ['red', 'box'] })).toEqual({ red: 2, box: 1 })
 })
