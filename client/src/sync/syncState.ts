@@ -16,11 +16,12 @@ export async function selectSyncState(reader: SqlReader): Promise<SyncState> {
   return state
 }
 
-/** Account settings are not counted, because losing them loses no content. */
+/** Of the account settings only AI consent counts, because losing a withdrawal exposes content. */
 export async function countUnsyncedItems(reader: SqlReader): Promise<number> {
   const [row] = await reader.queryRows<{ itemCount: number }>(
     `SELECT count(*) AS itemCount FROM (
-       SELECT row_id FROM outbox WHERE acknowledged_version IS NULL AND table_name <> 'account'
+       SELECT row_id FROM outbox WHERE acknowledged_version IS NULL
+         AND (table_name <> 'account' OR mutation ->> '$.args.aiConsent' IS NOT NULL)
        UNION SELECT id FROM drafts
        UNION SELECT memory_id FROM uploads JOIN memories ON id = memory_id
          WHERE state <> 'confirmed' AND deleted_at IS NULL

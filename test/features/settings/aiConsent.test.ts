@@ -119,6 +119,14 @@ test("an answer given offline reaches the user's other device", async ({ harness
   })
 })
 
+test('an unsent withdrawal counts as unsynced work', async ({ harness }) => {
+  const { phone } = await createScenario(harness)
+
+  await phone.account.updateAccount(DECLINE)
+
+  expect(await phone.sync.countUnsyncedItems()).toBe(1)
+})
+
 test('a later grant organizes every skipped memory once', async ({ harness }) => {
   const memoryCount = BACKFILL_BATCH_SIZE + 1
   const { phone, organizeSpy } = await createScenario(harness, { memoryCount })
