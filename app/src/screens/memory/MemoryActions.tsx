@@ -1,6 +1,8 @@
+import type { MemoryFields } from '@memory-companion/domain/createMemory'
 import type { Memory } from '@memory-companion/domain/memory'
 import { useMutation } from '@tanstack/react-query'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import LockOpen from 'lucide-react-native/icons/lock-open'
 import MoveRight from 'lucide-react-native/icons/move-right'
 import Pencil from 'lucide-react-native/icons/pencil'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
@@ -34,15 +36,24 @@ export function MemoryActions({
   const { t } = useTranslation()
   const { memories } = useLibrary()
   const [overlay, setOverlay] = useState<'actions' | 'collection' | 'delete' | null>(null)
-  const collectionChange = useMutation({
-    mutationFn: (collectionId: string | null) =>
-      memories.editMemory({ id: memory.id, changes: { collectionId } }),
+  const fieldChange = useMutation({
+    mutationFn: (changes: MemoryFields) => memories.editMemory({ id: memory.id, changes }),
   })
 
   function closeOverlay(): void {
     setOverlay(null)
   }
 
+  function toggleKeepFromAi(): void {
+    fieldChange.mutate({ keepFromAi: !memory.keepFromAi })
+  }
+
+  const aiActions = memory.keepFromAi
+    ? [{ label: t('memory.stopKeepingFromAi'), icon: LockOpen, onPress: toggleKeepFromAi }]
+    : [
+        { label: t('memory.retry'), icon: RefreshCw, onPress: onRetry },
+        { label: t('capture.keepFromAi'), icon: FIELD_ICONS.keepFromAi, onPress: toggleKeepFromAi },
+      ]
   const actions = [
     { label: t('common.edit'), icon: Pencil, onPress: onEdit },
     { label: t('memory.movedIt'), icon: MoveRight, onPress: onReplace },
@@ -51,7 +62,7 @@ export function MemoryActions({
       icon: FIELD_ICONS.collection,
       onPress: () => setOverlay('collection'),
     },
-    { label: t('memory.retry'), icon: RefreshCw, onPress: onRetry },
+    ...aiActions,
     {
       label: t('common.delete'),
       icon: Trash,
@@ -75,7 +86,7 @@ export function MemoryActions({
           canCreate
           selectedValue={memory.collectionId}
           nullLabel={t('memoryLabel.noCollection')}
-          onSelect={collectionChange.mutate}
+          onSelect={(collectionId) => fieldChange.mutate({ collectionId })}
           onClose={closeOverlay}
         />
       )}
