@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { LibraryContext, useClientState } from '../data/contexts'
 import { QueryProvider } from '../data/QueryProvider'
 import { useQueryInvalidation } from '../data/useQueryInvalidation'
+import { getSignInHref } from '../screens/signIn/nextPath'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
 import { useAccountLanguage } from './useAccountLanguage'
 import { useForegroundSync } from './useForegroundSync'
@@ -26,8 +27,8 @@ export function SignedInLayout(): ReactElement {
 
 function SignInRedirect(): ReactElement {
   // The global href changes during the redirect, so only its first value is the destination.
-  const [next] = useState(useUnstableGlobalHref())
-  return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />
+  const [nextPath] = useState(useUnstableGlobalHref())
+  return <Redirect href={getSignInHref(nextPath)} />
 }
 
 function SignedInStack(): ReactElement {
