@@ -1,4 +1,5 @@
 import { connectDatabase } from '@memory-companion/server/db/connectDatabase'
+import type { AiProvider } from '@memory-companion/server/interfaces/aiProvider'
 import { runDueJobs } from '@memory-companion/server/jobs/runDueJobs'
 import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { sql } from 'kysely'
@@ -34,10 +35,13 @@ async function startBlockedWorker(
 ) {
   const call = createDeferred<AbortSignal>()
   const reply = createDeferred<unknown>()
-  function organize(_image: unknown, _context: unknown, signal: AbortSignal) {
-    call.resolve(signal)
-    return reply.promise
-  }
+  // Only the first call blocks: another job slot of this worker may take a job that is added later.
+  const organize = vi
+    .fn<AiProvider['organize']>((...args) => harness.ai.organize(...args))
+    .mockImplementationOnce((_image, _context, signal) => {
+      call.resolve(signal)
+      return reply.promise
+    })
   const completion = runDueJobs({ ...harness.services, clock, ai: { ...harness.ai, organize } })
   return {
     signal: await call.promise,
@@ -172,9 +176,13 @@ test('a slow attempt renews its lease', async ({ harness }) => {
   const user = await harness.createUser()
   await savePhotoMemory(user)
   const photo = createDeferred<Uint8Array>()
-  const readFile = vi.spyOn(harness.services.media, 'readFile').mockReturnValue(photo.promise)
+  // The first read is that of the photo text job.
+  const readFile = vi
+    .spyOn(harness.services.media, 'readFile')
+    .mockResolvedValueOnce(await createJpeg())
+    .mockReturnValue(photo.promise)
   const completion = runDueJobs(harness.services)
-  await vi.waitFor(() => expect(readFile).toHaveBeenCalled(), POLL_OPTIONS)
+  await vi.waitFor(() => expect(readFile).toHaveBeenCalledTimes(2), POLL_OPTIONS)
 
   await harness.advanceTime(15_000)
 
