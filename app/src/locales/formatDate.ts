@@ -10,6 +10,7 @@ const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'short' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
   longDate: { weekday: 'long', day: 'numeric', month: 'long' },
   longDateWithYear: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
@@ -27,6 +28,11 @@ export function formatTime(date: DateInput): string {
 /** "9 Mar 2026" */
 export function formatDate(date: DateInput): string {
   return applyFormat(date, 'date')
+}
+
+/** "March 2026" */
+export function formatMonth(date: DateInput): string {
+  return applyFormat(date, 'month')
 }
 
 /** "9:41" for today, "Tue" for the six days before, otherwise "9 Mar 2026". */

@@ -5,14 +5,14 @@ export const signInMessages = defineMessages({
     headline: 'Save it now.\nAsk for it later.',
     introduction: 'Photos, notes and where you put things, there when you need them.',
     exampleItem: 'Passports in the fire safe',
-    examplePlace: 'Parked on level 3, row F',
+    examplePlace: 'Parked by the lift on level 3',
     exampleQuestion: 'Where are the passports?',
     sessionExpired:
       'Please sign in again. Anything that hasn’t synced is kept on this device, and will sync when you use the same address.',
     email: 'E-mail',
     emailPlaceholder: 'you@example.com',
     sendLink: 'Send the link',
-    noPassword: 'No password needed. New here? This creates your account.',
+    noPassword: 'Sign in or sign up. No password needed.',
     codeTitle: 'Check your e-mail',
     codeMessage:
       'We sent a link and a code to {{email}}. Open the link on this device, or type the code.',
@@ -41,7 +41,7 @@ export const signInMessages = defineMessages({
     email: 'Correo electrónico',
     emailPlaceholder: 'tu@example.com',
     sendLink: 'Enviar el enlace',
-    noPassword: 'Sin contraseña. ¿Primera vez? Así se crea tu cuenta.',
+    noPassword: 'Entra o crea tu cuenta. Sin contraseña.',
     codeTitle: 'Revisa tu correo',
     codeMessage:
       'Hemos enviado un enlace y un código a {{email}}. Abre el enlace en este dispositivo o escribe el código.',
@@ -70,7 +70,7 @@ export const signInMessages = defineMessages({
     email: 'E-Mail',
     emailPlaceholder: 'du@example.com',
     sendLink: 'Link senden',
-    noPassword: 'Ohne Passwort. Neu hier? So entsteht dein Konto.',
+    noPassword: 'Anmelden oder registrieren. Ohne Passwort.',
     codeTitle: 'Schau in dein Postfach',
     codeMessage:
       'Wir haben einen Link und einen Code an {{email}} geschickt. Öffne den Link auf diesem Gerät oder gib den Code ein.',
@@ -99,7 +99,7 @@ export const signInMessages = defineMessages({
     email: 'E-mail',
     emailPlaceholder: 'vous@example.com',
     sendLink: 'Envoyer le lien',
-    noPassword: 'Sans mot de passe. Votre compte est créé à la première connexion.',
+    noPassword: 'Connexion ou inscription, sans mot de passe.',
     codeTitle: 'Consultez vos e-mails',
     codeMessage:
       'Nous avons envoyé un lien et un code à {{email}}. Ouvrez le lien sur cet appareil ou saisissez le code.',

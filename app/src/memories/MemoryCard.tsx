@@ -1,6 +1,5 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { findBestExcerpt } from '@memory-companion/recall/findBestExcerpt'
-import { router } from 'expo-router'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import History from 'lucide-react-native/icons/history'
 import type { ReactElement } from 'react'
@@ -15,6 +14,7 @@ import { Touchable } from '../ui/Touchable'
 import { getMemoryTitle } from './getMemoryTitle'
 import { KIND_ICONS } from './kindIcons'
 import { MemoryPhoto } from './MemoryPhoto'
+import { openMemory } from './openMemory'
 
 const THUMBNAIL_SIZE = 48
 
@@ -45,7 +45,7 @@ export function MemoryCard({ memory, query = '', variant }: MemoryCardProps): Re
   return (
     <Touchable
       style={[styles.card, !isEarlier && styles.filled]}
-      onPress={() => router.push(`/memory/${memory.id}`)}
+      onPress={() => openMemory(memory.id)}
     >
       <Thumbnail memory={memory} isEarlier={isEarlier} />
       <View style={styles.labels}>
@@ -54,6 +54,7 @@ export function MemoryCard({ memory, query = '', variant }: MemoryCardProps): Re
           query={query}
           color={isEarlier ? 'muted' : 'ink'}
           numberOfLines={isExcerptTitle ? undefined : 2}
+          style={styles.title}
         />
         {excerpt && excerpt.text !== title && (
           <Text variant="caption" color="muted">
@@ -69,7 +70,7 @@ export function MemoryCard({ memory, query = '', variant }: MemoryCardProps): Re
           {`${getLabel()} · ${formatDay(memory.takenAt ?? memory.createdAt)}`}
         </Text>
       </View>
-      <Icon icon={ChevronRight} color={isEarlier ? 'muted' : 'ink'} />
+      <Icon icon={ChevronRight} color={isEarlier ? 'muted' : 'ink'} size={18} />
     </Touchable>
   )
 }
@@ -119,4 +120,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.sm,
   },
   labels: { flex: 1, paddingLeft: spacing.xs },
+  title: { fontSize: 15, lineHeight: 20 },
 }))

@@ -2,8 +2,8 @@ import type { Client } from '@memory-companion/client/client'
 import { createClient } from '@memory-companion/client/createClient'
 import type { Platform } from '@memory-companion/client/platform'
 import { SIGN_IN_LINK_PATH } from '@memory-companion/domain/auth'
-import { useGlobalSearchParams, usePathname } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { usePathname } from 'expo-router'
+import { useEffect, useRef, useState } from 'react'
 import { useDevice } from '../data/contexts'
 import { acquireInstanceLock } from '../device/instanceLock'
 
@@ -15,21 +15,31 @@ type StartupState =
 /** Opens the client. `restart` takes the database over from another browser tab if necessary. */
 export function useClientStartup(): { state: StartupState; restart: () => void } {
   const { platform } = useDevice()
-  // A sign-in link opens in a new tab, where the user expects to continue. Its screen removes the
-  // fragment, so this tab does not take over again when it reloads.
-  const { '#': fragment } = useGlobalSearchParams()
-  const isSignInLink = usePathname() === SIGN_IN_LINK_PATH && Boolean(fragment)
+  // A sign-in link opens in a new tab, where the user expects to continue. Its screen redirects at
+  // once, so this tab does not take over again when it reloads.
+  const isSignInLink = usePathname() === SIGN_IN_LINK_PATH
   const [attempt, setAttempt] = useState({ shouldTakeOver: isSignInLink })
   const [state, setState] = useState<StartupState>({ status: 'starting' })
+  const previousClose = useRef(Promise.resolve())
 
   useEffect(() => {
-    const startup = startClient(platform, attempt.shouldTakeOver, async () => {
+    async function handleLockLost(): Promise<void> {
       await startup
-      setState({ status: 'lockedByOtherTab' })
+      // The page reloads next, and would discard a tap on "Use here" made before that.
+      setState({ status: 'starting' })
       await closeClient(startup)
-    })
+    }
+
+    // expo-sqlite shares one connection for each database, so the previous client must close first.
+    const startup = previousClose.current.then(() =>
+      startClient(platform, attempt.shouldTakeOver, handleLockLost),
+    )
     void startup.then(setState)
-    return () => void closeClient(startup)
+    return () => {
+      previousClose.current = closeClient(startup).catch((error: unknown) =>
+        platform.reportError(error),
+      )
+    }
   }, [platform, attempt])
 
   function restart(): void {

@@ -13,8 +13,8 @@ import { spacing, useTheme } from '../../ui/theme'
 import { getAnswerText } from './getAnswerText'
 import { QuestionBubble } from './QuestionBubble'
 
-/** A longer answer is set in smaller type. */
-const MAX_SHORT_ANSWER_LENGTH = 100
+/** An answer of more than about one line is set in smaller type. */
+const MAX_SHORT_ANSWER_LENGTH = 32
 
 /** A question with its answer and the memories that the answer cites. */
 export function QuestionRow({ question }: { question: Question }): ReactElement {

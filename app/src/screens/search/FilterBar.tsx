@@ -1,18 +1,15 @@
-import { MEMORY_KINDS } from '@memory-companion/domain/memory'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import X from 'lucide-react-native/icons/x'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useCollections } from '../../data/libraryQueries'
-import { KIND_ICONS } from '../../memories/kindIcons'
+import { CollectionSheet } from '../../memories/CollectionSheet'
+import { KindSheet } from '../../memories/KindSheet'
 import { Chip } from '../../ui/Chip'
-import { IconButton } from '../../ui/IconButton'
-import { OptionSheet } from '../../ui/OptionSheet'
 import { spacing } from '../../ui/theme'
 import { describeDateRange } from './dateRange'
 import { DateRangeSheet } from './DateRangeSheet'
-import { hasActiveFilter, type SearchFilters } from './searchFilters'
+import type { SearchFilters } from './searchFilters'
 
 interface FilterBarProps {
   filters: SearchFilters
@@ -36,9 +33,6 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        {hasActiveFilter(filters) && (
-          <IconButton icon={X} label={t('search.clearFilters')} onPress={() => onChange({})} />
-        )}
         <FilterChip
           name={t('memoryLabel.field.kind')}
           value={filters.kind && t(`memoryLabel.kind.${filters.kind}`)}
@@ -56,28 +50,16 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
         />
       </ScrollView>
       {openSheet === 'kind' && (
-        <OptionSheet
-          title={t('memoryLabel.field.kind')}
-          options={[
-            { value: null, label: t('search.anyKind') },
-            ...MEMORY_KINDS.map((kind) => ({
-              value: kind,
-              label: t(`memoryLabel.kind.${kind}`),
-              icon: KIND_ICONS[kind],
-            })),
-          ]}
+        <KindSheet
+          nullLabel={t('search.anyKind')}
           selectedValue={filters.kind ?? null}
           onSelect={(kind) => onChange({ ...filters, kind: kind ?? undefined })}
           onClose={closeSheet}
         />
       )}
       {openSheet === 'collection' && (
-        <OptionSheet
-          title={t('memoryLabel.field.collection')}
-          options={[
-            { value: null, label: t('search.anyCollection') },
-            ...collections.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+        <CollectionSheet
+          nullLabel={t('search.anyCollection')}
           selectedValue={filters.collectionId ?? null}
           onSelect={(id) => onChange({ ...filters, collectionId: id ?? undefined })}
           onClose={closeSheet}

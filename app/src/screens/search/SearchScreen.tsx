@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x'
 import { useCallback, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type TextInput } from 'react-native'
+import { Chip } from '../../ui/Chip'
 import { EmptyState } from '../../ui/EmptyState'
 import { IconButton } from '../../ui/IconButton'
 import { Screen } from '../../ui/Screen'
@@ -14,7 +15,7 @@ import { TabHeader } from '../../ui/TabHeader'
 import { TextField } from '../../ui/TextField'
 import { spacing } from '../../ui/theme'
 import { FilterBar } from './FilterBar'
-import { consumeRequestedQuery } from './openSearch'
+import { searchQueryParam } from './openSearch'
 import { hasActiveFilter, type SearchFilters } from './searchFilters'
 import { SearchResults } from './SearchResults'
 
@@ -27,7 +28,7 @@ export function SearchScreen(): ReactElement {
 
   useFocusEffect(
     useCallback(() => {
-      const requestedQuery = consumeRequestedQuery()
+      const requestedQuery = searchQueryParam.consumeValue()
       if (requestedQuery === null) return
       setText(requestedQuery)
       setFilters({})
@@ -41,7 +42,11 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen hasTabBar>
-      <TabHeader title={t('shell.search')} />
+      <TabHeader title={t('shell.search')}>
+        {hasActiveFilter(filters) && (
+          <Chip label={t('search.clearFilters')} onPress={() => setFilters({})} />
+        )}
+      </TabHeader>
       <View style={styles.field}>
         <TextField
           ref={inputRef}

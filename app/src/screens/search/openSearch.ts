@@ -1,18 +1,11 @@
 import { router } from 'expo-router'
+import { createPrivateParam } from '../../shell/createPrivateParam'
 
-// Not a route parameter, because the user's text must stay out of URLs and browser history.
-let requestedQuery: string | null = null
+export const searchQueryParam = createPrivateParam()
 
 /** Opens the Search tab with `query` and no filters. */
 export function openSearch(query: string): void {
-  requestedQuery = query
+  searchQueryParam.setValue(query)
   if (router.canDismiss()) router.dismissAll()
   router.navigate('/search')
-}
-
-/** Returns the query of the latest `openSearch` call once, and null afterwards. */
-export function consumeRequestedQuery(): string | null {
-  const query = requestedQuery
-  requestedQuery = null
-  return query
 }

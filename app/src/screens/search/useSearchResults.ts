@@ -42,6 +42,8 @@ export function useSearchResults(query: string, filters: SearchFilters): SearchR
     queryKey: ['serverSearch', request, localSearch.dataUpdatedAt],
     queryFn: () => search.searchServer(request),
     enabled: isFocused && isOnline && !localSearch.isFetching && debouncedQuery === query,
+    // The server's rows stay while a further page of the same search loads.
+    placeholderData: isOnline && limit > PAGE_SIZE ? keepPreviousData : undefined,
     gcTime: 0,
   })
 

@@ -5,16 +5,15 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useClient } from '../../data/contexts'
 import { getErrorMessage } from '../../locales/getErrorMessage'
 import { Button } from '../../ui/Button'
 import { Chip } from '../../ui/Chip'
 import { ChipGroup } from '../../ui/ChipGroup'
-import { EmptyState } from '../../ui/EmptyState'
 import { ErrorText } from '../../ui/ErrorText'
+import { Icon } from '../../ui/Icon'
 import { ScreenBody } from '../../ui/ScreenBody'
-import { ScreenFooter } from '../../ui/ScreenFooter'
 import { Text } from '../../ui/Text'
 import { TextField } from '../../ui/TextField'
 import { spacing, typography } from '../../ui/theme'
@@ -30,36 +29,40 @@ export function CodeStep({ email, nextPath, onBack }: CodeStepProps): ReactEleme
   const { t } = useTranslation()
   const mailRequest = useSendSignInMail(nextPath)
   return (
-    <>
-      <ScreenBody>
-        <EmptyState
-          icon={MailOpen}
-          title={t('signIn.codeTitle')}
-          message={t('signIn.codeMessage', { email: email.trim() })}
-        >
-          <ChipGroup style={styles.actions}>
-            <Chip
-              icon={RotateCw}
-              label={t('signIn.resend')}
-              disabled={mailRequest.isPending}
-              onPress={() => mailRequest.mutate(email)}
-            />
-            <Chip icon={Pencil} label={t('signIn.changeEmail')} onPress={onBack} />
-          </ChipGroup>
-          <Text
-            role="status"
-            aria-live="polite"
-            variant="caption"
-            color="accent"
-            style={styles.status}
-          >
-            {mailRequest.isSuccess && t('signIn.resent')}
+    <ScreenBody>
+      <View style={styles.content}>
+        <View style={styles.introduction}>
+          <Icon icon={MailOpen} color="accent" size={32} />
+          <Text role="heading" variant="display" style={styles.centered}>
+            {t('signIn.codeTitle')}
           </Text>
-          <ErrorText message={mailRequest.error && getErrorMessage(mailRequest.error)} />
-        </EmptyState>
-      </ScreenBody>
-      <CodeForm />
-    </>
+          <Text color="muted" style={styles.centered}>
+            {t('signIn.codeMessage', { email: email.trim() })}
+          </Text>
+        </View>
+        {/* The key clears the previous code when another mail is requested. */}
+        <CodeForm key={mailRequest.submittedAt} />
+        <ChipGroup style={styles.actions}>
+          <Chip
+            icon={RotateCw}
+            label={t('signIn.resend')}
+            disabled={mailRequest.isPending}
+            onPress={() => mailRequest.mutate(email)}
+          />
+          <Chip icon={Pencil} label={t('signIn.changeEmail')} onPress={onBack} />
+        </ChipGroup>
+        <Text
+          role="status"
+          aria-live="polite"
+          variant="caption"
+          color="accent"
+          style={styles.centered}
+        >
+          {mailRequest.isSuccess && t('signIn.resent')}
+        </Text>
+        <ErrorText message={mailRequest.error && getErrorMessage(mailRequest.error)} />
+      </View>
+    </ScreenBody>
   )
 }
 
@@ -87,7 +90,7 @@ function CodeForm(): ReactElement {
   }
 
   return (
-    <ScreenFooter>
+    <>
       <TextField
         autoFocus
         label={t('signIn.code', { length: SIGN_IN_CODE_LENGTH })}
@@ -103,21 +106,22 @@ function CodeForm(): ReactElement {
         label={verification.isError ? t('common.retry') : t('signIn.submit')}
         disabled={code.length < SIGN_IN_CODE_LENGTH}
         isLoading={verification.isPending}
-        style={styles.button}
         onPress={() => verifyIfComplete(code)}
       />
-    </ScreenFooter>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  actions: { justifyContent: 'center' },
-  status: { minHeight: typography.caption.lineHeight, textAlign: 'center' },
+  // Aligned to the top, so that the field and its button stay above the keyboard.
+  content: { gap: spacing.md, paddingTop: spacing.xl },
+  introduction: { alignItems: 'center', gap: spacing.sm },
+  centered: { maxWidth: '100%', textAlign: 'center' },
+  actions: { marginTop: spacing.md, justifyContent: 'center' },
   code: {
     fontFamily: typography.label.fontFamily,
     fontSize: typography.quote.fontSize,
     letterSpacing: spacing.sm,
     textAlign: 'center',
   },
-  button: { marginVertical: spacing.xs },
 })

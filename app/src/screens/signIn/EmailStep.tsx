@@ -39,7 +39,7 @@ export function EmailStep({
   }
 
   function handleChangeText(text: string): void {
-    mailRequest.reset()
+    if (mailRequest.isError) mailRequest.reset()
     onChangeEmail(text)
   }
 

@@ -1,58 +1,42 @@
-import { useQuery } from '@tanstack/react-query'
 import { Redirect, useLocalSearchParams } from 'expo-router'
-import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useClient, useClientState } from '../../data/contexts'
+import type { ReactElement } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
+import { useClientState } from '../../data/contexts'
 import { LoadingState } from '../../ui/LoadingState'
 import { Screen } from '../../ui/Screen'
-import { CodeStep } from './CodeStep'
-import { EmailStep } from './EmailStep'
+import { ScreenBody } from '../../ui/ScreenBody'
+import { LinkError } from './LinkError'
 import { parseNextPath } from './nextPath'
+import { SignInSteps } from './SignInSteps'
+import { useLinkVerification } from './useLinkVerification'
 
 export function SignInScreen(): ReactElement {
-  const { auth } = useClient()
   const { library } = useClientState()
   const nextPath = parseNextPath(useLocalSearchParams().next)
-  // The system may end the app while the user reads the mail. It then resumes at the code.
-  const pendingSignIn = useQuery({
-    queryKey: ['pendingSignIn'],
-    queryFn: () => auth.getPendingSignIn(),
-    gcTime: 0,
-  })
+  const linkVerification = useLinkVerification()
 
-  if (library) return <Redirect withAnchor href={nextPath} />
+  function renderContent(): ReactElement {
+    if (linkVerification.isError) {
+      return (
+        <ScreenBody>
+          <LinkError
+            error={linkVerification.error}
+            onRetry={() => linkVerification.mutate(linkVerification.variables)}
+            onDismiss={() => linkVerification.reset()}
+          />
+        </ScreenBody>
+      )
+    }
+    if (linkVerification.isPending) return <LoadingState />
+    return <SignInSteps nextPath={nextPath} />
+  }
+
+  // The anchor puts Home below the screen for the back gesture. On the web it would alter the URL.
+  if (library) return <Redirect href={nextPath} withAnchor={Platform.OS !== 'web'} />
   return (
     <Screen>
-      <View style={styles.panel}>
-        {pendingSignIn.isPending ? (
-          <LoadingState />
-        ) : (
-          <SignInSteps pendingEmail={pendingSignIn.data?.email} nextPath={nextPath} />
-        )}
-      </View>
+      <View style={styles.panel}>{renderContent()}</View>
     </Screen>
-  )
-}
-
-interface SignInStepsProps {
-  pendingEmail: string | undefined
-  nextPath: string
-}
-
-function SignInSteps({ pendingEmail, nextPath }: SignInStepsProps): ReactElement {
-  const [email, setEmail] = useState(pendingEmail ?? '')
-  const [isMailSent, setIsMailSent] = useState(pendingEmail !== undefined)
-
-  if (isMailSent) {
-    return <CodeStep email={email} nextPath={nextPath} onBack={() => setIsMailSent(false)} />
-  }
-  return (
-    <EmailStep
-      email={email}
-      nextPath={nextPath}
-      onChangeEmail={setEmail}
-      onSent={() => setIsMailSent(true)}
-    />
   )
 }
 

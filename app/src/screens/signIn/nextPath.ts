@@ -1,4 +1,5 @@
 import type { SecretStore } from '@memory-companion/client/platform'
+import type { Href } from 'expo-router'
 
 const HOME_PATH = '/'
 const STORAGE_KEY = 'signInNextPath'
@@ -9,6 +10,10 @@ const IN_APP_PATH_PATTERN = /^\/(?!sign-in)\w[\w\-/?=&%]*$/
 /** Returns `value` if it is an in-app path to open after sign-in, and Home's path otherwise. */
 export function parseNextPath(value: unknown): string {
   return typeof value === 'string' && IN_APP_PATH_PATTERN.test(value) ? value : HOME_PATH
+}
+
+export function getSignInHref(nextPath = HOME_PATH): Href {
+  return { pathname: '/sign-in', params: nextPath === HOME_PATH ? {} : { next: nextPath } }
 }
 
 /** Stores `path` for the mailed link, which can open in a new tab or a restarted app. */
