@@ -21,6 +21,7 @@ type NoticeKey = keyof typeof NOTICES
 
 const pageQuerySchema = z.object({ notice: z.enum(Object.keys(NOTICES) as NoticeKey[]).optional() })
 const aiFormSchema = z.object({ isFailing: z.stringbool() })
+const externalAiFormSchema = z.object({ isExternal: z.stringbool() })
 const clockFormSchema = z.object({ seconds: z.coerce.number().positive().max(MAX_SKIP_SECONDS) })
 const samplesFormSchema = z.object({ email: emailSchema })
 
@@ -42,6 +43,7 @@ export function registerConsoleRoutes(server: FastifyInstance, backend: Backend)
       mails: mail.listMail(),
       users,
       isAiFailing,
+      isAiExternal: ai.externalName !== null,
       now: clock.now(),
     })
     return reply.type('text/html; charset=utf-8').send(html)
@@ -52,6 +54,11 @@ export function registerConsoleRoutes(server: FastifyInstance, backend: Backend)
   server.post('/ai', (request, reply) => {
     isAiFailing = aiFormSchema.parse(request.body).isFailing
     ai.setFailing(isAiFailing)
+    return reply.redirect('/', 303)
+  })
+
+  server.post('/ai/external', (request, reply) => {
+    ai.externalName = externalAiFormSchema.parse(request.body).isExternal ? 'Example AI' : null
     return reply.redirect('/', 303)
   })
 

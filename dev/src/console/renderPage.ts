@@ -15,6 +15,7 @@ interface PageState {
   mails: CaughtMail[]
   users: { email: string }[]
   isAiFailing: boolean
+  isAiExternal: boolean
   now: Date
 }
 

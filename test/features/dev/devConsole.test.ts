@@ -70,6 +70,16 @@ test('organizing succeeds after "Make it recover"', async ({ harness, consoleUrl
   expect((await user.pullAll()).memories).toMatchObject([{ aiState: 'done' }])
 })
 
+test('organizing needs consent after "Make it external"', async ({ harness, consoleUrl }) => {
+  const user = await harness.createUser()
+  await user.saveMemory({ text: 'Garage remote in blue drawer' })
+
+  await postForm(`${consoleUrl}/ai/external`, { isExternal: 'true' })
+  await harness.runUntilIdle()
+
+  expect((await user.pullAll()).memories).toMatchObject([{ aiState: 'done', aiSummary: null }])
+})
+
 test.for(['-30', 'soon', '1e300', ''])(
   'skipping "%s" seconds is rejected',
   async (seconds, { consoleUrl }) => {
