@@ -7,6 +7,7 @@ import type { Logger } from 'pino'
 import { createAiProvider } from './services/ai'
 import { createMailer } from './services/mail'
 import { createMediaStore } from './services/media'
+import { createPushSender } from './services/push'
 import type { Settings } from './settings/settings'
 
 export async function createServices(settings: Settings, logger: Logger): Promise<Services> {
@@ -19,7 +20,7 @@ export async function createServices(settings: Settings, logger: Logger): Promis
     mailer: createMailer(settings.mail),
     media: await createMediaStore(settings.media),
     photoTextReader: tesseractReader,
-    push: null,
+    push: await createPushSender(settings.push),
     config: {
       publicUrl: core.PUBLIC_URL,
       tokenSecret: core.TOKEN_SECRET,

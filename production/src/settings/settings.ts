@@ -3,6 +3,7 @@ import { aiSettingsSchema } from '../services/ai'
 import { mailSettingsSchema } from '../services/mail'
 import { mediaSettingsSchema } from '../services/media'
 import { monitoringSettingsSchema } from '../services/monitoring'
+import { pushSettingsSchema } from '../services/push'
 import { coreSettingsSchema } from './coreSettings'
 import { parseSettingGroups, type Environment } from './parseSettingGroups'
 import { planLimitSettingsSchema } from './planLimitSettings'
@@ -16,6 +17,7 @@ const SETTING_GROUPS = {
   media: mediaSettingsSchema,
   mail: mailSettingsSchema,
   ai: aiSettingsSchema,
+  push: pushSettingsSchema,
   monitoring: monitoringSettingsSchema,
 }
 
