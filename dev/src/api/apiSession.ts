@@ -91,6 +91,7 @@ function appendPage(pulled: PullResponse, page: PullResponse): PullResponse {
     ...page,
     memories: [...pulled.memories, ...page.memories],
     collections: [...pulled.collections, ...page.collections],
+    reminders: [...pulled.reminders, ...page.reminders],
     questions: [...pulled.questions, ...page.questions],
   }
 }

@@ -41,6 +41,7 @@ export function registerConsoleRoutes(server: FastifyInstance, backend: Backend)
       publicUrl: services.config.publicUrl,
       notice: notice && NOTICES[notice],
       mails: mail.listMail(),
+      pushes: backend.push.listMessages(),
       users,
       isAiFailing,
       isAiExternal: ai.externalName !== null,
