@@ -1,4 +1,5 @@
 import { createDevice } from '@memory-companion/app/device/createDevice'
 import { startApp } from '@memory-companion/app/startApp'
+import { addFakePush } from './push/addFakePush'
 
-startApp(createDevice())
+startApp(addFakePush(createDevice()))

@@ -15,6 +15,7 @@ export const commonMessages = defineMessages({
     retry: 'Try again',
     save: 'Save',
     today: 'Today',
+    tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
   },
   es: {
@@ -31,6 +32,7 @@ export const commonMessages = defineMessages({
     retry: 'Reintentar',
     save: 'Guardar',
     today: 'Hoy',
+    tomorrow: 'Mañana',
     yesterday: 'Ayer',
   },
   de: {
@@ -47,6 +49,7 @@ export const commonMessages = defineMessages({
     retry: 'Erneut versuchen',
     save: 'Speichern',
     today: 'Heute',
+    tomorrow: 'Morgen',
     yesterday: 'Gestern',
   },
   fr: {
@@ -63,6 +66,7 @@ export const commonMessages = defineMessages({
     retry: 'Réessayer',
     save: 'Enregistrer',
     today: 'Aujourd’hui',
+    tomorrow: 'Demain',
     yesterday: 'Hier',
   },
 })

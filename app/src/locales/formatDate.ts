@@ -10,6 +10,7 @@ const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'short' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short' },
   month: { month: 'long', year: 'numeric' },
   longDate: { weekday: 'long', day: 'numeric', month: 'long' },
   longDateWithYear: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
@@ -55,6 +56,18 @@ export function formatDay(date: DateInput, now = new Date()): string {
 export function formatFullDate(date: DateInput, now = new Date()): string {
   const day = applyFormat(date, isSameYear(date, now) ? 'longDate' : 'longDateWithYear')
   return `${day}, ${formatTime(date)}`
+}
+
+/** "Today, 17:45", "Tomorrow, 9:00", "Tue 12 Jan, 10:30", or in another year "1 Jun 2029, 9:00". */
+export function formatDueTime(date: DateInput, now = new Date()): string {
+  return `${formatDueDay(date, now)}, ${formatTime(date)}`
+}
+
+function formatDueDay(date: DateInput, now: Date): string {
+  const dayOffset = differenceInCalendarDays(date, now)
+  if (dayOffset === 1) return i18n.t('common.tomorrow')
+  if (Math.abs(dayOffset) > 1 && isSameYear(date, now)) return applyFormat(date, 'weekdayAndDate')
+  return formatDay(date, now)
 }
 
 /** Combines the interface's language with the device's region, time zone and clock style. */

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { LibraryContext, useClientState } from '../data/contexts'
 import { QueryProvider } from '../data/QueryProvider'
 import { useQueryInvalidation } from '../data/useQueryInvalidation'
+import { AlertHost } from '../reminders/AlertHost'
 import { getSignInHref } from '../screens/signIn/nextPath'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
 import { useAccountLanguage } from './useAccountLanguage'
@@ -44,6 +45,7 @@ function SignedInStack(): ReactElement {
           <Stack.Screen name="capture" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </OfflineBannerLayout>
+      <AlertHost />
     </BottomSheetModalProvider>
   )
 }

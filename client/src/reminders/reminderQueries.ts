@@ -25,15 +25,12 @@ export interface ReminderFilter {
   id?: string
   memoryId?: string
   done?: boolean
-  /** Default: no limit. */
-  limit?: number
 }
 
 /** Open reminders come first, by due time. Done ones follow, the most recently done first. */
 export async function selectReminders(
   reader: SqlReader,
-  // SQLite treats a negative LIMIT as no limit.
-  { id, memoryId, done, limit = -1 }: ReminderFilter,
+  { id, memoryId, done }: ReminderFilter,
 ): Promise<Reminder[]> {
   const conditions = [IS_ACTIVE_SQL]
   const parameters: SqlValue[] = []
@@ -49,8 +46,8 @@ export async function selectReminders(
 
   const rows = await reader.queryRows<{ data: string }>(
     `SELECT data FROM reminders WHERE ${conditions.join(' AND ')}
-     ORDER BY done_at DESC NULLS FIRST, due_at NULLS LAST, created_at, id LIMIT ?`,
-    [...parameters, limit],
+     ORDER BY done_at DESC NULLS FIRST, due_at NULLS LAST, created_at, id`,
+    parameters,
   )
   return rows.map(({ data }) => JSON.parse(data) as Reminder)
 }

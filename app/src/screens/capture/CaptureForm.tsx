@@ -21,6 +21,7 @@ import { StackHeader } from '../../ui/StackHeader'
 import { Text } from '../../ui/Text'
 import { showToast } from '../../ui/toast'
 import { CaptureNotices } from './CaptureNotices'
+import { CaptureReminders } from './CaptureReminders'
 import { DiscardDraftChip } from './DiscardDraftChip'
 import type { InitialCapture } from './loadInitialCapture'
 import { PhotoPreview } from './PhotoPreview'
@@ -103,6 +104,7 @@ export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): 
         <PhotoPreview uri={draft.photo.uri} onPress={() => setIsSourceSheetOpen(true)} />
       )}
       <MainTextField ref={textInputRef} form={form} hasPhoto={hasPhoto} autoFocus />
+      <CaptureReminders form={form} draftId={draftId} />
       <PlaceField form={form} photoPosition={draft.photo?.position} />
       <OptionalFields form={form}>
         {!hasPhoto && (

@@ -15,6 +15,7 @@ import { FIELD_ICONS } from '../../memories/fieldIcons'
 import { ActionSheet } from '../../ui/ActionSheet'
 import { ConfirmDialog } from '../../ui/ConfirmDialog'
 import { IconButton } from '../../ui/IconButton'
+import { useDeletionMessage } from './useDeletionMessage'
 
 interface MemoryActionsProps {
   memory: Memory
@@ -35,6 +36,7 @@ export function MemoryActions({
 }: MemoryActionsProps): ReactElement {
   const { t } = useTranslation()
   const { memories } = useLibrary()
+  const deletionMessage = useDeletionMessage(memory.id)
   const [overlay, setOverlay] = useState<'actions' | 'collection' | 'delete' | null>(null)
   const fieldChange = useMutation({
     mutationFn: (changes: MemoryFields) => memories.editMemory({ id: memory.id, changes }),
@@ -93,7 +95,7 @@ export function MemoryActions({
       {overlay === 'delete' && (
         <ConfirmDialog
           title={t('memory.deleteTitle')}
-          message={t('memory.deleteMessage')}
+          message={deletionMessage}
           confirmLabel={t('common.delete')}
           onConfirm={() => {
             closeOverlay()

@@ -1,6 +1,7 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
+import BellPlus from 'lucide-react-native/icons/bell-plus'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import MoveRight from 'lucide-react-native/icons/move-right'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -20,6 +21,7 @@ import { HistorySection } from './HistorySection'
 import { MemoryActions } from './MemoryActions'
 import { MemoryHeading } from './MemoryHeading'
 import { PhotoTextCard } from './PhotoTextCard'
+import { ReminderSection } from './ReminderSection'
 import { SummaryCard } from './SummaryCard'
 import { TagList } from './TagList'
 
@@ -41,6 +43,10 @@ export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElem
 
   function openEditor(): void {
     router.navigate(`/memory/${memory.id}/edit`)
+  }
+
+  function openNewReminder(): void {
+    router.navigate({ pathname: '/reminder/new', params: { memoryId: memory.id } })
   }
 
   function captureReplacement(): void {
@@ -74,7 +80,14 @@ export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElem
             <SummaryCard memory={memory} onRetry={() => retry.mutate()} />
             <TagList memory={memory} />
             <ContextCard memory={memory} />
+            <ReminderSection memory={memory} />
             <PhotoTextCard photoText={memory.photoText} />
+            <Button
+              variant="outline"
+              icon={MoveRight}
+              label={t('memory.movedIt')}
+              onPress={captureReplacement}
+            />
             <HistorySection memoryId={memory.id} direction="earlier" />
           </View>
         </ScrollView>
@@ -90,10 +103,10 @@ export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElem
           />
           <Button
             variant="secondary"
-            icon={MoveRight}
-            label={t('memory.movedIt')}
+            icon={BellPlus}
+            label={t('reminder.remindMe')}
             style={styles.button}
-            onPress={captureReplacement}
+            onPress={openNewReminder}
           />
         </View>
       </ScreenFooter>
