@@ -3,6 +3,7 @@ import { get } from 'node:http'
 import { startDevConsole } from '@memory-companion/dev/console/startDevConsole'
 import { expect } from 'vitest'
 import { test as harnessTest } from '../../harness/test'
+import { createPushScenario } from '../reminders/reminderScenario'
 
 const EMAIL = 'ilse@example.com'
 
@@ -35,6 +36,14 @@ test('the page shows the sign-in link as a link', async ({ harness, consoleUrl }
   await harness.signIn(EMAIL)
 
   expect(await fetchText(consoleUrl)).toContain(`<a href="${harness.readSignInMail(EMAIL).link}"`)
+})
+
+test('the page lists a push, with its title escaped', async ({ harness, consoleUrl }) => {
+  await createPushScenario(harness, { title: 'Vet <b>' })
+
+  await postForm(`${consoleUrl}/clock`, { seconds: '120' })
+
+  expect(await fetchText(consoleUrl)).toContain('Vet &lt;b&gt;')
 })
 
 test('markup in a mail is escaped', async ({ harness, consoleUrl }) => {
