@@ -1,87 +1,95 @@
+// Expo transpiles only this file. tsx lets it import other TypeScript modules.
+import 'tsx/cjs'
 import path from 'node:path'
+import { LANGUAGES } from '@memory-companion/domain/account'
+import { ALERT_CHANNEL_ID } from '@memory-companion/domain/alert'
 import type { ConfigContext, ExpoConfig } from 'expo/config'
-
-const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.memorycompanion.app'
-
-/** Apple does not reliably read the privacy manifests of static pods, so they are repeated here. */
-const REASONS_BY_API_CATEGORY = {
-  NSPrivacyAccessedAPICategoryDiskSpace: ['85F4.1', 'E174.1'],
-  NSPrivacyAccessedAPICategoryFileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
-  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
-  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
-}
+import { parseBuildSettings } from './config/buildSettings'
+import { nativeLocales } from './config/nativeLocales'
+import { androidPermissions, permissionPlugins } from './config/permissions'
+import { privacyManifest } from './config/privacyManifest'
+import { createGoogleSignInPlugins, createSignInLinkConfig } from './config/signIn'
+import { createWidgetPlugins } from './config/widgetPlugins'
+import { withLegacyCameraStorage } from './config/withLegacyCameraStorage'
+import { withWidgetResources } from './config/withWidgetResources'
+import { commonMessages } from './src/locales/commonMessages'
+import { APP_SCHEME } from './src/shell/appScheme'
+import { darkTheme, lightTheme } from './src/ui/palette'
 
 /** Shared by this project and `dev/app`, so that one development build can load either. */
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const settings = parseBuildSettings(process.env)
+  const signInLinkConfig = createSignInLinkConfig(settings.EXPO_PUBLIC_API_URL)
+
   function getAssetPath(fileName: string): string {
     return path.relative(projectRoot, path.join(__dirname, 'assets', fileName))
   }
 
-  return {
-    name: 'Memory Companion',
+  const config: ExpoConfig = {
+    name: commonMessages.en.appName,
     slug: 'memory-companion',
     version: '1.0.0',
-    scheme: 'memorycompanion',
+    scheme: APP_SCHEME,
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
+    locales: nativeLocales,
+    extra: { eas: { projectId: settings.EAS_PROJECT_ID } },
     ios: {
-      bundleIdentifier: APPLICATION_ID,
+      bundleIdentifier: settings.APPLICATION_ID,
+      appleTeamId: settings.APPLE_TEAM_ID,
+      icon: { light: getAssetPath('icon.png'), dark: getAssetPath('icon-dark.png') },
       supportsTablet: true,
+      usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
-      privacyManifests: {
-        NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(
-          ([category, reasons]) => ({
-            NSPrivacyAccessedAPIType: category,
-            NSPrivacyAccessedAPITypeReasons: reasons,
-          }),
-        ),
-      },
+      privacyManifests: privacyManifest,
+      ...signInLinkConfig.ios,
     },
     android: {
-      package: APPLICATION_ID,
+      package: settings.APPLICATION_ID,
+      googleServicesFile: settings.GOOGLE_SERVICES_JSON,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
-        monochromeImage: getAssetPath('adaptive-icon.png'),
-        backgroundColor: '#1F6B5C',
+        monochromeImage: getAssetPath('monochrome-icon.png'),
+        backgroundColor: lightTheme.colors.accent,
       },
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      ...androidPermissions,
+      ...signInLinkConfig.android,
     },
     web: { output: 'single', favicon: getAssetPath('logo.png') },
     plugins: [
       'expo-router',
       'expo-sqlite',
-      ['expo-localization', { supportedLocales: ['en', 'es', 'de', 'fr'] }],
-      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-apple-authentication',
+      'expo-iap',
+      ['expo-localization', { supportedLocales: LANGUAGES }],
       [
-        'expo-image-picker',
+        'expo-notifications',
         {
-          cameraPermission: 'Take a photo of something you want to remember.',
-          photosPermission: 'Choose a photo to save as a memory.',
-          microphonePermission: false,
-        },
-      ],
-      [
-        'expo-location',
-        {
-          locationWhenInUsePermission: 'Add where you are to a memory, only when you ask for it.',
-          locationAlwaysAndWhenInUsePermission: false,
-          locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          icon: getAssetPath('notification-icon.png'),
+          color: lightTheme.colors.accent,
+          defaultChannel: ALERT_CHANNEL_ID,
         },
       ],
       [
         'expo-splash-screen',
         {
-          image: getAssetPath('logo.png'),
+          image: getAssetPath('splash.png'),
           imageWidth: 112,
-          backgroundColor: '#FAF7F2',
-          dark: { image: getAssetPath('logo.png'), backgroundColor: '#151412' },
+          backgroundColor: lightTheme.colors.background,
+          dark: {
+            image: getAssetPath('splash-dark.png'),
+            backgroundColor: darkTheme.colors.background,
+          },
         },
       ],
+      ...permissionPlugins,
+      ...createWidgetPlugins(settings.APPLICATION_ID, getAssetPath('widget-preview.png')),
+      ...createGoogleSignInPlugins(settings.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     ],
   }
+  return withWidgetResources(withLegacyCameraStorage(config))
 }

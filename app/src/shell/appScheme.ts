@@ -1,0 +1,2 @@
+/** The custom URL scheme that opens the phone app. */
+export const APP_SCHEME = 'memorycompanion'
