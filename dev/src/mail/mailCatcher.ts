@@ -19,11 +19,18 @@ export interface MailCatcher {
   close(): Promise<void>
 }
 
-/** Starts an SMTP server on a free loopback port that keeps mail in memory and delivers none. */
-export async function startMailCatcher(): Promise<MailCatcher> {
+/**
+ * Starts an SMTP server on a free loopback port that keeps mail in memory and delivers none. It
+ * offers STARTTLS only with a `certificate`.
+ */
+export async function startMailCatcher(certificate?: {
+  cert: string
+  key: string
+}): Promise<MailCatcher> {
   const mails: CaughtMail[] = []
   const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    ...certificate,
+    disabledCommands: certificate ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     greetingDelay: 0,
     closeTimeout: CLOSE_TIMEOUT_MS,

@@ -1,0 +1,1 @@
+export { buildProduction as default } from './buildProduction'
