@@ -1,4 +1,5 @@
 import { createDevice } from './src/device/createDevice'
+import { addMonitoring } from './src/monitoring/addMonitoring'
 import { startApp } from './src/startApp'
 
-startApp(createDevice())
+startApp(addMonitoring(createDevice()))

@@ -1,6 +1,7 @@
 import type { Platform } from '@memory-companion/client/platform'
 import { systemClock } from '@memory-companion/domain/clock'
 import { randomUUID } from 'expo-crypto'
+import type { Monitoring } from '../monitoring/monitoring'
 import { databaseStore } from './databaseStore'
 import { fileStore } from './fileStore'
 import { getApiUrl } from './getApiUrl'
@@ -12,6 +13,8 @@ import { secretStore } from './secretStore'
 /** The host services that an entry point passes to `startApp`. */
 export interface Device {
   platform: Platform
+  /** Absent if error reporting is not configured. */
+  monitoring?: Monitoring
 }
 
 export function createDevice(): Device {

@@ -5,6 +5,7 @@ import { LibraryContext, useClientState } from '../data/contexts'
 import { QueryProvider } from '../data/QueryProvider'
 import { useQueryInvalidation } from '../data/useQueryInvalidation'
 import { AlertHost } from '../reminders/AlertHost'
+import { useAiStateMonitoring } from '../monitoring/useAiStateMonitoring'
 import { getSignInHref } from '../screens/signIn/nextPath'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
 import { useAccountLanguage } from './useAccountLanguage'
@@ -36,6 +37,7 @@ function SignedInStack(): ReactElement {
   useQueryInvalidation()
   useForegroundSync()
   useAccountLanguage()
+  useAiStateMonitoring()
   return (
     <BottomSheetModalProvider>
       <OfflineBannerLayout>
