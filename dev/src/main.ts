@@ -2,6 +2,7 @@ import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { pino } from 'pino'
+import { loadRealAiProvider } from './ai/loadRealAiProvider'
 import { createOffsetClock } from './clock/offsetClock'
 import { startDevConsole } from './console/startDevConsole'
 import { prepareDatabase } from './database/prepareDatabase'
@@ -31,8 +32,12 @@ try {
 async function startDevelopment(): Promise<void> {
   const { values: flags } = parseArgs({ options: { 'api-only': { type: 'boolean' } } })
   const settings = loadSettings()
+  const overrides = { ai: await loadRealAiProvider() }
   const databaseUrl = await prepareDatabase(settings.DATABASE_URL)
-  const backend = await startBackend(createBackendOptions(settings, databaseUrl), cleanups)
+  const backend = await startBackend(
+    { ...createBackendOptions(settings, databaseUrl), overrides },
+    cleanups,
+  )
   const worker = await startWorker(backend.services)
   cleanups.addCleanup(worker.stop)
   const devConsole = await startDevConsole(backend, settings.DEV_CONSOLE_PORT)

@@ -31,7 +31,7 @@ const settingsSchema = z.object({
   DEV_CONSOLE_PORT: portSchema.default(3001),
   DATA_DIR: pathSchema.prefault('.data'),
   MEDIA_DIR: pathSchema.optional(),
-  AI_PROVIDER: z.enum(['fake'], 'fake').default('fake'),
+  AI_PROVIDER: z.enum(['fake', 'openai-compatible'], 'fake or openai-compatible').default('fake'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], 'debug, info, warn or error')
     .default('warn'),
