@@ -67,9 +67,12 @@ export async function startBackend(
     media: options.overrides?.media ?? createDiskMediaStore(options.mediaDirectory),
     photoTextReader: options.overrides?.photoTextReader ?? tesseractReader,
     push: options.overrides?.push === undefined ? push : options.overrides.push,
+    appleIdentity: options.overrides?.appleIdentity ?? null,
+    googleIdentity: options.overrides?.googleIdentity ?? null,
     config: {
       planLimits: DEFAULT_PLAN_LIMITS,
       rateLimits: DEFAULT_RATE_LIMITS,
+      linkAssociations: { iosAppId: null, android: null },
       // A page opened under any loopback name must reach the signed links at `publicUrl`.
       allowedOrigins: LOOPBACK_HOSTNAMES.map((hostname) => `http://${hostname}:${gateway.port}`),
       ...options.config,

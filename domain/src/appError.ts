@@ -5,7 +5,9 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_input: 400,
   invalid_cursor: 400,
   invalid_sign_in_code: 400,
+  invalid_identity_token: 400,
   unauthorized: 401,
+  account_deleted: 401,
   invalid_media_link: 403,
   memory_limit_reached: 403,
   not_found: 404,
@@ -17,11 +19,13 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   too_many_tags: 422,
   photo_or_text_required: 422,
   due_time_in_past: 422,
+  identity_email_missing: 422,
   question_limit_reached: 429,
   sign_in_codes_locked: 429,
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,
+  identity_provider_unavailable: 503,
   service_unavailable: 503,
 } as const
 

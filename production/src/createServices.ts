@@ -8,6 +8,7 @@ import { createAiProvider } from './services/ai'
 import { createMailer } from './services/mail'
 import { createMediaStore } from './services/media'
 import { createPushSender } from './services/push'
+import { createAppleIdentity, createGoogleIdentity } from './services/signIn'
 import type { Settings } from './settings/settings'
 
 export async function createServices(settings: Settings, logger: Logger): Promise<Services> {
@@ -21,6 +22,8 @@ export async function createServices(settings: Settings, logger: Logger): Promis
     media: await createMediaStore(settings.media),
     photoTextReader: tesseractReader,
     push: await createPushSender(settings.push),
+    appleIdentity: createAppleIdentity(settings.appleSignIn),
+    googleIdentity: createGoogleIdentity(settings.googleSignIn),
     config: {
       publicUrl: core.PUBLIC_URL,
       tokenSecret: core.TOKEN_SECRET,
@@ -28,6 +31,10 @@ export async function createServices(settings: Settings, logger: Logger): Promis
       planLimits: settings.planLimits,
       rateLimits: DEFAULT_RATE_LIMITS,
       allowedOrigins: [],
+      linkAssociations: {
+        iosAppId: settings.iosLinks.APP_LINK_IOS_APP_ID ?? null,
+        android: settings.androidLinks,
+      },
     },
   }
 }

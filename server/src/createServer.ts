@@ -9,7 +9,9 @@ import {
 } from 'fastify-type-provider-zod'
 import { registerAskRoutes } from './ask/askRoutes'
 import { registerAuthRoutes } from './auth/authRoutes'
+import { registerLinkAssociationRoutes } from './auth/linkAssociationRoutes'
 import type { Api, SignedInApi } from './http/api'
+import { registerFeaturesRoute } from './http/featuresRoute'
 import { registerHealthRoute } from './http/healthRoute'
 import { registerOpenApi } from './http/openApi'
 import { requireSignIn } from './http/requireSignIn'
@@ -66,6 +68,7 @@ export async function createServer(
   })
   await registerOpenApi(server)
   registerHealthRoute(server, services)
+  registerLinkAssociationRoutes(server, config.linkAssociations)
   await server.register((api: Api) => registerApiRoutes(api, services), { prefix: '/v1' })
   return server
 }
@@ -76,6 +79,7 @@ async function registerApiRoutes(api: Api, services: Services): Promise<void> {
     reply.header('cache-control', 'no-store')
   })
 
+  registerFeaturesRoute(api, services)
   registerAuthRoutes(api, services)
   await api.register((mediaApi: Api, _options, done) => {
     registerMediaFileRoutes(mediaApi, services)

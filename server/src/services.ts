@@ -1,9 +1,11 @@
 import type { Plan, PlanLimits } from '@memory-companion/domain/account'
 import type { Clock } from '@memory-companion/domain/clock'
 import type { Logger } from 'pino'
+import type { LinkAssociations } from './auth/linkAssociationRoutes'
 import type { DatabaseConnection } from './db/connectDatabase'
 import type { RateLimits } from './http/rateLimits'
 import type { AiProvider } from './interfaces/aiProvider'
+import type { AppleIdentityProvider, GoogleIdentityProvider } from './interfaces/identityProvider'
 import type { Mailer } from './interfaces/mailer'
 import type { MediaStore } from './interfaces/mediaStore'
 import type { PhotoTextReader } from './interfaces/photoTextReader'
@@ -20,6 +22,7 @@ export interface ServerConfig {
   rateLimits: RateLimits
   /** Origins other than `publicUrl` from which a browser may call the API. */
   allowedOrigins: string[]
+  linkAssociations: LinkAssociations
 }
 
 /** Every dependency of the API and the worker. An entry point constructs them. */
@@ -31,6 +34,10 @@ export interface Services extends DatabaseConnection {
   photoTextReader: PhotoTextReader
   /** Null if push is not configured. Devices then use local notifications only. */
   push: PushSender | null
+  /** Null if Sign in with Apple is not configured. */
+  appleIdentity: AppleIdentityProvider | null
+  /** Null if Google sign-in is not configured. */
+  googleIdentity: GoogleIdentityProvider | null
   logger: Logger
   config: ServerConfig
 }

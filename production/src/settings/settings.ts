@@ -4,6 +4,8 @@ import { mailSettingsSchema } from '../services/mail'
 import { mediaSettingsSchema } from '../services/media'
 import { monitoringSettingsSchema } from '../services/monitoring'
 import { pushSettingsSchema } from '../services/push'
+import { appleSignInSettingsSchema, googleSignInSettingsSchema } from '../services/signIn'
+import { androidLinkSettingsSchema, iosLinkSettingsSchema } from './appLinkSettings'
 import { coreSettingsSchema } from './coreSettings'
 import { parseSettingGroups, type Environment } from './parseSettingGroups'
 import { planLimitSettingsSchema } from './planLimitSettings'
@@ -18,6 +20,10 @@ const SETTING_GROUPS = {
   mail: mailSettingsSchema,
   ai: aiSettingsSchema,
   push: pushSettingsSchema,
+  appleSignIn: appleSignInSettingsSchema,
+  googleSignIn: googleSignInSettingsSchema,
+  iosLinks: iosLinkSettingsSchema,
+  androidLinks: androidLinkSettingsSchema,
   monitoring: monitoringSettingsSchema,
 }
 
