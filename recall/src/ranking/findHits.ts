@@ -9,9 +9,10 @@ export interface Hit {
   quality: number
 }
 
-export function findHits(word: ResolvedWord, tokens: Token[]): Hit[] {
+export function findHits(word: ResolvedWord, tokens: Token[], limit = Infinity): Hit[] {
   const hits: Hit[] = []
   tokens.forEach((token, startIndex) => {
+    if (hits.length >= limit) return
     const quality =
       word.type === 'character'
         ? getCharacterQuality(word, tokens, startIndex)

@@ -21,7 +21,8 @@ export interface MemoryMatch {
   score: number
 }
 
-// Bounds the work on a text that repeats a word many times.
+// Both bound the work on a text that repeats a word many times.
+const MAX_HITS_PER_PASSAGE = 30
 const MAX_HITS_PER_WORD = 6
 const OPTIONAL_WORD_FACTOR = 0.4
 const ABBREVIATION_QUALITY = 0.8
@@ -52,13 +53,12 @@ export function matchWords(passages: Passage[], words: ResolvedWord[]): WordMatc
 }
 
 function findBestHits(word: ResolvedWord, passages: Passage[]): WordMatch['hits'] {
-  const selectBest = <Item extends Hit>(hits: Item[]): Item[] =>
-    hits.sort((first, second) => second.quality - first.quality).slice(0, MAX_HITS_PER_WORD)
-  return selectBest(
-    passages.flatMap((passage) =>
-      selectBest(findHits(word, passage.tokens)).map((hit) => ({ ...hit, passage })),
-    ),
-  )
+  return passages
+    .flatMap((passage) =>
+      findHits(word, passage.tokens, MAX_HITS_PER_PASSAGE).map((hit) => ({ ...hit, passage })),
+    )
+    .sort((first, second) => second.quality - first.quality)
+    .slice(0, MAX_HITS_PER_WORD)
 }
 
 /** An abbreviation counts only right after the previous query word: "wifi pw". */
