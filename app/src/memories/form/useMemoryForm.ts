@@ -10,7 +10,8 @@ interface MemoryFormOptions {
 
 export type MemoryForm = ReturnType<typeof useMemoryForm>
 
-/** The form of the Capture and Edit screens. Its type has twelve parameters, so it is inferred. */
+/** The form of the Capture and Edit screens. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- It has 12 inferred type parameters.
 export function useMemoryForm({ defaultValues, onChange, onSubmit }: MemoryFormOptions) {
   return useForm({
     defaultValues,

@@ -116,7 +116,7 @@ export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): 
         )}
         {draft.isStored && (
           <DiscardDraftChip
-            draftId={draftId}
+            deleteDraft={draft.deleteDraft}
             disabled={draft.isPickingPhoto}
             onDiscarded={onDiscarded}
           />

@@ -2,26 +2,24 @@ import { useMutation } from '@tanstack/react-query'
 import Trash from 'lucide-react-native/icons/trash-2'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useLibrary } from '../../data/contexts'
 import { Chip } from '../../ui/Chip'
 import { ConfirmDialog } from '../../ui/ConfirmDialog'
 
 interface DiscardDraftChipProps {
-  draftId: string
+  deleteDraft: () => Promise<void>
   disabled: boolean
   onDiscarded: () => void
 }
 
 export function DiscardDraftChip({
-  draftId,
+  deleteDraft,
   disabled,
   onDiscarded,
 }: DiscardDraftChipProps): ReactElement {
   const { t } = useTranslation()
-  const { drafts } = useLibrary()
   const [isConfirming, setIsConfirming] = useState(false)
   const deletion = useMutation({
-    mutationFn: () => drafts.deleteDraft(draftId),
+    mutationFn: deleteDraft,
     onSuccess: onDiscarded,
   })
   return (

@@ -5,6 +5,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useDevice, useLibrary } from '../../data/contexts'
 import { pickPhoto, type PhotoSource } from '../../device/photos'
+import { createCoalescingWriter } from './createCoalescingWriter'
 import { loadDraftPhoto, type DraftPhoto } from './loadDraftPhoto'
 import type { InitialCapture } from './loadInitialCapture'
 
@@ -18,6 +19,7 @@ interface CaptureDraft {
   storeValues: (values: MemoryFields) => void
   choosePhoto: (source: PhotoSource, values: MemoryFields) => void
   removePhoto: () => void
+  deleteDraft: () => Promise<void>
 }
 
 /** Keeps the stored draft equal to the screen, so that a capture survives the app's termination. */
@@ -30,8 +32,15 @@ export function useCaptureDraft(initialCapture: InitialCapture): CaptureDraft {
   const [photo, setPhoto] = useState(initialCapture.photo)
   const [photoSource, setPhotoSource] = useState<PhotoSource>('gallery')
 
+  // With one write for each keystroke, Save would wait behind the backlog on slow storage.
+  const [writer] = useState(() =>
+    createCoalescingWriter((values: MemoryFields) =>
+      drafts.saveDraft(draftId, { ...values, replacesId }),
+    ),
+  )
+
   async function saveDraft(values: MemoryFields): Promise<void> {
-    await drafts.saveDraft(draftId, { ...values, replacesId })
+    await writer.writeValue(values)
     setIsStored(true)
   }
 
@@ -74,6 +83,10 @@ export function useCaptureDraft(initialCapture: InitialCapture): CaptureDraft {
       if (!photoSelection.isPending) photoSelection.mutate({ source, values })
     },
     removePhoto: () => photoRemoval.mutate(),
+    async deleteDraft() {
+      await writer.waitUntilIdle()
+      await drafts.deleteDraft(draftId)
+    },
   }
 }
 
