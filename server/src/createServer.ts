@@ -7,9 +7,11 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod'
+import { registerAccountRoutes } from './account/accountRoutes'
 import { registerAskRoutes } from './ask/askRoutes'
 import { registerAuthRoutes } from './auth/authRoutes'
 import { registerLinkAssociationRoutes } from './auth/linkAssociationRoutes'
+import { registerExportFileRoute, registerExportRoutes } from './export/exportRoutes'
 import type { Api, SignedInApi } from './http/api'
 import { registerFeaturesRoute } from './http/featuresRoute'
 import { registerHealthRoute } from './http/healthRoute'
@@ -81,6 +83,7 @@ async function registerApiRoutes(api: Api, services: Services): Promise<void> {
 
   registerFeaturesRoute(api, services)
   registerAuthRoutes(api, services)
+  registerExportFileRoute(api, services)
   await api.register((mediaApi: Api, _options, done) => {
     registerMediaFileRoutes(mediaApi, services)
     done()
@@ -91,6 +94,8 @@ async function registerApiRoutes(api: Api, services: Services): Promise<void> {
     registerMediaRoutes(signedInApi, services)
     registerSearchRoutes(signedInApi, services)
     registerAskRoutes(signedInApi, services)
+    registerAccountRoutes(signedInApi, services)
+    registerExportRoutes(signedInApi, services)
     done()
   })
 }

@@ -9,7 +9,12 @@ export async function getAccount(
   userId: string,
 ): Promise<Account> {
   const { db, clock } = services
-  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst()
-  if (!user) throw new AppError('unauthorized', `User ${userId} does not exist`)
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst()
+  if (!user) throw new AppError('account_deleted', `User ${userId} is deleted`)
   return buildAccount(services, user, clock.now().toISOString())
 }

@@ -5,6 +5,10 @@ import {
   refreshRequestSchema,
   sessionSchema,
 } from '@memory-companion/domain/auth'
+import {
+  identitySignInRequestSchema,
+  identitySignInResponseSchema,
+} from '@memory-companion/domain/identitySignIn'
 import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import type { Api } from '../http/api'
@@ -16,12 +20,14 @@ import {
 import type { Services } from '../services'
 import { getClientNetwork } from './getClientNetwork'
 import { refreshSession, revokeSession } from './sessions'
+import { signInWithIdentity } from './signInWithIdentity'
 import { startEmailSignIn } from './startEmailSignIn'
 import { verifyEmailSignIn } from './verifyEmailSignIn'
+import type { IdentityServices } from './verifyIdentity'
 
 export function registerAuthRoutes(
   api: Api,
-  services: Pick<Services, 'db' | 'pool' | 'clock' | 'config' | 'mailer'>,
+  services: IdentityServices & Pick<Services, 'pool' | 'config' | 'mailer'>,
 ): void {
   const limitMails = createIpLimitHook(createSharedRateLimiter(services, 'signInMailsPerIp'))
   const limitAttempts = createIpLimitHook(createSharedRateLimiter(services, 'signInAttemptsPerIp'))
@@ -53,6 +59,19 @@ export function registerAuthRoutes(
       },
     },
     (request) => verifyEmailSignIn(services, request.body),
+  )
+
+  api.post(
+    '/auth/identity',
+    {
+      onRequest: limitAttempts,
+      schema: {
+        summary: 'Sign in with an Apple or Google identity token',
+        body: identitySignInRequestSchema,
+        response: { 200: identitySignInResponseSchema },
+      },
+    },
+    (request) => signInWithIdentity(services, request.body),
   )
 
   api.post(

@@ -7,5 +7,6 @@ export async function deleteExpiredAuthRows({
 }: Pick<Services, 'db' | 'clock'>): Promise<void> {
   const now = clock.now()
   await deleteExpiredAttempts(db, now)
+  await db.deleteFrom('usedIdentityTokens').where('expiresAt', '<=', now.toISOString()).execute()
   await db.deleteFrom('sessions').where('expiresAt', '<=', now.toISOString()).execute()
 }

@@ -55,6 +55,9 @@ export async function refreshSession(
     .executeTakeFirst()
   if (!user) {
     await deleteSession(db, claims)
+    if (await isAccountDeleted(db, claims)) {
+      throw new AppError('account_deleted', 'The account of refreshToken is deleted')
+    }
     throw new AppError('unauthorized', 'refreshToken is superseded or its session is revoked')
   }
   return issueTokens(services, { ...claims, generation: nextGeneration }, user.email)
@@ -77,9 +80,10 @@ async function issueTokens(
   const now = services.clock.now()
   const accessExpiresAt = addMilliseconds(now, ACCESS_TOKEN_LIFETIME_MS)
   const refreshExpiresAt = addMilliseconds(now, SESSION_LIFETIME_MS)
+  const epoch = await readSyncEpoch(services.db)
   return {
     accessToken: await signToken(services, 'access', claims, accessExpiresAt),
-    refreshToken: await signToken(services, 'refresh', claims, refreshExpiresAt),
+    refreshToken: await signToken(services, 'refresh', { ...claims, epoch }, refreshExpiresAt),
     userId: claims.userId,
     email,
   }
@@ -87,4 +91,23 @@ async function issueTokens(
 
 async function deleteSession(db: Database, { userId, sessionId }: TokenClaims): Promise<void> {
   await db.deleteFrom('sessions').where('userId', '=', userId).where('id', '=', sessionId).execute()
+}
+
+/**
+ * A device erases its data when it receives `account_deleted`. A missing user proves a deletion only
+ * within one epoch: a restored or different database may never have contained the user.
+ */
+async function isAccountDeleted(db: Database, { userId, epoch }: TokenClaims): Promise<boolean> {
+  const user = await db
+    .selectFrom('users')
+    .select('deletionRequestedAt')
+    .where('id', '=', userId)
+    .executeTakeFirst()
+  if (user) return user.deletionRequestedAt !== null
+  return epoch === (await readSyncEpoch(db))
+}
+
+async function readSyncEpoch(db: Database): Promise<string> {
+  const { epoch } = await db.selectFrom('syncEpoch').select('epoch').executeTakeFirstOrThrow()
+  return epoch
 }

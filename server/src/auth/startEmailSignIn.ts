@@ -7,11 +7,13 @@ import type { Services } from '../services'
 import { assertMailAllowed, lockAddress } from './addressLimits'
 import { composeSignInMail } from './composeSignInMail'
 import { generateCredentials, hashCredential } from './signInCredentials'
+import type { IdentityKey } from './tables'
 
 /** Mails a code and a link. The response does not reveal whether the address has an account. */
 export async function startEmailSignIn(
   services: Pick<Services, 'db' | 'clock' | 'config' | 'mailer'>,
   request: EmailStartRequest,
+  pendingIdentity: IdentityKey | null = null,
 ): Promise<{ requestId: string }> {
   const { db, clock, config, mailer } = services
   const { email, requestId = randomUUID() } = request
@@ -31,6 +33,7 @@ export async function startEmailSignIn(
         requestId,
         email,
         language,
+        pendingIdentity,
         codeHash: hashCredential(config.tokenSecret, requestId, credentials.code),
         secretHash: hashCredential(config.tokenSecret, requestId, credentials.secret),
         createdAt: now.toISOString(),

@@ -1,5 +1,11 @@
 import type { Language } from '@memory-companion/domain/account'
+import type { IdentityProviderName } from '@memory-companion/domain/identitySignIn'
 import type { Generated } from 'kysely'
+
+export interface IdentityKey {
+  provider: IdentityProviderName
+  subject: string
+}
 
 export interface AuthTables {
   /** One row for each mail. Mails sent again share their `requestId`. */
@@ -11,6 +17,8 @@ export interface AuthTables {
     codeHash: string
     secretHash: string
     isUsed: Generated<boolean>
+    /** Linked to the account if the request is verified before this mail expires. */
+    pendingIdentity: IdentityKey | null
     createdAt: string
   }
   /** One row for each incorrect code. */
@@ -19,6 +27,9 @@ export interface AuthTables {
     email: string
     createdAt: string
   }
+  identities: IdentityKey & { userId: string; refreshToken: string | null }
+  /** The identity tokens that have been accepted, until they expire. */
+  usedIdentityTokens: { tokenHash: string; expiresAt: string }
   /** Deleting a row revokes its access and refresh tokens immediately. */
   sessions: {
     userId: string

@@ -11,6 +11,7 @@ import type { Database } from '../db/connectDatabase'
 import type { Services } from '../services'
 import { assertCodesAllowed, lockAddress } from './addressLimits'
 import { findOrCreateUser } from './findOrCreateUser'
+import { storeIdentity } from './identities'
 import { createSession } from './sessions'
 import { hashCredential } from './signInCredentials'
 
@@ -41,6 +42,7 @@ export async function verifyEmailSignIn(
     }
     await markChallengesUsed(tx, requestId)
     const userId = await findOrCreateUser(txServices, { email, language, timeZone })
+    await linkPendingIdentity(txServices, { requestId, email }, userId)
     return createSession(txServices, { userId, email })
   })
 
@@ -81,6 +83,22 @@ async function hasMatchingChallenge(
     .where('createdAt', '>', subMilliseconds(clock.now(), SIGN_IN_LIFETIME_MS).toISOString())
     .executeTakeFirst()
   return challenge !== undefined
+}
+
+async function linkPendingIdentity(
+  { db, clock }: VerifyServices,
+  { requestId, email }: { requestId: string; email: string },
+  userId: string,
+): Promise<void> {
+  const challenge = await db
+    .selectFrom('signInChallenges')
+    .select('pendingIdentity')
+    .where('requestId', '=', requestId)
+    .where('email', '=', email)
+    .where('pendingIdentity', 'is not', null)
+    .where('createdAt', '>', subMilliseconds(clock.now(), SIGN_IN_LIFETIME_MS).toISOString())
+    .executeTakeFirst()
+  if (challenge?.pendingIdentity) await storeIdentity(db, userId, challenge.pendingIdentity)
 }
 
 async function recordFailure(tx: Database, email: string, now: Date): Promise<void> {

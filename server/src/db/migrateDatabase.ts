@@ -6,6 +6,7 @@ import { up as migrateAuth } from './migrations/002_auth'
 import { up as migrateRecall } from './migrations/003_recall'
 import { up as migrateReminders } from './migrations/004_reminders'
 import { up as migrateConsentAndReports } from './migrations/005_consent_and_reports'
+import { up as migrateIdentitiesAndDeletion } from './migrations/006_identities_and_deletion'
 import { up as migratePhotoText } from './migrations/008_photo_text'
 
 const MIGRATIONS = {
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '003_recall': { up: migrateRecall },
   '004_reminders': { up: migrateReminders },
   '005_consent_and_reports': { up: migrateConsentAndReports },
+  '006_identities_and_deletion': { up: migrateIdentitiesAndDeletion },
   '008_photo_text': { up: migratePhotoText },
 }
 

@@ -3,12 +3,18 @@ import type { AiConsent } from '@memory-companion/domain/aiConsent'
 import type { Collection } from '@memory-companion/domain/collection'
 import type { Memory } from '@memory-companion/domain/memory'
 import type { Generated, JSONColumnType } from 'kysely'
+import type { AccountTables } from '../account/tables'
 import type { AskTables } from '../ask/tables'
 import type { AuthTables } from '../auth/tables'
 import type { ReminderTables } from '../reminders/tables'
 import type { SearchTables } from '../search/tables'
 
-export type Tables = CoreTables & AuthTables & SearchTables & AskTables & ReminderTables
+export type Tables = CoreTables &
+  AccountTables &
+  AuthTables &
+  SearchTables &
+  AskTables &
+  ReminderTables
 
 /** The columns of every table that pull reads. */
 export interface SyncColumns {

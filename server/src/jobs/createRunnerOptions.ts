@@ -1,4 +1,5 @@
 import { Logger, type RunnerOptions, type TaskList } from 'graphile-worker'
+import { isAccountDeletedError } from '../account/isAccountDeletedError'
 import { describeError } from '../logging/describeError'
 import type { Services } from '../services'
 import { QUEUE_TASKS } from './tasks'
@@ -38,6 +39,7 @@ function createTaskList(services: Services, acceptsTask: (taskName: string) => b
       try {
         await runTask(services, payload)
       } catch (cause) {
+        if (isAccountDeletedError(cause)) return
         services.logger.error({ task: name, error: describeError(cause) }, 'Job failed')
         // graphile-worker logs and stores the message, and that of `cause` can quote user content.
         throw new Error(`Task ${name} failed`, { cause })

@@ -45,3 +45,11 @@ export async function sweepMemoryJobs(
     limit ${SWEEP_BATCH_SIZE}`.execute(db)
   for (const job of jobs) await enqueueMemoryJob(db, taskName, job)
 }
+
+/** A running job is not deleted. It ends by itself when it finds the account deleted. */
+export async function deleteUserJobs(db: Database, userId: string): Promise<void> {
+  await sql`
+    select 1 from graphile_worker.complete_jobs(
+      array(select id from graphile_worker.jobs where split_part(key, ':', 2) = ${userId})
+    )`.execute(db)
+}

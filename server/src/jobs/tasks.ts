@@ -1,3 +1,5 @@
+import { revokeAppleTokens } from '../account/appleRevocations'
+import { purgeDeletedAccounts } from '../account/purgeDeletedAccounts'
 import { deleteExpiredAuthRows } from '../auth/deleteExpiredAuthRows'
 import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
 import { backfillSkippedMemories } from '../organize/backfillSkippedMemories'
@@ -28,6 +30,8 @@ export const QUEUE_TASKS: Record<string, QueueTask> = {
 
 /** Every worker process runs these, so each must be safe to repeat and to run concurrently. */
 export const PERIODIC_TASKS: PeriodicTask[] = [
+  { name: 'purgeDeletedAccounts', intervalMs: 5000, run: purgeDeletedAccounts },
+  { name: 'revokeAppleTokens', intervalMs: 5000, run: revokeAppleTokens },
   { name: 'sweepPhotoTextJobs', intervalMs: 15_000, run: sweepPhotoTextJobs },
   { name: 'sweepOrganizeJobs', intervalMs: 15_000, run: sweepOrganizeJobs },
   { name: 'backfillSkippedMemories', intervalMs: 5000, run: backfillSkippedMemories },

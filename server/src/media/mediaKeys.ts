@@ -6,8 +6,12 @@ export interface PhotoFile {
   variant: PhotoVariant
 }
 
+export function getUserDirectoryKey(userId: string): string {
+  return `users/${userId}`
+}
+
 export function getMemoryDirectoryKey(userId: string, memoryId: string): string {
-  return `users/${userId}/${memoryId}`
+  return `${getUserDirectoryKey(userId)}/${memoryId}`
 }
 
 export function getPhotoKey({ userId, memoryId, variant }: PhotoFile): string {

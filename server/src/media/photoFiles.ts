@@ -5,7 +5,12 @@ import { findMemory, updateMemory } from '../memories/memoryRows'
 import { requestPhotoText } from '../photoText/photoTextQueue'
 import type { Services } from '../services'
 import { withUserWrite, type UserWriteServices } from '../sync/userWrite'
-import { getMemoryDirectoryKey, getPhotoKey, type PhotoFile } from './mediaKeys'
+import {
+  getMemoryDirectoryKey,
+  getPhotoKey,
+  getUserDirectoryKey,
+  type PhotoFile,
+} from './mediaKeys'
 import { sanitizeJpeg } from './sanitizeJpeg'
 
 export type MediaServices = UserWriteServices & Pick<Services, 'media'>
@@ -23,7 +28,12 @@ export async function storePhotoFile(
 
   // A purge that ran during the write has missed this file.
   const currentMemory = await findMemory(db, userId, memoryId)
-  if (!currentMemory || currentMemory.isPurged) {
+  if (!currentMemory) {
+    // Only the purge of an account deletes a memory's row.
+    await media.deleteDirectory(getUserDirectoryKey(userId))
+    throw new AppError('memory_deleted', `The account of memory ${memoryId} is deleted`)
+  }
+  if (currentMemory.isPurged) {
     await media.deleteDirectory(getMemoryDirectoryKey(userId, memoryId))
     throw new AppError('memory_deleted', `Memory ${memoryId} is deleted`)
   }

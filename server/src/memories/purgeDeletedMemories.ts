@@ -1,6 +1,7 @@
 import { PURGE_DELAY_MS } from '@memory-companion/domain/limits'
 import { purgeMemory } from '@memory-companion/domain/memoryLifecycle'
 import { subMilliseconds } from 'date-fns/subMilliseconds'
+import { isAccountDeletedError } from '../account/isAccountDeletedError'
 import { describeError } from '../logging/describeError'
 import { getMemoryDirectoryKey } from '../media/mediaKeys'
 import { updateMemoryReminders } from '../reminders/reminderRows'
@@ -41,6 +42,7 @@ async function purgeBatch(services: PurgeServices, cutoff: string): Promise<numb
         purgedCount++
       }
     } catch (error) {
+      if (isAccountDeletedError(error)) continue
       services.logger.error({ memoryId, error: describeError(error) }, 'Purge failed')
     }
   }

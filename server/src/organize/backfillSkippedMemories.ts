@@ -1,6 +1,7 @@
 import { canUseAi } from '@memory-companion/domain/aiConsent'
 import type { Memory } from '@memory-companion/domain/memory'
 import { sql } from 'kysely'
+import { isAccountDeletedError } from '../account/isAccountDeletedError'
 import { describeError } from '../logging/describeError'
 import { MEMORY_COLUMNS } from '../memories/memoryRows'
 import { withUserWrite, type UserWrite, type UserWriteServices } from '../sync/userWrite'
@@ -27,6 +28,7 @@ export async function backfillSkippedMemories(services: UserWriteServices): Prom
     try {
       await withUserWrite(services, userId, enqueueNextBatch)
     } catch (error) {
+      if (isAccountDeletedError(error)) continue
       services.logger.error({ userId, error: describeError(error) }, 'Backfill failed')
     }
   }

@@ -1,6 +1,7 @@
 import { canUseAi } from '@memory-companion/domain/aiConsent'
 import type { Memory } from '@memory-companion/domain/memory'
 import { applyOrganizeResult, organizeResultSchema } from '@memory-companion/domain/organizeMemory'
+import { isAccountDeletedError } from '../account/isAccountDeletedError'
 import { callWithTimeout } from '../ai/callWithTimeout'
 import { getUserLocale } from '../ai/getUserLocale'
 import type { OrganizeContext } from '../interfaces/aiProvider'
@@ -42,6 +43,7 @@ export async function runOrganizeJob(
     const applyResult = await requestResult(services, attempt)
     await withUserWrite(services, userId, (write) => completeAttempt(write, attempt, applyResult))
   } catch (error) {
+    if (isAccountDeletedError(error)) return
     services.logger.warn(
       {
         memoryId,

@@ -1,5 +1,6 @@
 import { getCurrentOccurrence } from '@memory-companion/domain/reminderOccurrences'
 import { sql } from 'kysely'
+import { isAccountDeletedError } from '../account/isAccountDeletedError'
 import { describeError } from '../logging/describeError'
 import { getReminder, storeReminder } from '../reminders/reminderRows'
 import type { Services } from '../services'
@@ -37,6 +38,7 @@ async function processBatch(services: PushServices): Promise<number> {
       })
       processedCount++
     } catch (error) {
+      if (isAccountDeletedError(error)) continue
       services.logger.error({ reminderId, error: describeError(error) }, 'Due reminder failed')
     }
   }

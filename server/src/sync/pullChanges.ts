@@ -47,8 +47,9 @@ async function readSyncState(
     .selectFrom(['users', 'syncEpoch'])
     .selectAll()
     .where('users.id', '=', userId)
+    .where('deletionRequestedAt', 'is', null)
     .executeTakeFirst()
-  if (!row) throw new AppError('unauthorized', `User ${userId} does not exist`)
+  if (!row) throw new AppError('account_deleted', `User ${userId} is deleted`)
 
   const { epoch, version } = row
   if (cursor && (cursor.epoch !== epoch || cursor.userId !== userId || cursor.version > version)) {

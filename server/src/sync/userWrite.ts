@@ -22,6 +22,7 @@ export interface UserWrite {
 /**
  * Runs `operation` in a transaction that first increments the user's version. The increment locks
  * the user's row, so versions commit in order and limit checks cannot race.
+ * Throws `account_deleted` once the account's deletion has been requested.
  */
 export async function withUserWrite<Result>(
   services: UserWriteServices,
@@ -33,9 +34,10 @@ export async function withUserWrite<Result>(
       .updateTable('users')
       .set((eb) => ({ version: eb('version', '+', 1) }))
       .where('id', '=', userId)
+      .where('deletionRequestedAt', 'is', null)
       .returningAll()
       .executeTakeFirst()
-    if (!user) throw new AppError('unauthorized', `User ${userId} does not exist`)
+    if (!user) throw new AppError('account_deleted', `User ${userId} is deleted`)
 
     const now = services.clock.now().toISOString()
     const account = buildAccount(services, user, now)

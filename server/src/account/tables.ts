@@ -1,0 +1,10 @@
+import type { Generated } from 'kysely'
+
+export interface AccountTables {
+  /** The Apple refresh tokens of deleted accounts, until Apple has revoked them. */
+  appleRevocations: {
+    refreshToken: string
+    attemptCount: Generated<number>
+    nextAttemptAt: string
+  }
+}
