@@ -1,4 +1,6 @@
+import { AppError } from '@memory-companion/domain/appError'
 import { Mutex } from 'async-mutex'
+import { z } from 'zod'
 import { createApiClient } from './api/apiClient'
 import type { Client, ClientState } from './client'
 import { createEmitter } from './emitter'
@@ -12,15 +14,20 @@ export async function createClient(platform: Platform): Promise<Client> {
   const stateChanges = createEmitter((error) => platform.reportError(error))
   // Serializes opening, closing and deleting libraries.
   const mutex = new Mutex()
-  let state: ClientState = { library: null, isSessionExpired: false }
+  let state: ClientState = { library: null, isSessionExpired: false, isAccountDeleted: false }
   let handle: LibraryHandle | null = null
   let isClosed = false
+  let isAccountDeleted = false
 
   function publishState(): void {
     const library = handle?.library ?? null
     const isSessionExpired = sessionManager.getState().status === 'expired'
-    if (library === state.library && isSessionExpired === state.isSessionExpired) return
-    state = { library, isSessionExpired }
+    const isUnchanged =
+      library === state.library &&
+      isSessionExpired === state.isSessionExpired &&
+      isAccountDeleted === state.isAccountDeleted
+    if (isUnchanged) return
+    state = { library, isSessionExpired, isAccountDeleted }
     stateChanges.emit()
   }
 
@@ -37,14 +44,43 @@ export async function createClient(platform: Platform): Promise<Client> {
     return mutex.runExclusive(async () => {
       if (isClosed) return
       const session = sessionManager.getState()
+      if (session.status === 'deleted') return eraseDeletedAccount(session.userId)
       if (session.status !== 'signedIn') return closeLibrary()
       if (session.userId === handle?.library.userId) return
 
+      isAccountDeleted = false
       await closeLibrary()
       const api = createApiClient(platform, sessionManager, session.userId)
       handle = await openLibrary(platform, { userId: session.userId, email: session.email, api })
       publishState()
     })
+  }
+
+  /** After a failure or a crash the session stays `deleted`, so the next start repeats this. */
+  async function eraseDeletedAccount(userId: string): Promise<void> {
+    isAccountDeleted = true
+    await closeLibrary()
+    try {
+      await deleteLibrary(platform, userId)
+      await sessionManager.clearDeletedSession()
+    } catch (error) {
+      platform.reportError(error)
+    }
+  }
+
+  async function deleteAccount(): Promise<void> {
+    const userId = handle?.library.userId
+    if (!userId) throw new AppError('unauthorized', 'No account is signed in')
+    const api = createApiClient(platform, sessionManager, userId)
+    try {
+      await api.sendRequest({ method: 'DELETE', path: '/v1/account', responseSchema: z.void() })
+      await sessionManager.markAccountDeleted(userId)
+      await applySessionState()
+    } catch (error) {
+      // After a lost response the repeated request is rejected, and refresh reports the deletion.
+      await applySessionState()
+      if (!isAccountDeleted) throw error
+    }
   }
 
   /** Deletes the data first: after a crash in between, the next sign-out can still find it. */
@@ -82,10 +118,16 @@ export async function createClient(platform: Platform): Promise<Client> {
       getPendingSignIn: sessionManager.getPendingSignIn,
       verifyCode: (code) => sessionManager.verifyCode(code).then(applySessionState),
       verifyLinkSecret: (secret) => sessionManager.verifyLinkSecret(secret).then(applySessionState),
+      async signInWithIdentity(credential) {
+        const result = await sessionManager.signInWithIdentity(credential)
+        await applySessionState()
+        return result
+      },
     },
     getState: () => state,
     subscribe: stateChanges.subscribe,
     signOut,
+    deleteAccount,
     close,
   }
 }

@@ -1,6 +1,7 @@
 import type { Account, AccountUpdate } from '@memory-companion/domain/account'
 import type { Collection } from '@memory-companion/domain/collection'
 import type { MemoryEdit } from '@memory-companion/domain/editMemory'
+import type { ExportLink } from '@memory-companion/domain/exportLink'
 import type { Memory, MemoryKind } from '@memory-companion/domain/memory'
 import type { PhotoVariant } from '@memory-companion/domain/photo'
 import type { LibraryAlerts } from './alerts/alertScheduler'
@@ -111,10 +112,17 @@ export interface LibraryCollections {
   deleteCollection(id: string): Promise<void>
 }
 
+export interface PreparedExport extends ExportLink {
+  /** The drafts and photos that only this device has, and the archive therefore lacks. */
+  omittedItemCount: number
+}
+
 export interface LibraryAccount {
   /** Returns null before the first pull. */
   getAccount(): Promise<Account | null>
   updateAccount(update: AccountUpdate): Promise<void>
+  /** Sends the pending changes and photos, and then requests a link to the archive. */
+  prepareExport(): Promise<PreparedExport>
 }
 
 export interface SyncStatus {
@@ -133,6 +141,8 @@ export interface LibrarySync {
   syncNow(): Promise<void>
   /** Sends the outbox, and throws an `AppError` if the server did not receive all of it. */
   pushPending(): Promise<void>
+  /** Attempts each photo upload that is due. Resolves even if they fail. */
+  uploadPendingPhotos(): Promise<void>
   /** Counts the drafts, and the rows that have unsent changes or an unconfirmed photo. */
   countUnsyncedItems(): Promise<number>
   /** Reports each rejected change that leaves no draft. Returns a function that unsubscribes. */

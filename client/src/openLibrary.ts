@@ -1,3 +1,4 @@
+import { prepareExport } from './account/prepareExport'
 import { selectAccount } from './account/selectAccount'
 import { createAlertScheduler } from './alerts/alertScheduler'
 import type { ApiClient } from './api/apiClient'
@@ -52,6 +53,7 @@ export async function openLibrary(
 export async function deleteLibrary(platform: Platform, userId: string): Promise<void> {
   await platform.databases.deleteDatabase(getDatabaseName(userId))
   await platform.files.deletePath(userId)
+  await platform.files.deleteTemporaryFiles()
   await platform.notifier.clearAlerts()
 }
 
@@ -102,6 +104,7 @@ async function createLibrary(
       account: {
         getAccount: () => db.runRead(selectAccount),
         updateAccount: (update) => commitMutation(context, 'account.update', update),
+        prepareExport: () => prepareExport(api, sync),
       },
       sync,
       search: createSearch(context),

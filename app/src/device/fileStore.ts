@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { deleteFile } from './deleteFile'
 import { generateTemporaryUri } from './generateTemporaryUri'
 import { mapWriteError } from './mapWriteError'
+import { deleteTemporaryFiles } from './temporaryFiles'
 import { downloadJpeg, runTransfer } from './transfers'
 
 export const fileStore: FileStore = {
@@ -21,6 +22,8 @@ export const fileStore: FileStore = {
     if (Paths.info(uri).isDirectory) new Directory(uri).delete()
     else deleteFile(uri)
   },
+
+  deleteTemporaryFiles,
 
   async uploadFile(path, url, signal) {
     const file = new File(resolvePath(path))

@@ -5,9 +5,12 @@ import { downloadJpeg, runTransfer } from './transfers'
 
 const blobStore = createStore('memory-companion', 'files')
 const objectUrlByPath = new Map<string, string>()
+/** The object URLs of prepared photos, which keep their bytes in memory until revoked. */
+const importedUrls = new Set<string>()
 
 export const fileStore: FileStore = {
   async importFile(sourceUri, path) {
+    importedUrls.add(sourceUri)
     const response = await fetch(sourceUri)
     await writeBlob(path, await response.blob())
     // This is the only copy until it is uploaded, so ask the browser not to evict it.
@@ -32,6 +35,11 @@ export const fileStore: FileStore = {
     for (const cachedPath of objectUrlByPath.keys()) {
       if (cachedPath === path || descendantRange.includes(cachedPath)) revokeObjectUrl(cachedPath)
     }
+  },
+
+  async deleteTemporaryFiles() {
+    for (const url of importedUrls) URL.revokeObjectURL(url)
+    importedUrls.clear()
   },
 
   async uploadFile(path, url, signal) {

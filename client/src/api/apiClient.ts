@@ -23,7 +23,7 @@ export function createApiClient(
     try {
       return await sendJsonRequest(platform, request, accessToken)
     } catch (error) {
-      if (!hasErrorCode(error, 'unauthorized')) throw error
+      if (!hasErrorCode(error, 'unauthorized', 'account_deleted')) throw error
     }
     const refreshedToken = await sessionManager.refreshAccessToken(userId, accessToken)
     return sendJsonRequest(platform, request, refreshedToken)

@@ -11,7 +11,7 @@ import { Mutex } from 'async-mutex'
 import { z } from 'zod'
 import { sendJsonRequest } from '../api/sendJsonRequest'
 import type { Platform } from '../platform'
-import { createJsonSecret } from './jsonSecret'
+import { createJsonSecret, type JsonSecret } from './jsonSecret'
 
 const signInRequestSchema = z.object({
   requestId: z.string(),
@@ -36,7 +36,7 @@ export function createEmailSignIn(
   platform: Platform,
   startSession: (session: Session) => Promise<void>,
 ): EmailSignIn {
-  const storage = createJsonSecret(platform.secrets, 'signInRequest', signInRequestSchema)
+  const storage = createRequestStorage(platform)
   // Concurrent starts must share one requestId.
   const mutex = new Mutex()
 
@@ -61,8 +61,7 @@ export function createEmailSignIn(
       body: { requestId, email, language: platform.getLanguage() },
       responseSchema: emailStartResponseSchema,
     })
-    const expiresAtMs = platform.clock.now().getTime() + SIGN_IN_LIFETIME_MS
-    await storage.writeValue({ requestId, email, expiresAtMs })
+    await storeSentRequest(platform, { requestId, email })
   }
 
   async function getPendingSignIn(): Promise<{ email: string } | null> {
@@ -84,7 +83,6 @@ export function createEmailSignIn(
       responseSchema: sessionSchema,
     })
     await startSession(session)
-    await storage.writeValue(null)
   }
 
   return {
@@ -93,4 +91,21 @@ export function createEmailSignIn(
     verifyCode: (code) => verifyCredential({ code: normalizeSignInCode(code) }),
     verifyLinkSecret: (secret) => verifyCredential({ secret }),
   }
+}
+
+/** Records that the server has just sent a mail for `requestId`. */
+export function storeSentRequest(
+  platform: Platform,
+  { requestId, email }: Pick<SignInRequest, 'requestId' | 'email'>,
+): Promise<void> {
+  const expiresAtMs = platform.clock.now().getTime() + SIGN_IN_LIFETIME_MS
+  return createRequestStorage(platform).writeValue({ requestId, email, expiresAtMs })
+}
+
+export function deleteSignInRequest(platform: Platform): Promise<void> {
+  return createRequestStorage(platform).writeValue(null)
+}
+
+function createRequestStorage({ secrets }: Platform): JsonSecret<SignInRequest> {
+  return createJsonSecret(secrets, 'signInRequest', signInRequestSchema)
 }

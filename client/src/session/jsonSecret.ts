@@ -2,7 +2,7 @@ import type { z } from 'zod'
 import { parseJson } from '../api/parseJson'
 import type { SecretStore } from '../platform'
 
-interface JsonSecret<Value> {
+export interface JsonSecret<Value> {
   /** Returns null if the value is missing or does not match the schema. */
   readValue(): Promise<Value | null>
   /** Null deletes the value. */

@@ -5,7 +5,12 @@ import { z } from 'zod'
 import { hasErrorCode } from '../api/apiErrors'
 import { sendJsonRequest } from '../api/sendJsonRequest'
 import type { Platform } from '../platform'
-import { createEmailSignIn, type EmailSignIn } from './emailSignIn'
+import { createEmailSignIn, deleteSignInRequest, type EmailSignIn } from './emailSignIn'
+import {
+  signInWithIdentity,
+  type IdentityCredential,
+  type IdentitySignInResult,
+} from './identitySignIn'
 import { createJsonSecret } from './jsonSecret'
 import { createRevocationQueue } from './revocationQueue'
 
@@ -17,15 +22,19 @@ const storedSessionSchema = z.object({
   email: z.string(),
   /** Null once the server has rejected the refresh token. */
   tokens: tokensSchema.nullable(),
+  /** True from the account's deletion until its local data is deleted too. */
+  isAccountDeleted: z.boolean().optional(),
 })
 type StoredSession = z.infer<typeof storedSessionSchema>
 
 export type SessionState =
-  { status: 'signedOut' } | { status: 'signedIn' | 'expired'; userId: string; email: string }
+  | { status: 'signedOut' }
+  | { status: 'signedIn' | 'expired' | 'deleted'; userId: string; email: string }
 
 export interface SessionManager extends EmailSignIn {
+  signInWithIdentity(credential: IdentityCredential): Promise<IdentitySignInResult>
   getState(): SessionState
-  /** Calls `listener` on sign-in, expiry and sign-out. Returns a function that removes it. */
+  /** Calls `listener` on sign-in, expiry, deletion and sign-out. Returns its remover. */
   subscribe(listener: () => void): () => void
   /** Throws `unauthorized` unless `userId` is signed in. */
   getAccessToken(userId: string): string
@@ -36,6 +45,10 @@ export interface SessionManager extends EmailSignIn {
   refreshAccessToken(userId: string, rejectedToken: string): Promise<string>
   /** Works offline too: the server session is then revoked on reconnect or at the next start. */
   signOut(): Promise<void>
+  /** Sets the status `deleted`, unless `userId` is no longer the session's account. */
+  markAccountDeleted(userId: string): Promise<void>
+  /** Changes the status `deleted` to `signedOut`. Any other status is kept. */
+  clearDeletedSession(): Promise<void>
   /** Aborts a refresh in progress and removes the network listener. */
   close(): void
 }
@@ -52,7 +65,8 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
 
   function getState(): SessionState {
     if (!session) return { status: 'signedOut' }
-    const { userId, email, tokens } = session
+    const { userId, email, tokens, isAccountDeleted } = session
+    if (isAccountDeleted) return { status: 'deleted', userId, email }
     return { status: tokens ? 'signedIn' : 'expired', userId, email }
   }
 
@@ -81,15 +95,16 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
     const tokens = { accessToken, refreshToken }
     await mutex.runExclusive(() => storeSession({ userId, email, tokens }))
     notifyListeners()
+    await deleteSignInRequest(platform)
   }
 
   async function refreshSession(refreshToken: string): Promise<void> {
-    const tokens = await requestTokens(platform, refreshToken, closeController.signal)
+    const result = await requestTokens(platform, refreshToken, closeController.signal)
     await mutex.runExclusive(async () => {
       // A sign-out or sign-in during the request makes its result obsolete.
       if (session?.tokens?.refreshToken !== refreshToken) return
-      await storeSession({ ...session, tokens })
-      if (!tokens) notifyListeners()
+      await storeSession({ ...session, ...result })
+      if (!result.tokens) notifyListeners()
     })
   }
 
@@ -115,6 +130,20 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
     await revocationQueue.flushQueue()
   }
 
+  function markAccountDeleted(userId: string): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (session?.userId !== userId) return
+      await storeSession({ ...session, tokens: null, isAccountDeleted: true })
+      notifyListeners()
+    })
+  }
+
+  function clearDeletedSession(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (session?.isAccountDeleted) await storeSession(null)
+    })
+  }
+
   void revocationQueue.flushQueue()
   const unsubscribeFromNetwork = platform.network.subscribe((isOnline) => {
     if (isOnline) void revocationQueue.flushQueue()
@@ -122,6 +151,7 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
 
   return {
     ...createEmailSignIn(platform, startSession),
+    signInWithIdentity: (credential) => signInWithIdentity(platform, credential, startSession),
     getState,
     subscribe(listener) {
       listeners.add(listener)
@@ -130,6 +160,8 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
     getAccessToken: (userId) => getTokens(userId).accessToken,
     refreshAccessToken,
     signOut,
+    markAccountDeleted,
+    clearDeletedSession,
     close() {
       closeController.abort()
       unsubscribeFromNetwork()
@@ -137,22 +169,24 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
   }
 }
 
-/** Returns null if the server rejects `refreshToken`. */
+/** `tokens` is null if the server rejects `refreshToken`. */
 async function requestTokens(
   platform: Platform,
   refreshToken: string,
   signal: AbortSignal,
-): Promise<Tokens | null> {
+): Promise<Pick<StoredSession, 'tokens' | 'isAccountDeleted'>> {
   try {
-    return await sendJsonRequest(platform, {
+    const tokens = await sendJsonRequest(platform, {
       method: 'POST',
       path: '/v1/auth/refresh',
       body: { refreshToken },
       responseSchema: tokensSchema,
       signal,
     })
+    return { tokens }
   } catch (error) {
-    if (hasErrorCode(error, 'unauthorized')) return null
+    if (hasErrorCode(error, 'account_deleted')) return { tokens: null, isAccountDeleted: true }
+    if (hasErrorCode(error, 'unauthorized')) return { tokens: null }
     throw error
   }
 }

@@ -82,7 +82,8 @@ export async function createSyncEngine(
 
   function handleError(error: unknown): void {
     const isExpected =
-      isTransientError(error) || hasErrorCode(error, 'unauthorized', 'storage_full')
+      isTransientError(error) ||
+      hasErrorCode(error, 'unauthorized', 'account_deleted', 'storage_full')
     if (!isExpected && !closeSignal.aborted) platform.reportError(error)
   }
 
@@ -162,6 +163,9 @@ export async function createSyncEngine(
       getStatus: statusStore.getStatus,
       syncNow,
       pushPending: () => pushChanges(closeSignal),
+      async uploadPendingPhotos() {
+        await uploader.uploadPhotos(closeSignal).catch(handleError)
+      },
       countUnsyncedItems: () => db.runRead(countUnsyncedItems),
       subscribeToRevertedChanges: revertedChanges.subscribe,
       startBackgroundSync,

@@ -8,6 +8,8 @@ import { AppError } from '@memory-companion/domain/appError'
 
 /** Stores files under `directory`, and transfers them with `fetch`. URIs are `file:` URLs. */
 export function createNodeFileStore(directory: string, fetch: typeof globalThis.fetch): FileStore {
+  const importedUris = new Set<string>()
+
   async function writeAtomically(path: string, bytes: Uint8Array): Promise<void> {
     const targetPath = join(directory, path)
     const temporaryPath = `${targetPath}.${randomUUID()}.tmp`
@@ -19,6 +21,10 @@ export function createNodeFileStore(directory: string, fetch: typeof globalThis.
   return {
     async importFile(sourceUri, path) {
       await writeAtomically(path, await readFile(new URL(sourceUri)))
+      importedUris.add(sourceUri)
+    },
+    async deleteTemporaryFiles() {
+      for (const uri of importedUris) await rm(new URL(uri), { force: true })
     },
     async getFileUri(path) {
       const absolutePath = join(directory, path)

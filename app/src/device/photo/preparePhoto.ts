@@ -38,7 +38,7 @@ export async function preparePhoto(sourceUri: string): Promise<PreparedPhoto> {
   }
 }
 
-/** Returns the URI of a new file. */
+/** Returns the URI of a new file in the temporary directory. */
 async function compressJpeg(inputUri: string, variant: PhotoVariant): Promise<string> {
   const outputUri = await ImageCompressor.compress(inputUri, {
     // The `manual` method enlarges small images.
@@ -49,10 +49,9 @@ async function compressJpeg(inputUri: string, variant: PhotoVariant): Promise<st
     output: 'jpg',
   })
   const output = new File(outputUri)
-  if (output.name !== new File(inputUri).name) return output.uri
-
+  const result = new File(generateTemporaryUri('jpg'))
   // The compressor returns its input when the result would be larger.
-  const copy = new File(generateTemporaryUri('jpg'))
-  await output.copy(copy)
-  return copy.uri
+  if (output.name === new File(inputUri).name) await output.copy(result)
+  else await output.move(result)
+  return result.uri
 }

@@ -1,0 +1,20 @@
+import { Directory, Paths } from 'expo-file-system'
+
+const TEMPORARY_DIRECTORY_NAME = 'temporary'
+/** Where expo-image-picker and expo-image-manipulator write their output. */
+const LIBRARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator']
+
+/** Returns the app's own directory in the cache, which the system can delete at any time. */
+export function ensureTemporaryDirectory(): Directory {
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME)
+  directory.create({ idempotent: true })
+  return directory
+}
+
+/** The rest of the cache directory holds no user content, and other libraries are using it. */
+export async function deleteTemporaryFiles(): Promise<void> {
+  for (const name of [TEMPORARY_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+    const directory = new Directory(Paths.cache, name)
+    if (directory.exists) directory.delete()
+  }
+}
