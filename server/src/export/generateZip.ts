@@ -80,8 +80,6 @@ async function* generateDeflatedEntry(
 
   async function* encodeAndMeasureText(): AsyncGenerator<Buffer> {
     for await (const text of textChunks) {
-      // zlib resets the checksum when it receives an empty buffer.
-      if (text === '') continue
       const bytes = Buffer.from(text)
       metadata.checksum = crc32(bytes, metadata.checksum)
       metadata.size += bytes.length

@@ -2,6 +2,7 @@ import { MUTATION_ARGS_SCHEMAS, type MutationType } from '@memory-companion/doma
 import { questionSchema } from '@memory-companion/domain/question'
 import { expect } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
+import { readArchive } from '../../harness/readArchive'
 import { test } from '../../harness/test'
 import { createJpeg, getLinks, savePhotoMemory, uploadFile } from './support/mediaRequests'
 import { listRoutes } from './support/openApiRequests'
@@ -24,8 +25,11 @@ const ROUTES_WITHOUT_IDS = [
   'GET /health',
   'POST /v1/auth/email/start',
   'POST /v1/auth/email/verify',
+  'GET /v1/features',
+  'POST /v1/auth/identity',
   'POST /v1/auth/refresh',
   'POST /v1/auth/sign-out',
+  'POST /v1/account/export-link',
 ]
 
 /** Each check calls its route as `otherUser`, with ids of the owner. */
@@ -55,6 +59,25 @@ const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
   },
   'GET /v1/media/files/{userId}/{memoryId}/{variant}': async (scenario) => {
     expect((await fetch(await buildLinkWithOwnerIds(scenario, 'download'))).status).toBe(403)
+  },
+  'GET /v1/account/export': async ({ harness, otherUser, owner }) => {
+    const headers = {
+      authorization: `Bearer ${(await harness.signIn(otherUser.email)).accessToken}`,
+    }
+    const response = await fetch(`${harness.url}/v1/account/export?userId=${owner.id}`, { headers })
+    expect(await readArchiveText(response)).not.toContain('confidential')
+  },
+  'GET /v1/account/export-file': async ({ otherUser, owner }) => {
+    const { body } = await otherUser.request('POST', '/v1/account/export-link')
+    const response = await fetch(`${body.url}&userId=${owner.id}`)
+    expect(await readArchiveText(response)).not.toContain('confidential')
+  },
+  // A third user, because the other checks still need `otherUser`.
+  'DELETE /v1/account': async ({ harness, owner, memoryId }) => {
+    const deletedUser = await harness.createUser()
+    await deletedUser.saveMemory({ id: memoryId, photo: {} })
+    const { status } = await deletedUser.request('DELETE', `/v1/account?userId=${owner.id}`)
+    expect(status).toBe(204)
   },
   'POST /v1/search': async ({ otherUser, collectionId }) => {
     for (const request of [{ query: 'padlock' }, { query: '', collectionId }]) {
@@ -109,6 +132,7 @@ async function createScenario(harness: Harness) {
   await harness.runUntilIdle()
   const { body } = await owner.request('POST', '/v1/ask', { text: 'What is the shed padlock?' })
   return {
+    harness,
     owner,
     otherUser,
     collectionId,
@@ -118,6 +142,11 @@ async function createScenario(harness: Harness) {
     rejectedMutationId: rejectedMutation.id,
     ownerPage: await pullPage(owner),
   }
+}
+
+async function readArchiveText(response: Response) {
+  const { files } = await readArchive(new Uint8Array(await response.arrayBuffer()))
+  return [...files].join()
 }
 
 async function buildLinkWithOwnerIds(
