@@ -8,6 +8,8 @@ import { DEFAULT_RATE_LIMITS } from '@memory-companion/server/http/rateLimits'
 import { createDiskMediaStore } from '@memory-companion/server/media/diskMediaStore'
 import type { ServerConfig, Services } from '@memory-companion/server/services'
 import { createFakeAiProvider, type FakeAiProvider } from './ai/fakeAiProvider'
+import { createFakeStore, type FakeStore } from './billing/fakeStore'
+import { createFakeBilling, registerFakeStoreRoutes } from './billing/fakeStoreRoutes'
 import type { AdjustableClock } from './clock/offsetClock'
 import { startMailCatcher, type MailCatcher } from './mail/mailCatcher'
 import { registerFakePushRoute } from './push/fakePushRoute'
@@ -40,6 +42,7 @@ export interface Backend extends Pick<Gateway, 'mountWebApp'> {
   ai: FakeAiProvider
   mail: MailCatcher
   push: FakePushSender
+  store: FakeStore
 }
 
 /** Starts the real API with the fakes, for both development and tests. It starts no worker. */
@@ -56,8 +59,11 @@ export async function startBackend(
   addCleanup(gateway.close)
 
   const url = `http://${LOOPBACK_HOST}:${gateway.port}`
+  const publicUrl = options.config.publicUrl ?? url
   const ai = createFakeAiProvider()
   const push = createFakePushSender()
+  const store = createFakeStore(clock)
+  const { billing = createFakeBilling(store, publicUrl) } = options.overrides ?? {}
   const services: Services = {
     ...connection,
     clock,
@@ -69,6 +75,7 @@ export async function startBackend(
     push: options.overrides?.push === undefined ? push : options.overrides.push,
     appleIdentity: options.overrides?.appleIdentity ?? null,
     googleIdentity: options.overrides?.googleIdentity ?? null,
+    billing,
     config: {
       planLimits: DEFAULT_PLAN_LIMITS,
       rateLimits: DEFAULT_RATE_LIMITS,
@@ -76,15 +83,16 @@ export async function startBackend(
       // A page opened under any loopback name must reach the signed links at `publicUrl`.
       allowedOrigins: LOOPBACK_HOSTNAMES.map((hostname) => `http://${hostname}:${gateway.port}`),
       ...options.config,
-      publicUrl: options.config.publicUrl ?? url,
+      publicUrl,
     },
   }
 
   const api = await createServer(services)
   addCleanup(() => api.close())
   registerFakePushRoute(api, push)
+  registerFakeStoreRoutes(api, store)
   options.configureApi?.(api)
   await api.ready()
   gateway.mountApi(api)
-  return { url, services, clock, ai, mail, push, mountWebApp: gateway.mountWebApp }
+  return { url, services, clock, ai, mail, push, store, mountWebApp: gateway.mountWebApp }
 }

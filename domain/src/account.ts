@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { aiConsentSchema } from './aiConsent'
 import { timeZoneSchema } from './fieldSchemas'
+import { subscriptionSchema } from './subscription'
 
 export const LANGUAGES = ['en', 'es', 'de', 'fr'] as const
 export const languageSchema = z.enum(LANGUAGES)
@@ -9,7 +10,7 @@ export type Language = z.infer<typeof languageSchema>
 const planSchema = z.enum(['free', 'paid'])
 export type Plan = z.infer<typeof planSchema>
 
-const planLimitsSchema = z.object({
+export const planLimitsSchema = z.object({
   maxMemories: z.number().nullable().describe('Null means unlimited'),
   maxQuestionsPerDay: z.number().nullable().describe('Null means unlimited'),
 })
@@ -25,6 +26,7 @@ export const accountSchema = z.object({
   email: z.string(),
   plan: planSchema.describe('The effective plan: `free` once `planExpiresAt` has passed'),
   planExpiresAt: z.iso.datetime().nullable(),
+  subscription: subscriptionSchema.nullable(),
   limits: planLimitsSchema,
   questionsToday: z.number(),
   questionsResetAt: z.iso.datetime().nullable().describe('When `questionsToday` returns to 0'),

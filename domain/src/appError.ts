@@ -6,12 +6,15 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_cursor: 400,
   invalid_sign_in_code: 400,
   invalid_identity_token: 400,
+  invalid_receipt: 400,
+  invalid_notification: 400,
   unauthorized: 401,
   account_deleted: 401,
   invalid_media_link: 403,
   memory_limit_reached: 403,
   not_found: 404,
   upload_incomplete: 409,
+  purchase_already_claimed: 409,
   memory_deleted: 410,
   payload_too_large: 413,
   unsupported_media_type: 415,
@@ -20,19 +23,22 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   photo_or_text_required: 422,
   due_time_in_past: 422,
   identity_email_missing: 422,
+  subscription_inactive: 422,
   question_limit_reached: 429,
   sign_in_codes_locked: 429,
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,
   identity_provider_unavailable: 503,
+  store_unavailable: 503,
   service_unavailable: 503,
 } as const
 
 export type ApiErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE
 
 /** Codes that only the device raises. */
-type DeviceErrorCode = 'network_unavailable' | 'storage_full' | 'image_too_large' | 'camera_denied'
+type DeviceErrorCode =
+  'network_unavailable' | 'storage_full' | 'image_too_large' | 'camera_denied' | 'purchase_failed'
 
 export type ErrorCode = ApiErrorCode | DeviceErrorCode
 

@@ -5,6 +5,7 @@ import { DEFAULT_RATE_LIMITS } from '@memory-companion/server/http/rateLimits'
 import type { Services } from '@memory-companion/server/services'
 import type { Logger } from 'pino'
 import { createAiProvider } from './services/ai'
+import { createBilling } from './services/billing'
 import { createMailer } from './services/mail'
 import { createMediaStore } from './services/media'
 import { createPushSender } from './services/push'
@@ -24,6 +25,7 @@ export async function createServices(settings: Settings, logger: Logger): Promis
     push: await createPushSender(settings.push),
     appleIdentity: createAppleIdentity(settings.appleSignIn),
     googleIdentity: createGoogleIdentity(settings.googleSignIn),
+    billing: await createBilling(settings, core.PUBLIC_URL),
     config: {
       publicUrl: core.PUBLIC_URL,
       tokenSecret: core.TOKEN_SECRET,

@@ -12,6 +12,7 @@ import { registerAskRoutes } from './ask/askRoutes'
 import { registerAuthRoutes } from './auth/authRoutes'
 import { registerLinkAssociationRoutes } from './auth/linkAssociationRoutes'
 import { registerExportFileRoute, registerExportRoutes } from './export/exportRoutes'
+import { registerReceiptRoute, registerStoreNotificationRoute } from './billing/billingRoutes'
 import type { Api, SignedInApi } from './http/api'
 import { registerFeaturesRoute } from './http/featuresRoute'
 import { registerHealthRoute } from './http/healthRoute'
@@ -83,6 +84,7 @@ async function registerApiRoutes(api: Api, services: Services): Promise<void> {
 
   registerFeaturesRoute(api, services)
   registerAuthRoutes(api, services)
+  registerStoreNotificationRoute(api, services)
   registerExportFileRoute(api, services)
   await api.register((mediaApi: Api, _options, done) => {
     registerMediaFileRoutes(mediaApi, services)
@@ -94,6 +96,7 @@ async function registerApiRoutes(api: Api, services: Services): Promise<void> {
     registerMediaRoutes(signedInApi, services)
     registerSearchRoutes(signedInApi, services)
     registerAskRoutes(signedInApi, services)
+    registerReceiptRoute(signedInApi, services)
     registerAccountRoutes(signedInApi, services)
     registerExportRoutes(signedInApi, services)
     done()

@@ -10,6 +10,7 @@ import type { Mailer } from './interfaces/mailer'
 import type { MediaStore } from './interfaces/mediaStore'
 import type { PhotoTextReader } from './interfaces/photoTextReader'
 import type { PushSender } from './interfaces/pushSender'
+import type { Billing } from './interfaces/subscriptionStore'
 
 export interface ServerConfig {
   /** The origin that devices, signed links and mail use, without a trailing slash. */
@@ -38,6 +39,8 @@ export interface Services extends DatabaseConnection {
   appleIdentity: AppleIdentityProvider | null
   /** Null if Google sign-in is not configured. */
   googleIdentity: GoogleIdentityProvider | null
+  /** Null if no store is configured. */
+  billing: Billing | null
   logger: Logger
   config: ServerConfig
 }

@@ -17,6 +17,7 @@ const DEFAULT_ACCOUNT: Account = {
   email: 'noor@example.com',
   plan: 'free',
   planExpiresAt: null,
+  subscription: null,
   limits: DEFAULT_PLAN_LIMITS.free,
   questionsToday: 0,
   questionsResetAt: null,

@@ -6,11 +6,13 @@ import { z } from 'zod'
 import { createOptionalGroupSchema, fileContentSchema } from '../settings/settingSchemas'
 
 const APPLE_BASE_URL = 'https://appleid.apple.com'
-const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs'
+export const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs'
 
-const appleIdSchema = z.string('Expected 10 upper-case letters or digits').regex(/^[A-Z\d]{10}$/)
+export const appleIdSchema = z
+  .string('Expected 10 upper-case letters or digits')
+  .regex(/^[A-Z\d]{10}$/)
 
-const privateKeySchema = fileContentSchema.transform((pem, context) => {
+export const privateKeySchema = fileContentSchema.transform((pem, context) => {
   const key = parsePrivateKey(pem)
   if (key?.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key
   context.addIssue('Expected a .p8 file with a P-256 private key')

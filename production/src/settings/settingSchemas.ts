@@ -34,11 +34,11 @@ export const commaSeparatedListSchema = z
   .string('Expected a comma-separated list')
   .transform((list) => list.split(',').flatMap((item) => item.trim() || []))
 
-/** Parses to null if no variable of `schema` is set. Otherwise every required one must be. */
+/** Parses to null if none of `names` is set. Otherwise every required variable must be. */
 export function createOptionalGroupSchema<Schema extends z.ZodObject>(
   schema: Schema,
+  names = Object.keys(schema.shape),
 ): z.ZodType<z.output<Schema> | null> {
-  const names = Object.keys(schema.shape)
   return z.preprocess(
     (variables: object) => (names.some((name) => name in variables) ? variables : null),
     schema.nullable(),

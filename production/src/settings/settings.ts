@@ -1,5 +1,6 @@
 import type { z } from 'zod'
 import { aiSettingsSchema } from '../services/ai'
+import { appStoreSettingsSchema, googlePlaySettingsSchema } from '../services/billing'
 import { mailSettingsSchema } from '../services/mail'
 import { mediaSettingsSchema } from '../services/media'
 import { monitoringSettingsSchema } from '../services/monitoring'
@@ -22,6 +23,8 @@ const SETTING_GROUPS = {
   push: pushSettingsSchema,
   appleSignIn: appleSignInSettingsSchema,
   googleSignIn: googleSignInSettingsSchema,
+  appStore: appStoreSettingsSchema,
+  googlePlay: googlePlaySettingsSchema,
   iosLinks: iosLinkSettingsSchema,
   androidLinks: androidLinkSettingsSchema,
   monitoring: monitoringSettingsSchema,

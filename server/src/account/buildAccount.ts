@@ -17,6 +17,7 @@ export function buildAccount(
     email: user.email,
     plan,
     planExpiresAt: user.planExpiresAt,
+    subscription: isPlanExpired ? null : user.subscription,
     limits: config.planLimits[plan],
     questionsToday: isQuotaReset ? 0 : user.questionsToday,
     questionsResetAt: isQuotaReset ? null : user.questionsResetAt,

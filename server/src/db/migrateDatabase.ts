@@ -7,6 +7,7 @@ import { up as migrateRecall } from './migrations/003_recall'
 import { up as migrateReminders } from './migrations/004_reminders'
 import { up as migrateConsentAndReports } from './migrations/005_consent_and_reports'
 import { up as migrateIdentitiesAndDeletion } from './migrations/006_identities_and_deletion'
+import { up as migrateSubscriptions } from './migrations/007_subscriptions'
 import { up as migratePhotoText } from './migrations/008_photo_text'
 
 const MIGRATIONS = {
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '004_reminders': { up: migrateReminders },
   '005_consent_and_reports': { up: migrateConsentAndReports },
   '006_identities_and_deletion': { up: migrateIdentitiesAndDeletion },
+  '007_subscriptions': { up: migrateSubscriptions },
   '008_photo_text': { up: migratePhotoText },
 }
 

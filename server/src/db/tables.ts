@@ -2,16 +2,19 @@ import type { Language, Plan } from '@memory-companion/domain/account'
 import type { AiConsent } from '@memory-companion/domain/aiConsent'
 import type { Collection } from '@memory-companion/domain/collection'
 import type { Memory } from '@memory-companion/domain/memory'
+import type { Subscription } from '@memory-companion/domain/subscription'
 import type { Generated, JSONColumnType } from 'kysely'
 import type { AccountTables } from '../account/tables'
 import type { AskTables } from '../ask/tables'
 import type { AuthTables } from '../auth/tables'
+import type { BillingTables } from '../billing/tables'
 import type { ReminderTables } from '../reminders/tables'
 import type { SearchTables } from '../search/tables'
 
 export type Tables = CoreTables &
   AccountTables &
   AuthTables &
+  BillingTables &
   SearchTables &
   AskTables &
   ReminderTables
@@ -37,6 +40,7 @@ interface UsersTable {
   createdAt: string
   plan: Generated<Plan>
   planExpiresAt: string | null
+  subscription: Subscription | null
   questionsToday: Generated<number>
   questionsDay: string | null
   questionsResetAt: string | null

@@ -1,4 +1,5 @@
 import { featuresSchema } from '@memory-companion/domain/features'
+import { describeBilling } from '../billing/describeBilling'
 import type { Services } from '../services'
 import type { Api } from './api'
 
@@ -11,5 +12,6 @@ export function registerFeaturesRoute(api: Api, services: Services): void {
   api.get('/features', { schema }, () => ({
     appleSignIn: appleIdentity !== null,
     googleSignIn: googleIdentity && { webClientId: googleIdentity.webClientId },
+    billing: describeBilling(services),
   }))
 }

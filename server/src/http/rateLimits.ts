@@ -10,6 +10,8 @@ export const DEFAULT_RATE_LIMITS = {
   signInMailsPerIp: { maxRequests: 100, windowSeconds: 3600 },
   signInAttemptsPerIp: { maxRequests: 300, windowSeconds: 3600 },
   tokenRequestsPerIp: { maxRequests: 600, windowSeconds: 60 },
+  receiptsPerUser: { maxRequests: 120, windowSeconds: 3600 },
+  storeNotificationsPerIp: { maxRequests: 600, windowSeconds: 60 },
 } satisfies Record<string, RateLimit>
 
 export type RateLimits = Record<keyof typeof DEFAULT_RATE_LIMITS, RateLimit>

@@ -1,6 +1,7 @@
 import { revokeAppleTokens } from '../account/appleRevocations'
 import { purgeDeletedAccounts } from '../account/purgeDeletedAccounts'
 import { deleteExpiredAuthRows } from '../auth/deleteExpiredAuthRows'
+import { refreshDueSubscriptions } from '../billing/refreshDueSubscriptions'
 import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
 import { backfillSkippedMemories } from '../organize/backfillSkippedMemories'
 import { ORGANIZE_TASK, sweepOrganizeJobs } from '../organize/organizeQueue'
@@ -37,6 +38,7 @@ export const PERIODIC_TASKS: PeriodicTask[] = [
   { name: 'backfillSkippedMemories', intervalMs: 5000, run: backfillSkippedMemories },
   { name: 'pushDueReminders', intervalMs: 5000, run: pushDueReminders },
   { name: 'checkPushReceipts', intervalMs: 60_000, run: checkPushReceipts },
+  { name: 'refreshDueSubscriptions', intervalMs: 5000, run: refreshDueSubscriptions },
   { name: 'purgeDeletedMemories', intervalMs: 60_000, run: purgeDeletedMemories },
   { name: 'deleteFailedJobs', intervalMs: 3_600_000, run: deleteFailedJobs },
   { name: 'deleteExpiredAuthRows', intervalMs: 3_600_000, run: deleteExpiredAuthRows },

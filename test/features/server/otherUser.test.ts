@@ -29,6 +29,7 @@ const ROUTES_WITHOUT_IDS = [
   'POST /v1/auth/identity',
   'POST /v1/auth/refresh',
   'POST /v1/auth/sign-out',
+  'POST /v1/billing/notifications/{store}',
   'POST /v1/account/export-link',
 ]
 
@@ -78,6 +79,10 @@ const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
     await deletedUser.saveMemory({ id: memoryId, photo: {} })
     const { status } = await deletedUser.request('DELETE', `/v1/account?userId=${owner.id}`)
     expect(status).toBe(204)
+  },
+  'POST /v1/billing/receipts': async ({ otherUser, ownerReceipt }) => {
+    const { body } = await otherUser.request('POST', '/v1/billing/receipts', ownerReceipt)
+    expect(body).toMatchObject({ code: 'purchase_already_claimed' })
   },
   'POST /v1/search': async ({ otherUser, collectionId }) => {
     for (const request of [{ query: 'padlock' }, { query: '', collectionId }]) {
@@ -129,6 +134,11 @@ async function createScenario(harness: Harness) {
   const reminder = buildCapture({ title: 'Change the confidential code', memoryId })
   const rejectedMutation = buildMutation('memory.unknown', {})
   await pushBatch(owner, [buildMutation('reminder.create', reminder), rejectedMutation])
+  const ownerReceipt = {
+    store: 'appStore',
+    receipt: harness.store.createPurchase('plus_monthly', owner.id),
+  }
+  await owner.request('POST', '/v1/billing/receipts', ownerReceipt)
   await harness.runUntilIdle()
   const { body } = await owner.request('POST', '/v1/ask', { text: 'What is the shed padlock?' })
   return {
@@ -140,6 +150,7 @@ async function createScenario(harness: Harness) {
     questionId: questionSchema.parse(body).id,
     reminderId: reminder.id,
     rejectedMutationId: rejectedMutation.id,
+    ownerReceipt,
     ownerPage: await pullPage(owner),
   }
 }

@@ -1,0 +1,88 @@
+import { AppError } from '@memory-companion/domain/appError'
+import type { Database } from '../db/connectDatabase'
+import { withUserWrite, type UserWriteServices } from '../sync/userWrite'
+import type { PurchaseKey, SubscriptionRow } from './tables'
+import { updatePlan } from './updatePlan'
+
+export function findSubscription(
+  db: Database,
+  { store, purchaseId }: PurchaseKey,
+): Promise<SubscriptionRow | undefined> {
+  return db
+    .selectFrom('subscriptions')
+    .selectAll()
+    .where((eb) => eb.and({ store, purchaseId }))
+    .executeTakeFirst()
+}
+
+/** Has no effect if the stored row is newer, is replaced, or belongs to another user. */
+export function upsertSubscription(
+  services: UserWriteServices,
+  row: SubscriptionRow,
+): Promise<void> {
+  return writeAndUpdatePlan(services, row.userId, (tx) =>
+    tx
+      .insertInto('subscriptions')
+      .values(row)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['store', 'purchaseId'])
+          .doUpdateSet(row)
+          .where('subscriptions.userId', '=', row.userId)
+          .where('subscriptions.fetchedAt', '<=', row.fetchedAt)
+          .where('subscriptions.status', '!=', 'replaced'),
+      )
+      .execute(),
+  )
+}
+
+/** Takes the purchase from any owner but `row.userId`, unless their row is newer or replaced. */
+export async function removePreviousOwner(
+  services: UserWriteServices,
+  row: SubscriptionRow,
+): Promise<void> {
+  const storedRow = await findSubscription(services.db, row)
+  if (!storedRow || storedRow.userId === row.userId) return
+  const { store, purchaseId, userId } = storedRow
+
+  function deleteRow(db: Database): Promise<unknown> {
+    return db
+      .deleteFrom('subscriptions')
+      .where((eb) => eb.and({ store, purchaseId, userId }))
+      .where('fetchedAt', '<=', row.fetchedAt)
+      .where('status', '!=', 'replaced')
+      .execute()
+  }
+
+  // A deleted account that awaits its purge has no plan to update.
+  if (await isActiveUser(services.db, userId)) await writeAndUpdatePlan(services, userId, deleteRow)
+  else await deleteRow(services.db)
+}
+
+export async function isActiveUser(db: Database, userId: string): Promise<boolean> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst()
+  return user !== undefined
+}
+
+/** Has no effect if the account has been deleted meanwhile. */
+async function writeAndUpdatePlan(
+  services: UserWriteServices,
+  userId: string,
+  writeRows: (tx: Database) => Promise<unknown>,
+): Promise<void> {
+  try {
+    await withUserWrite(services, userId, async (write) => {
+      await writeRows(write.tx)
+      await updatePlan(write)
+    })
+  } catch (error) {
+    const isAccountDeleted =
+      error instanceof AppError && ['account_deleted', 'unauthorized'].includes(error.code)
+    if (!isAccountDeleted) throw error
+  }
+}
