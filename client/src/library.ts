@@ -4,6 +4,7 @@ import type { MemoryEdit } from '@memory-companion/domain/editMemory'
 import type { ExportLink } from '@memory-companion/domain/exportLink'
 import type { Memory, MemoryKind } from '@memory-companion/domain/memory'
 import type { PhotoVariant } from '@memory-companion/domain/photo'
+import type { ReceiptSubmission } from '@memory-companion/domain/subscription'
 import type { LibraryAlerts } from './alerts/alertScheduler'
 import type { createAsk } from './ask/createAsk'
 import type { ChangeListener } from './changeTopic'
@@ -89,6 +90,10 @@ export interface LibraryDrafts {
   attachPhoto(id: string, photo: PreparedPhoto): Promise<void>
   removePhoto(id: string): Promise<void>
   deleteDraft(id: string): Promise<void>
+  /** Saves the drafts that the memory limit rejected, while there is room. Returns their number. */
+  saveHeldDrafts(): Promise<number>
+  /** Excludes a draft that is being edited from `saveHeldDrafts`. Returns the unlock function. */
+  lockDraft(id: string): () => void
 }
 
 export interface LibraryPhotos {
@@ -121,6 +126,8 @@ export interface LibraryAccount {
   /** Returns null before the first pull. */
   getAccount(): Promise<Account | null>
   updateAccount(update: AccountUpdate): Promise<void>
+  /** Needs the network. Resolves once the server has granted the paid plan. */
+  submitReceipt(submission: ReceiptSubmission): Promise<void>
   /** Sends the pending changes and photos, and then requests a link to the archive. */
   prepareExport(): Promise<PreparedExport>
 }

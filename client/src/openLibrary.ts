@@ -3,6 +3,7 @@ import { selectAccount } from './account/selectAccount'
 import { createAlertScheduler } from './alerts/alertScheduler'
 import type { ApiClient } from './api/apiClient'
 import { createAsk } from './ask/createAsk'
+import { submitReceipt } from './billing/submitReceipt'
 import type { ChangeTopic } from './changeTopic'
 import { createCollections } from './collections/createCollections'
 import { createLocalDatabase } from './db/localDatabase'
@@ -104,6 +105,7 @@ async function createLibrary(
       account: {
         getAccount: () => db.runRead(selectAccount),
         updateAccount: (update) => commitMutation(context, 'account.update', update),
+        submitReceipt: (submission) => submitReceipt(context, submission),
         prepareExport: () => prepareExport(api, sync),
       },
       sync,

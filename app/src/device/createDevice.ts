@@ -1,3 +1,4 @@
+import type { Purchases } from '@memory-companion/client/billing/purchases'
 import type { Platform } from '@memory-companion/client/platform'
 import { systemClock } from '@memory-companion/domain/clock'
 import { randomUUID } from 'expo-crypto'
@@ -8,11 +9,14 @@ import { getApiUrl } from './getApiUrl'
 import { getLanguage, getTimeZone } from './locale'
 import { networkMonitor } from './networkMonitor'
 import { notifier } from './notifier'
+import { createPurchases } from './purchases'
 import { secretStore } from './secretStore'
 
 /** The host services that an entry point passes to `startApp`. */
 export interface Device {
   platform: Platform
+  /** Absent in a browser. */
+  purchases?: Purchases
   /** Absent if error reporting is not configured. */
   monitoring?: Monitoring
 }
@@ -34,5 +38,6 @@ export function createDevice(): Device {
       getLanguage,
       reportError: (error) => console.error(error),
     },
+    purchases: createPurchases(),
   }
 }

@@ -28,6 +28,13 @@ export const errorMessages = defineMessages({
     rate_limited: 'Too many attempts. Please wait a little and try again.',
     service_unavailable: 'The server isn’t available right now. Please try again shortly.',
     network_unavailable: 'Can’t reach the server. Check your connection and try again.',
+    purchase_failed: 'The purchase didn’t go through. Please try again.',
+    store_unavailable: 'The store isn’t available right now. Please try again shortly.',
+    invalid_receipt:
+      'We couldn’t confirm this purchase with the store. Try Restore purchases later.',
+    subscription_inactive: 'This subscription isn’t active.',
+    purchase_already_claimed:
+      'This subscription belongs to another account. Sign in to that one to use it.',
     storage_full: 'This device is out of space. Free some up and try again.',
   },
   es: {
@@ -56,6 +63,13 @@ export const errorMessages = defineMessages({
     rate_limited: 'Demasiados intentos. Espera un poco y vuelve a probar.',
     service_unavailable: 'El servidor no está disponible. Inténtalo de nuevo en breve.',
     network_unavailable: 'No se puede conectar con el servidor. Comprueba tu conexión.',
+    purchase_failed: 'La compra no se ha realizado. Vuelve a probar.',
+    store_unavailable: 'La tienda no está disponible ahora. Vuelve a probar en un momento.',
+    invalid_receipt:
+      'No pudimos confirmar esta compra con la tienda. Prueba Restaurar compras más tarde.',
+    subscription_inactive: 'Esta suscripción no está activa.',
+    purchase_already_claimed:
+      'Esta suscripción pertenece a otra cuenta. Inicia sesión con ella para usarla.',
     storage_full: 'No queda espacio en este dispositivo. Libera un poco y vuelve a probar.',
   },
   de: {
@@ -84,6 +98,14 @@ export const errorMessages = defineMessages({
     rate_limited: 'Zu viele Versuche. Bitte warte kurz und versuche es erneut.',
     service_unavailable: 'Der Server ist gerade nicht verfügbar. Bitte versuche es gleich erneut.',
     network_unavailable: 'Der Server ist nicht erreichbar. Bitte prüfe deine Verbindung.',
+    purchase_failed: 'Der Kauf hat nicht geklappt. Bitte versuche es erneut.',
+    store_unavailable:
+      'Der Store ist gerade nicht erreichbar. Bitte versuche es gleich noch einmal.',
+    invalid_receipt:
+      'Der Store hat diesen Kauf nicht bestätigt. Versuche später „Käufe wiederherstellen“.',
+    subscription_inactive: 'Dieses Abo ist nicht aktiv.',
+    purchase_already_claimed:
+      'Dieses Abo gehört zu einem anderen Konto. Melde dich dort an, um es zu nutzen.',
     storage_full: 'Der Speicher dieses Geräts ist voll. Schaffe Platz und versuche es erneut.',
   },
   fr: {
@@ -112,6 +134,13 @@ export const errorMessages = defineMessages({
     rate_limited: 'Trop de tentatives. Patientez un peu et réessayez.',
     service_unavailable: 'Le serveur est indisponible. Réessayez dans un instant.',
     network_unavailable: 'Serveur injoignable. Vérifiez votre connexion et réessayez.',
+    purchase_failed: 'L’achat n’a pas abouti. Veuillez réessayer.',
+    store_unavailable: 'La boutique est indisponible pour le moment. Réessayez dans un instant.',
+    invalid_receipt:
+      'La boutique n’a pas confirmé cet achat. Essayez Restaurer les achats plus tard.',
+    subscription_inactive: 'Cet abonnement n’est pas actif.',
+    purchase_already_claimed:
+      'Cet abonnement appartient à un autre compte. Connectez-vous à celui-ci pour en profiter.',
     storage_full: 'Cet appareil n’a plus d’espace. Libérez-en et réessayez.',
   },
 })

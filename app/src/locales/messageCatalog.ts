@@ -9,6 +9,7 @@ import { errorMessages } from './errorMessages'
 import { homeMessages } from './homeMessages'
 import { memoryLabelMessages } from './memoryLabelMessages'
 import { memoryMessages } from './memoryMessages'
+import { planMessages } from './planMessages'
 import { recentlyDeletedMessages } from './recentlyDeletedMessages'
 import { reminderMessages } from './reminderMessages'
 import { searchMessages } from './searchMessages'
@@ -29,6 +30,7 @@ export const messageCatalog = {
   home: homeMessages,
   memory: memoryMessages,
   memoryLabel: memoryLabelMessages,
+  plan: planMessages,
   recentlyDeleted: recentlyDeletedMessages,
   reminder: reminderMessages,
   search: searchMessages,

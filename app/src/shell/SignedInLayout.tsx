@@ -1,6 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router'
 import { useState, type ReactElement } from 'react'
+import { StorefrontProvider } from '../billing/StorefrontProvider'
+import { useHeldDraftSaving } from '../billing/useHeldDraftSaving'
 import { LibraryContext, useClientState } from '../data/contexts'
 import { QueryProvider } from '../data/QueryProvider'
 import { useQueryInvalidation } from '../data/useQueryInvalidation'
@@ -21,7 +23,9 @@ export function SignedInLayout(): ReactElement {
   return (
     <LibraryContext key={library.userId} value={library}>
       <QueryProvider>
-        <SignedInStack />
+        <StorefrontProvider>
+          <SignedInStack />
+        </StorefrontProvider>
       </QueryProvider>
     </LibraryContext>
   )
@@ -37,6 +41,7 @@ function SignedInStack(): ReactElement {
   useQueryInvalidation()
   useForegroundSync()
   useAccountLanguage()
+  useHeldDraftSaving()
   useAiStateMonitoring()
   return (
     <BottomSheetModalProvider>

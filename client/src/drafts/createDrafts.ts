@@ -6,9 +6,11 @@ import { setDraftPhoto } from '../photos/draftPhotoQueries'
 import { deleteOrphanedReminders } from '../reminders/draftReminders'
 import type { CaptureQueue } from './captureQueue'
 import { deleteDraft, selectDraft, selectDrafts, upsertDraft } from './draftQueries'
+import { saveHeldDrafts } from './saveHeldDrafts'
 
 export function createDrafts(context: CoreContext, captureQueue: CaptureQueue): LibraryDrafts {
   const { db, platform } = context
+  const lockedIds = new Set<string>()
   const getTimestamp = (): string => platform.clock.now().toISOString()
 
   return {
@@ -41,6 +43,13 @@ export function createDrafts(context: CoreContext, captureQueue: CaptureQueue): 
         await deleteDraft(tx, id)
         await deleteOrphanedReminders(tx, context, [id])
       }),
+
+    saveHeldDrafts: () => saveHeldDrafts(context, captureQueue, lockedIds),
+
+    lockDraft(id) {
+      lockedIds.add(id)
+      return () => void lockedIds.delete(id)
+    },
   }
 }
 

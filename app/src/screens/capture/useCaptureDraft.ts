@@ -70,6 +70,7 @@ export function useCaptureDraft(initialCapture: InitialCapture): CaptureDraft {
     deleteDraftIfEmpty(drafts, draftId).catch(platform.reportError)
   })
   useEffect(() => () => handleUnmount(), [])
+  useEffect(() => drafts.lockDraft(draftId), [drafts, draftId])
 
   return {
     isStored: isStored && !storage.isError,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '../../ui/Screen'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { StackHeader } from '../../ui/StackHeader'
+import { PlanSection } from '../plan/PlanSection'
 import { GeneralSection } from './GeneralSection'
 import { PermissionsSection } from './PermissionsSection'
 import { SignOutSection } from './SignOutSection'
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
     <Screen avoidsKeyboard={false}>
       <StackHeader title={t('home.settings')} />
       <ScreenBody>
+        <PlanSection />
         <GeneralSection />
         <PermissionsSection />
         <SignOutSection />
