@@ -1,7 +1,6 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { findBestExcerpt } from '@memory-companion/recall/findBestExcerpt'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import History from 'lucide-react-native/icons/history'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,14 +8,11 @@ import { formatDay } from '../locales/formatDate'
 import { HighlightedText } from '../ui/HighlightedText'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
-import { createStyleHook, radii, spacing, useTheme } from '../ui/theme'
+import { createStyleHook, radii, spacing } from '../ui/theme'
 import { Touchable } from '../ui/Touchable'
 import { getMemoryTitle } from './getMemoryTitle'
-import { KIND_ICONS } from './kindIcons'
-import { MemoryPhoto } from './MemoryPhoto'
+import { MemoryThumbnail } from './MemoryThumbnail'
 import { openMemory } from './openMemory'
-
-const THUMBNAIL_SIZE = 48
 
 interface MemoryCardProps {
   memory: Memory
@@ -47,7 +43,7 @@ export function MemoryCard({ memory, query = '', variant }: MemoryCardProps): Re
       style={[styles.card, !isEarlier && styles.filled]}
       onPress={() => openMemory(memory.id)}
     >
-      <Thumbnail memory={memory} isEarlier={isEarlier} />
+      <MemoryThumbnail memory={memory} isEarlier={isEarlier} />
       <View style={styles.labels}>
         <HighlightedText
           text={collapseWhitespace(title)}
@@ -75,27 +71,6 @@ export function MemoryCard({ memory, query = '', variant }: MemoryCardProps): Re
   )
 }
 
-function Thumbnail({ memory, isEarlier }: { memory: Memory; isEarlier: boolean }): ReactElement {
-  const styles = useStyles()
-  const { tints } = useTheme()
-  if (isEarlier) {
-    return (
-      <View style={styles.thumbnail}>
-        <Icon icon={History} color="muted" />
-      </View>
-    )
-  }
-  return (
-    <View aria-hidden style={[styles.thumbnail, { backgroundColor: tints[memory.kind] }]}>
-      {memory.hasPhoto ? (
-        <MemoryPhoto memoryId={memory.id} variant="thumb" style={styles.thumbnail} />
-      ) : (
-        <Icon icon={KIND_ICONS[memory.kind]} />
-      )}
-    </View>
-  )
-}
-
 function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ')
 }
@@ -111,14 +86,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1,
   },
   filled: { backgroundColor: colors.surface },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.sm,
-  },
   labels: { flex: 1, paddingLeft: spacing.xs },
   title: { fontSize: 15, lineHeight: 20 },
 }))

@@ -12,6 +12,7 @@ import { getSignInHref } from '../screens/signIn/nextPath'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
 import { useAccountLanguage } from './useAccountLanguage'
 import { useForegroundSync } from './useForegroundSync'
+import { useRevertedChangeToasts } from './useRevertedChangeToasts'
 
 /** Places Home below a screen that a deep link opened. */
 export const signedInRouteSettings = { anchor: '(tabs)' }
@@ -39,6 +40,7 @@ function SignInRedirect(): ReactElement {
 
 function SignedInStack(): ReactElement {
   useQueryInvalidation()
+  useRevertedChangeToasts()
   useForegroundSync()
   useAccountLanguage()
   useHeldDraftSaving()

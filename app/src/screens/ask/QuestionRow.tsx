@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text'
 import { spacing, useTheme } from '../../ui/theme'
 import { getAnswerText } from './getAnswerText'
 import { QuestionBubble } from './QuestionBubble'
+import { ReportAnswerButton } from './ReportAnswerButton'
 
 /** An answer of more than about one line is set in smaller type. */
 const MAX_SHORT_ANSWER_LENGTH = 32
@@ -23,13 +24,17 @@ export function QuestionRow({ question }: { question: Question }): ReactElement 
   const hasSources = citedMemoryIds.length > 0
   return (
     <RowLayout questionText={text}>
-      <Text
-        selectable
-        variant={hasSources && answer.length <= MAX_SHORT_ANSWER_LENGTH ? 'quote' : 'quoteSmall'}
-        color={hasSources ? 'ink' : 'muted'}
-      >
-        {getAnswerText(question)}
-      </Text>
+      <View style={styles.answer}>
+        <Text
+          selectable
+          style={styles.answerText}
+          variant={hasSources && answer.length <= MAX_SHORT_ANSWER_LENGTH ? 'quote' : 'quoteSmall'}
+          color={hasSources ? 'ink' : 'muted'}
+        >
+          {getAnswerText(question)}
+        </Text>
+        {answerType !== 'redacted' && <ReportAnswerButton key={question.id} question={question} />}
+      </View>
       {citedMemoryIds.map((id, index) => (
         <SourceCard
           key={id}
@@ -90,6 +95,8 @@ function SourceCard({ memoryId, ...cardProps }: SourceCardProps): ReactElement |
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   question: { paddingLeft: spacing.xxl },
+  answer: { flexDirection: 'row', alignItems: 'flex-start' },
+  answerText: { flex: 1, alignSelf: 'center' },
   progress: {
     flexDirection: 'row',
     alignItems: 'center',
