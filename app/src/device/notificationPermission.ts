@@ -1,24 +1,10 @@
-import {
-  getPermissionsAsync,
-  requestPermissionsAsync,
-  type NotificationPermissionsStatus,
-} from 'expo-notifications'
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications'
+import { mapPermissionResponse, type PermissionState } from './permissionState'
 
-/** `undetermined`: a request shows the system's prompt. `denied`: only its settings can grant it. */
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined'
-
-export async function getNotificationPermission(): Promise<NotificationPermission> {
-  return mapStatus(await getPermissionsAsync())
+export async function getNotificationPermission(): Promise<PermissionState> {
+  return mapPermissionResponse(await getPermissionsAsync())
 }
 
-export async function requestNotificationPermission(): Promise<NotificationPermission> {
-  return mapStatus(await requestPermissionsAsync())
-}
-
-function mapStatus({
-  granted,
-  canAskAgain,
-}: NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted'
-  return canAskAgain ? 'undetermined' : 'denied'
+export async function requestNotificationPermission(): Promise<PermissionState> {
+  return mapPermissionResponse(await requestPermissionsAsync())
 }
