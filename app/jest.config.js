@@ -1,3 +1,6 @@
+const path = require('node:path')
+
+const CHRONO_DIRECTORY = path.dirname(require.resolve('chrono-node'))
 const SOURCE_PATTERN = '\\.[jt]sx?$'
 
 /** Packages that publish only ES modules to React Native, in addition to jest-expo's list. */
@@ -15,6 +18,8 @@ function createProject(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('/node_modules/', `/node_modules/(?!${ESM_PACKAGES.join('|')})`),
     ),
+    // Jest 29 cannot match this package's `exports` patterns. These are the files that they name.
+    moduleNameMapper: { '^chrono-node/(\\w+)$': `${CHRONO_DIRECTORY}/locales/$1/index.js` },
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   }
 }
