@@ -14,6 +14,7 @@ export type BillingFeature = z.infer<typeof billingFeatureSchema>
 
 /** The server's optional services. The defaults let an app read an older server's response. */
 export const featuresSchema = z.object({
+  push: z.boolean().default(false),
   appleSignIn: z.boolean().default(false),
   googleSignIn: z
     .object({ webClientId: z.string().describe('The audience that the app requests') })

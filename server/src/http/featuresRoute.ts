@@ -10,6 +10,7 @@ export function registerFeaturesRoute(api: Api, services: Services): void {
     response: { 200: featuresSchema },
   }
   api.get('/features', { schema }, () => ({
+    push: services.push !== null,
     appleSignIn: appleIdentity !== null,
     googleSignIn: googleIdentity && { webClientId: googleIdentity.webClientId },
     billing: describeBilling(services),
