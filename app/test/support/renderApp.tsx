@@ -12,7 +12,7 @@ import { setNetworkState } from './fakes/expoNetwork'
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../../src/routes')
 
-const DEFAULT_ACCOUNT: Account = {
+export const DEFAULT_ACCOUNT: Account = {
   id: '7b0d6f0e-3c55-4a52-9a3e-5d1f2c8e4b10',
   email: 'noor@example.com',
   plan: 'free',
@@ -36,6 +36,7 @@ interface RenderAppOptions {
   seed?: (library: Library) => Promise<unknown>
   /** The device is offline unless this is set. */
   api?: ApiScript
+  device?: Partial<Device>
 }
 
 const reportError = jest.fn()
@@ -51,7 +52,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { initialUrl = '/', signedIn = true, seed, api } = options
   const scriptedFetch = createScriptedFetch({ ...DEFAULT_ACCOUNT, ...options.account }, api ?? {})
   process.env.EXPO_PUBLIC_API_URL = 'http://localhost'
-  const device = createDevice()
+  const device = { ...createDevice(), ...options.device }
   device.platform.reportError = reportError
 
   if (signedIn) await signIn({ ...device.platform, fetch: scriptedFetch })

@@ -51,9 +51,9 @@ export function createPurchaseManager(
   }
 
   async function completeUnfinishedPurchases(): Promise<void> {
-    for (const purchase of await purchases.listUnfinishedPurchases()) {
-      await completePurchase(purchase)
-    }
+    const unfinishedPurchases = await purchases.listUnfinishedPurchases()
+    for (const purchase of unfinishedPurchases) await completePurchase(purchase)
+    if (unfinishedPurchases.length > 0) await library.sync.syncNow()
   }
 
   /** Throws the first rejection if none of `paidPurchases` grants the plan. */

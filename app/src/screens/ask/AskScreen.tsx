@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AiConsentNotice } from '../../aiConsent/AiConsentNotice'
+import { MoreQuestionsButton } from '../../billing/MoreQuestionsButton'
 import { EmptyState } from '../../ui/EmptyState'
 import { QueryFallback } from '../../ui/QueryFallback'
 import { Screen } from '../../ui/Screen'
@@ -44,6 +45,7 @@ export function AskScreen(): ReactElement {
       {renderHistory()}
       <ScreenFooter>
         {isLimitReached && <QuestionLimitNotice questionText={composer.text} />}
+        {isLimitReached && <MoreQuestionsButton />}
         <QuestionComposer {...composer} />
       </ScreenFooter>
     </Screen>
