@@ -20,7 +20,9 @@ export function createScriptedFetch(account: Account, script: ApiScript): typeof
     if (!handleRequest || signal?.aborted) throw new TypeError('Network request failed')
     try {
       const requestBody: unknown = typeof body === 'string' ? JSON.parse(body) : undefined
-      return new Response(JSON.stringify(await handleRequest(requestBody)))
+      const responseBody = await handleRequest(requestBody)
+      if (responseBody === undefined) return new Response(null, { status: 204 })
+      return new Response(JSON.stringify(responseBody))
     } catch (error) {
       return createErrorResponse(error)
     }
