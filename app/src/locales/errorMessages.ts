@@ -16,6 +16,11 @@ export const errorMessages = defineMessages({
     invalid_sign_in_code: 'That code or link is wrong or has expired.',
     sign_in_codes_locked: 'Too many wrong codes today. Use the link in the e-mail instead.',
     unauthorized: 'Please sign in again.',
+    invalid_identity_token: 'We couldn’t confirm that sign-in.',
+    identity_email_missing:
+      'That account has no confirmed e-mail address. Please sign in by e-mail.',
+    identity_provider_unavailable:
+      'That sign-in isn’t available right now. You can still use e-mail.',
     mail_unavailable: 'We couldn’t send the e-mail just now. Please try again in a moment.',
     memory_limit_reached: 'Your plan has no room for more memories.',
     question_limit_reached: 'Daily question limit reached',
@@ -51,6 +56,9 @@ export const errorMessages = defineMessages({
     invalid_sign_in_code: 'El código o el enlace es incorrecto o ha caducado.',
     sign_in_codes_locked: 'Demasiados códigos incorrectos hoy. Usa el enlace del correo.',
     unauthorized: 'Vuelve a iniciar sesión.',
+    invalid_identity_token: 'No pudimos confirmar el inicio de sesión.',
+    identity_email_missing: 'Esa cuenta no tiene un correo confirmado. Inicia sesión por correo.',
+    identity_provider_unavailable: 'Ese acceso no está disponible ahora. Puedes usar tu correo.',
     mail_unavailable: 'No pudimos enviar el correo. Inténtalo de nuevo en un momento.',
     memory_limit_reached: 'En tu plan no caben más recuerdos.',
     question_limit_reached: 'Límite diario de preguntas alcanzado',
@@ -86,6 +94,11 @@ export const errorMessages = defineMessages({
     invalid_sign_in_code: 'Der Code oder Link ist falsch oder abgelaufen.',
     sign_in_codes_locked: 'Heute zu viele falsche Codes. Nutze den Link in der E-Mail.',
     unauthorized: 'Bitte melde dich erneut an.',
+    invalid_identity_token: 'Wir konnten die Anmeldung nicht bestätigen.',
+    identity_email_missing:
+      'Dieses Konto hat keine bestätigte Adresse. Bitte melde dich per E-Mail an.',
+    identity_provider_unavailable:
+      'Diese Anmeldung ist gerade nicht möglich. Per E-Mail geht es weiterhin.',
     mail_unavailable: 'Wir konnten die E-Mail nicht senden. Bitte versuche es gleich erneut.',
     memory_limit_reached: 'In deinem Tarif ist kein Platz für weitere Einträge.',
     question_limit_reached: 'Tageslimit für Fragen erreicht',
@@ -122,6 +135,10 @@ export const errorMessages = defineMessages({
     invalid_sign_in_code: 'Ce code ou ce lien est incorrect ou a expiré.',
     sign_in_codes_locked: 'Trop de codes incorrects aujourd’hui. Utilisez le lien de l’e-mail.',
     unauthorized: 'Veuillez vous reconnecter.',
+    invalid_identity_token: 'Impossible de confirmer cette connexion.',
+    identity_email_missing: 'Ce compte n’a pas d’adresse confirmée. Connectez-vous par e-mail.',
+    identity_provider_unavailable:
+      'Cette connexion est indisponible. Vous pouvez utiliser votre e-mail.',
     mail_unavailable: 'Impossible d’envoyer l’e-mail. Réessayez dans un instant.',
     memory_limit_reached: 'Votre offre ne permet pas d’autres souvenirs.',
     question_limit_reached: 'Limite quotidienne de questions atteinte',

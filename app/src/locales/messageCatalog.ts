@@ -1,3 +1,4 @@
+import { accountDeletionMessages } from './accountDeletionMessages'
 import { aiConsentMessages } from './aiConsentMessages'
 import { answerReportMessages } from './answerReportMessages'
 import { askMessages } from './askMessages'
@@ -6,7 +7,9 @@ import { captureMessages } from './captureMessages'
 import { collectionMessages } from './collectionMessages'
 import { commonMessages } from './commonMessages'
 import { errorMessages } from './errorMessages'
+import { exportMessages } from './exportMessages'
 import { homeMessages } from './homeMessages'
+import { identityMessages } from './identityMessages'
 import { memoryLabelMessages } from './memoryLabelMessages'
 import { memoryMessages } from './memoryMessages'
 import { planMessages } from './planMessages'
@@ -19,6 +22,7 @@ import { signInMessages } from './signInMessages'
 
 /** Every string of the app, by key prefix and then by language. */
 export const messageCatalog = {
+  accountDeletion: accountDeletionMessages,
   aiConsent: aiConsentMessages,
   answerReport: answerReportMessages,
   ask: askMessages,
@@ -27,7 +31,9 @@ export const messageCatalog = {
   collections: collectionMessages,
   common: commonMessages,
   error: errorMessages,
+  export: exportMessages,
   home: homeMessages,
+  identity: identityMessages,
   memory: memoryMessages,
   memoryLabel: memoryLabelMessages,
   plan: planMessages,

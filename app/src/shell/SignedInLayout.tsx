@@ -35,7 +35,9 @@ export function SignedInLayout(): ReactElement {
 function SignInRedirect(): ReactElement {
   // The global href changes during the redirect, so only its first value is the destination.
   const [nextPath] = useState(useUnstableGlobalHref())
-  return <Redirect href={getSignInHref(nextPath)} />
+  // The next account starts at Home, not on a screen of the deleted one.
+  const { isAccountDeleted } = useClientState()
+  return <Redirect href={isAccountDeleted ? getSignInHref() : getSignInHref(nextPath)} />
 }
 
 function SignedInStack(): ReactElement {

@@ -6,6 +6,8 @@ import { Text } from './Text'
 import { radii, spacing, useTheme, type ColorName } from './theme'
 import { Touchable, type TouchableProps } from './Touchable'
 
+export const BUTTON_HEIGHT = 52
+
 const VARIANT_COLORS = {
   primary: { fill: 'accent', border: 'accent', content: 'onAccent' },
   secondary: { fill: 'softAccent', border: 'softAccent', content: 'accent' },
@@ -16,6 +18,8 @@ const VARIANT_COLORS = {
 interface ButtonProps extends TouchableProps {
   label: string
   icon?: LucideIcon
+  /** A graphic other than a Lucide icon, such as a logo. */
+  leading?: ReactElement
   variant?: keyof typeof VARIANT_COLORS
   isLoading?: boolean
 }
@@ -23,6 +27,7 @@ interface ButtonProps extends TouchableProps {
 export function Button({
   label,
   icon,
+  leading,
   variant = 'primary',
   isLoading = false,
   disabled,
@@ -40,6 +45,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isLoading && icon && <Icon icon={icon} color={content} />}
+      {!isLoading && leading}
       <Text variant="button" color={content} style={styles.label}>
         {label}
       </Text>
@@ -49,7 +55,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

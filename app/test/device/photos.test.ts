@@ -1,5 +1,5 @@
 import { Buffer } from 'node:buffer'
-import { File, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import sharp from 'sharp'
 import { pickPhoto, recoverPendingPhoto } from '../../src/device/photos'
 import { createPickerResult } from '../support/createPickerResult'
@@ -110,7 +110,10 @@ describe('output', () => {
   test('only the two variants remain in the cache directory', async () => {
     const photo = await pickFromGallery(await createImage(200, 100, '#00000000').png().toBuffer())
 
-    const cachedUris = Paths.cache.list().map((entry) => entry.uri)
+    const cachedUris = Paths.cache
+      .list()
+      .flatMap((entry) => (entry instanceof Directory ? entry.list() : entry))
+      .map((entry) => entry.uri)
     expect(cachedUris.sort()).toEqual([photo.fullUri, photo.thumbUri].sort())
   })
 

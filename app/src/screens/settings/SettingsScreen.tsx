@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '../../ui/Screen'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { StackHeader } from '../../ui/StackHeader'
+import { DataSection } from '../account/DataSection'
 import { PlanSection } from '../plan/PlanSection'
 import { GeneralSection } from './GeneralSection'
 import { PermissionsSection } from './PermissionsSection'
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
         <GeneralSection />
         <PermissionsSection />
         <SignOutSection />
+        <DataSection />
       </ScreenBody>
     </Screen>
   )

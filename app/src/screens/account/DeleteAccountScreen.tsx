@@ -1,0 +1,52 @@
+import LogOut from 'lucide-react-native/icons/log-out'
+import Trash from 'lucide-react-native/icons/trash-2'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useLibrary } from '../../data/contexts'
+import { Button } from '../../ui/Button'
+import { Card } from '../../ui/Card'
+import { ListRow } from '../../ui/ListRow'
+import { Screen } from '../../ui/Screen'
+import { ScreenBody } from '../../ui/ScreenBody'
+import { StackHeader } from '../../ui/StackHeader'
+import { Text } from '../../ui/Text'
+import { SettingsSection } from '../settings/SettingsSection'
+import { BillingNotice } from './BillingNotice'
+import { DeleteAccountDialog } from './DeleteAccountDialog'
+import { ExportRow } from './ExportRow'
+
+export function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation()
+  const { email } = useLibrary()
+  const [isConfirming, setIsConfirming] = useState(false)
+  return (
+    <Screen avoidsKeyboard={false}>
+      <StackHeader title={t('accountDeletion.title')} />
+      <ScreenBody>
+        <Text color="muted">{t('accountDeletion.signedInAs', { email })}</Text>
+        <Card>
+          <ListRow
+            icon={Trash}
+            label={t('accountDeletion.dataTitle')}
+            description={t('accountDeletion.dataMessage')}
+          />
+          <ListRow
+            icon={LogOut}
+            label={t('accountDeletion.devicesTitle')}
+            description={t('accountDeletion.devicesMessage')}
+          />
+        </Card>
+        <BillingNotice />
+        <SettingsSection title={t('accountDeletion.exportFirst')}>
+          <ExportRow />
+        </SettingsSection>
+        <Button
+          variant="danger"
+          label={t('accountDeletion.submit')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </ScreenBody>
+      {isConfirming && <DeleteAccountDialog onClose={() => setIsConfirming(false)} />}
+    </Screen>
+  )
+}
