@@ -8,6 +8,7 @@ import { QueryProvider } from '../data/QueryProvider'
 import { i18n } from '../locales/i18n'
 import { useTheme } from '../ui/theme'
 import { ToastHost } from '../ui/toast'
+import { useWidgetLanguage } from '../widgets/useWidgetLanguage'
 import { ClientProvider } from './ClientProvider'
 import { DocumentMetadata } from './DocumentMetadata'
 
@@ -23,6 +24,7 @@ export function RootLayout(): ReactElement {
   useEffect(() => {
     void i18n.changeLanguage(platform.getLanguage())
   }, [platform])
+  useWidgetLanguage()
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>

@@ -3,8 +3,10 @@ import { createClient } from '@memory-companion/client/createClient'
 import type { Library } from '@memory-companion/client/library'
 import type { Platform } from '@memory-companion/client/platform'
 import { DEFAULT_PLAN_LIMITS, type Account } from '@memory-companion/domain/account'
+import * as ExpoLinking from 'expo-linking'
 import { act, renderRouter, screen } from 'expo-router/testing-library'
 import type { PropsWithChildren } from 'react'
+import { Linking } from 'react-native'
 import { DeviceContext } from '../../src/data/contexts'
 import { createDevice, type Device } from '../../src/device/createDevice'
 import { createScriptedFetch, type ApiScript } from './createScriptedFetch'
@@ -28,7 +30,7 @@ export const DEFAULT_ACCOUNT: Account = {
 }
 
 interface RenderAppOptions {
-  /** A path, without the scheme. */
+  /** A path, or the full URL with which the operating system launches the app. */
   initialUrl?: string
   signedIn?: boolean
   account?: Partial<Account>
@@ -98,7 +100,14 @@ async function openApp(device: Device, initialUrl: string) {
   function DeviceProvider({ children }: PropsWithChildren) {
     return <DeviceContext value={device}>{children}</DeviceContext>
   }
-  renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: DeviceProvider })
+  const launchUrl = initialUrl.startsWith('/') ? null : initialUrl
+  jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValue(launchUrl)
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(launchUrl)
+  renderRouter(ROUTES_DIRECTORY, {
+    // With null, the router reads the launch URL from the operating system.
+    initialUrl: launchUrl ? null : initialUrl,
+    wrapper: DeviceProvider,
+  })
   await flushPromises()
 }
 
