@@ -17,7 +17,6 @@ export const askMessages = defineMessages({
     latest: 'Latest',
     earlier: 'Earlier',
     limitMessage: 'You can ask again after midnight. Search has no limit.',
-    searchInstead: 'Search instead',
   },
   es: {
     title: 'Preguntar',
@@ -35,7 +34,6 @@ export const askMessages = defineMessages({
     latest: 'Más reciente',
     earlier: 'Anterior',
     limitMessage: 'Podrás volver a preguntar a medianoche. Buscar no tiene límite.',
-    searchInstead: 'Usar la búsqueda',
   },
   de: {
     title: 'Fragen',
@@ -53,7 +51,6 @@ export const askMessages = defineMessages({
     latest: 'Aktuell',
     earlier: 'Früher',
     limitMessage: 'Nach Mitternacht kannst du wieder fragen. Die Suche hat kein Limit.',
-    searchInstead: 'Stattdessen suchen',
   },
   fr: {
     title: 'Demander',
@@ -71,6 +68,5 @@ export const askMessages = defineMessages({
     latest: 'Le plus récent',
     earlier: 'Avant',
     limitMessage: 'Vous pourrez redemander après minuit. La recherche est illimitée.',
-    searchInstead: 'Utiliser la recherche',
   },
 })

@@ -8,7 +8,7 @@ export const signInMessages = defineMessages({
     examplePlace: 'Parked by the lift on level 3',
     exampleQuestion: 'Where are the passports?',
     sessionExpired:
-      'Please sign in again. Anything that hasn’t synced is kept on this device, and will sync when you use the same address.',
+      'Anything that hasn’t synced is kept on this device, and will sync when you use the same address.',
     email: 'E-mail',
     emailPlaceholder: 'you@example.com',
     sendLink: 'Send the link',
@@ -37,7 +37,7 @@ export const signInMessages = defineMessages({
     examplePlace: 'Coche en la planta 3, fila F',
     exampleQuestion: '¿Dónde están los pasaportes?',
     sessionExpired:
-      'Vuelve a iniciar sesión. Lo que no se haya sincronizado sigue en este dispositivo y se sincronizará si usas la misma dirección.',
+      'Lo que no se haya sincronizado sigue en este dispositivo y se sincronizará si usas la misma dirección.',
     email: 'Correo electrónico',
     emailPlaceholder: 'tu@example.com',
     sendLink: 'Enviar el enlace',
@@ -66,7 +66,7 @@ export const signInMessages = defineMessages({
     examplePlace: 'Geparkt auf Ebene 3, Reihe F',
     exampleQuestion: 'Wo sind die Pässe?',
     sessionExpired:
-      'Bitte melde dich erneut an. Was noch nicht synchronisiert ist, bleibt auf diesem Gerät und wird übertragen, wenn du dieselbe Adresse verwendest.',
+      'Was noch nicht synchronisiert ist, bleibt auf diesem Gerät und wird übertragen, wenn du dieselbe Adresse verwendest.',
     email: 'E-Mail',
     emailPlaceholder: 'du@example.com',
     sendLink: 'Link senden',
@@ -95,7 +95,7 @@ export const signInMessages = defineMessages({
     examplePlace: 'Garé au niveau 3, allée F',
     exampleQuestion: 'Où sont les passeports ?',
     sessionExpired:
-      'Veuillez vous reconnecter. Ce qui n’est pas synchronisé reste sur cet appareil et le sera si vous utilisez la même adresse.',
+      'Ce qui n’est pas synchronisé reste sur cet appareil et le sera si vous utilisez la même adresse.',
     email: 'E-mail',
     emailPlaceholder: 'vous@example.com',
     sendLink: 'Envoyer le lien',

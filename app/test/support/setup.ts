@@ -24,12 +24,23 @@ jest.mock('react-native-compressor', () => jest.requireActual<object>('./fakes/c
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),
 )
-jest.mock('react-native-reanimated', () =>
-  jest.requireActual<object>('react-native-reanimated/mock'),
-)
+jest.mock('react-native-reanimated', () => jest.requireMock<object>('react-native-reanimated/mock'))
+// Adds what the bottom sheet needs. expo-router's testing library also loads the mock by this path.
+jest.mock('react-native-reanimated/mock', () => {
+  const reanimated = jest.requireActual<{ useSharedValue: unknown }>('react-native-reanimated/mock')
+  return { ...reanimated, makeMutable: reanimated.useSharedValue, useReducedMotion: () => false }
+})
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 )
+
+// Without a layout and animations the sheet never closes, and the package's own mock has no state.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/components/bottomSheet', () =>
+  jest.requireActual<object>('./fakes/bottomSheet'),
+)
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/components/bottomSheetScrollable', () => ({
+  BottomSheetScrollView: jest.requireActual<{ ScrollView: unknown }>('react-native').ScrollView,
+}))
 
 // On Android these throw at import without their TurboModule.
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}))

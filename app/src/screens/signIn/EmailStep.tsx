@@ -1,17 +1,17 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { ZodError } from 'zod'
 import { useClientState } from '../../data/contexts'
 import { getErrorMessage } from '../../locales/getErrorMessage'
 import { Button } from '../../ui/Button'
-import { Icon } from '../../ui/Icon'
+import { Notice } from '../../ui/Notice'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { ScreenFooter } from '../../ui/ScreenFooter'
 import { Text } from '../../ui/Text'
 import { TextField } from '../../ui/TextField'
-import { createStyleHook, radii, spacing } from '../../ui/theme'
+import { spacing } from '../../ui/theme'
 import { useSendSignInMail } from './useSendSignInMail'
 import { Welcome } from './Welcome'
 
@@ -29,7 +29,6 @@ export function EmailStep({
   onSent,
 }: EmailStepProps): ReactElement {
   const { t } = useTranslation()
-  const styles = useStyles()
   const { isSessionExpired } = useClientState()
   const mailRequest = useSendSignInMail(nextPath)
   const canRetry = mailRequest.isError && !(mailRequest.error instanceof ZodError)
@@ -48,10 +47,12 @@ export function EmailStep({
       <ScreenBody>
         {isSessionExpired && (
           <View role="status" style={styles.notice}>
-            <Icon icon={ShieldCheck} />
-            <Text variant="label" style={styles.noticeText}>
-              {t('signIn.sessionExpired')}
-            </Text>
+            <Notice
+              variant="warning"
+              icon={ShieldCheck}
+              title={t('error.unauthorized')}
+              message={t('signIn.sessionExpired')}
+            />
           </View>
         )}
         <Welcome />
@@ -84,16 +85,8 @@ export function EmailStep({
   )
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  notice: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    marginTop: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.md,
-    backgroundColor: colors.notice,
-  },
-  noticeText: { flex: 1 },
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.md },
   button: { marginVertical: spacing.xs },
   hint: { textAlign: 'center' },
-}))
+})
