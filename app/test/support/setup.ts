@@ -8,7 +8,13 @@ import { resetSecureStore } from './fakes/expoSecureStore'
 import { resetSqlite } from './fakes/expoSqlite'
 
 // Third-party native modules only. jest-expo itself supplies an in-memory expo-file-system.
-jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'))
+jest.mock('@react-native-google-signin/google-signin', () =>
+  jest.requireActual<object>('./fakes/googleSignIn'),
+)
+jest.mock('expo-apple-authentication', () =>
+  jest.requireActual<object>('./fakes/expoAppleAuthentication'),
+)
+jest.mock('expo-crypto', () => jest.requireActual<object>('./fakes/expoCrypto'))
 jest.mock('expo-image-manipulator', () =>
   jest.requireActual<object>('./fakes/expoImageManipulator'),
 )

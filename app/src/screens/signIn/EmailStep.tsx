@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -5,13 +6,17 @@ import { StyleSheet, View } from 'react-native'
 import { ZodError } from 'zod'
 import { useClientState } from '../../data/contexts'
 import { getErrorMessage } from '../../locales/getErrorMessage'
-import { Button } from '../../ui/Button'
+import { Button, BUTTON_HEIGHT } from '../../ui/Button'
 import { Notice } from '../../ui/Notice'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { ScreenFooter } from '../../ui/ScreenFooter'
 import { Text } from '../../ui/Text'
 import { TextField } from '../../ui/TextField'
 import { spacing } from '../../ui/theme'
+import { DELETE_ACCOUNT_PATH } from '../account/deleteAccountPath'
+import { DeletionIntroduction } from '../account/DeletionIntroduction'
+import { IdentityButtons } from './IdentityButtons'
+import { useIdentitySheets } from './useIdentitySheets'
 import { useSendSignInMail } from './useSendSignInMail'
 import { Welcome } from './Welcome'
 
@@ -29,12 +34,18 @@ export function EmailStep({
   onSent,
 }: EmailStepProps): ReactElement {
   const { t } = useTranslation()
-  const { isSessionExpired } = useClientState()
+  const { isSessionExpired, isAccountDeleted } = useClientState()
+  const identitySheets = useIdentitySheets()
   const mailRequest = useSendSignInMail(nextPath)
   const canRetry = mailRequest.isError && !(mailRequest.error instanceof ZodError)
 
   function sendMail(): void {
     if (!mailRequest.isPending) mailRequest.mutate(email, { onSuccess: onSent })
+  }
+
+  function handleIdentityMailSent(identityEmail: string): void {
+    onChangeEmail(identityEmail)
+    onSent()
   }
 
   function handleChangeText(text: string): void {
@@ -55,7 +66,19 @@ export function EmailStep({
             />
           </View>
         )}
-        <Welcome />
+        {isAccountDeleted && (
+          <View role="status" style={styles.notice}>
+            <Notice icon={CircleCheck} title={t('accountDeletion.deleted')} />
+          </View>
+        )}
+        {nextPath === DELETE_ACCOUNT_PATH ? (
+          <DeletionIntroduction />
+        ) : (
+          <Welcome reservedHeight={identitySheets.length * (BUTTON_HEIGHT + spacing.xl)} />
+        )}
+        {identitySheets.length > 0 && (
+          <IdentityButtons sheets={identitySheets} onMailSent={handleIdentityMailSent} />
+        )}
       </ScreenBody>
       <ScreenFooter>
         <TextField

@@ -10,7 +10,8 @@ import { WelcomeIllustration } from './WelcomeIllustration'
 /** In a shorter window, the illustration would push the headline out of view. */
 const ILLUSTRATION_MIN_WINDOW_HEIGHT = 720
 
-export function Welcome(): ReactElement {
+/** `reservedHeight` is the height of optional controls that share the window. */
+export function Welcome({ reservedHeight }: { reservedHeight: number }): ReactElement {
   const { t } = useTranslation()
   const { height, fontScale } = useWindowDimensions()
   return (
@@ -19,7 +20,9 @@ export function Welcome(): ReactElement {
         <Icon icon={Sparkles} color="accent" />
         <Text variant="title">{t('common.appName')}</Text>
       </View>
-      {height / fontScale >= ILLUSTRATION_MIN_WINDOW_HEIGHT && <WelcomeIllustration />}
+      {(height - reservedHeight) / fontScale >= ILLUSTRATION_MIN_WINDOW_HEIGHT && (
+        <WelcomeIllustration />
+      )}
       <View style={styles.message}>
         <Text role="heading" variant="display" style={styles.centered}>
           {t('signIn.headline')}
