@@ -19,6 +19,10 @@ jest.mock('expo-image-manipulator', () =>
   jest.requireActual<object>('./fakes/expoImageManipulator'),
 )
 jest.mock('expo-image-picker', () => jest.requireActual<object>('./fakes/expoImagePicker'))
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
+}))
 jest.mock('expo-location', () => jest.requireActual<object>('./fakes/expoLocation'))
 jest.mock('expo-network', () => jest.requireActual<object>('./fakes/expoNetwork'))
 jest.mock('expo-notifications', () => jest.requireActual<object>('./fakes/expoNotifications'))
