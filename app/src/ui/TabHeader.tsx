@@ -3,10 +3,16 @@ import { StyleSheet, View } from 'react-native'
 import { Text } from './Text'
 import { spacing } from './theme'
 
+interface TabHeaderProps extends PropsWithChildren {
+  title: string
+  /** Wraps a title of several words, instead of the actions. */
+  wrapsTitle?: boolean
+}
+
 /** The large title of a tab screen. `children` are its actions, which wrap if space is short. */
-export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+export function TabHeader({ title, wrapsTitle = false, children }: TabHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, wrapsTitle && styles.singleRow]}>
       <Text role="heading" variant="display" style={styles.title}>
         {title}
       </Text>
@@ -24,6 +30,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  singleRow: { flexWrap: 'nowrap' },
   title: { flexGrow: 1, flexShrink: 1, paddingTop: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.sm },
 })

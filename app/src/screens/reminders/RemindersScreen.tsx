@@ -24,7 +24,7 @@ export function RemindersScreen(): ReactElement {
   const [filter, setFilter] = useState<'open' | 'done'>('open')
   return (
     <Screen hasTabBar avoidsKeyboard={false}>
-      <TabHeader title={t('reminder.title')}>
+      <TabHeader wrapsTitle title={t('reminder.title')}>
         <IconButton icon={Plus} label={t('reminder.create')} onPress={openNewReminder} />
       </TabHeader>
       <View style={styles.filter}>
