@@ -60,7 +60,7 @@ export const searchMessages = defineMessages({
     firstResults: 'Primeros {{resultCount, number}} recuerdos',
   },
   de: {
-    placeholder: 'Wörter, Namen, Orte, Tags …',
+    placeholder: 'Wörter, Namen, Orte …',
     clear: 'Suche leeren',
     date: 'Datum',
     anyKind: 'Alle Arten',

@@ -111,5 +111,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.line,
   },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }))

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   },
   side: { flex: 1, minWidth: MIN_TOUCH_SIZE },
   trailing: { alignItems: 'flex-end' },
-  title: { flexShrink: 1, textAlign: 'center' },
+  title: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 })

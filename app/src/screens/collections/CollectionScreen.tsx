@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useLibrary } from '../../data/contexts'
 import { useCollections } from '../../data/libraryQueries'
 import { useMemoryPages } from '../../data/useMemoryPages'
@@ -16,6 +17,7 @@ import { QueryFallback } from '../../ui/QueryFallback'
 import { Screen } from '../../ui/Screen'
 import { ScreenFooter } from '../../ui/ScreenFooter'
 import { StackHeader } from '../../ui/StackHeader'
+import { MAX_CONTENT_WIDTH } from '../../ui/theme'
 import { showToast } from '../../ui/toast'
 import { CollectionActions } from './CollectionActions'
 import { CollectionFallback } from './CollectionFallback'
@@ -62,9 +64,14 @@ export function CollectionScreen(): ReactElement {
           variant="secondary"
           icon={Plus}
           label={t('collections.addMemories')}
+          style={styles.addButton}
           onPress={() => router.navigate(`/collection/${collectionId}/add`)}
         />
       </ScreenFooter>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  addButton: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+})
