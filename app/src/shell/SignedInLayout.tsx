@@ -18,8 +18,14 @@ import { useRevertedChangeToasts } from './useRevertedChangeToasts'
 export const signedInRouteSettings = { anchor: '(tabs)' }
 
 export function SignedInLayout(): ReactElement {
-  const { library } = useClientState()
-  if (!library) return <SignInRedirect />
+  const { library, isSessionExpired, isAccountDeleted } = useClientState()
+  const [wasSignedIn] = useState(library !== null)
+  if (!library) {
+    const hasSignedOut = wasSignedIn && !isSessionExpired
+    // The next account starts at Home, not on a screen of the previous one.
+    if (hasSignedOut || isAccountDeleted) return <Redirect href={getSignInHref()} />
+    return <SignInRedirect />
+  }
   // The key gives each account its own query cache and screen state.
   return (
     <LibraryContext key={library.userId} value={library}>
@@ -35,9 +41,7 @@ export function SignedInLayout(): ReactElement {
 function SignInRedirect(): ReactElement {
   // The global href changes during the redirect, so only its first value is the destination.
   const [nextPath] = useState(useUnstableGlobalHref())
-  // The next account starts at Home, not on a screen of the deleted one.
-  const { isAccountDeleted } = useClientState()
-  return <Redirect href={isAccountDeleted ? getSignInHref() : getSignInHref(nextPath)} />
+  return <Redirect href={getSignInHref(nextPath)} />
 }
 
 function SignedInStack(): ReactElement {

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query'
-import { router } from 'expo-router'
 import LogOut from 'lucide-react-native/icons/log-out'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -13,11 +12,7 @@ export function SignOutSection(): ReactElement {
   const { t } = useTranslation()
   const client = useClient()
   const { email, sync } = useLibrary()
-  const signOut = useMutation({
-    // The next sign-in continues at the route that is current when the session ends.
-    onMutate: () => router.dismissTo('/'),
-    mutationFn: () => client.signOut(),
-  })
+  const signOut = useMutation({ mutationFn: () => client.signOut() })
   const unsyncedCheck = useMutation({
     mutationFn: () => sync.countUnsyncedItems(),
     onSuccess(itemCount) {
