@@ -1,4 +1,4 @@
-import type { LocalAlert, Notifier } from '@memory-companion/client/alerts/notifier'
+import type { Notifier } from '@memory-companion/client/alerts/notifier'
 import { languageSchema } from '@memory-companion/domain/account'
 import {
   ALERT_CATEGORY_ID,
