@@ -16,7 +16,7 @@ export const askMessages = defineMessages({
     redacted: 'This answer was removed because a memory it used was deleted.',
     latest: 'Latest',
     earlier: 'Earlier',
-    limitMessage: 'You can ask again after midnight. Search has no limit.',
+    limitMessage: 'Resets at midnight.',
   },
   es: {
     title: 'Preguntar',
@@ -33,7 +33,7 @@ export const askMessages = defineMessages({
     redacted: 'Esta respuesta se borró porque se eliminó un recuerdo que usaba.',
     latest: 'Más reciente',
     earlier: 'Anterior',
-    limitMessage: 'Podrás volver a preguntar a medianoche. Buscar no tiene límite.',
+    limitMessage: 'Se renueva a medianoche.',
   },
   de: {
     title: 'Fragen',
@@ -50,7 +50,7 @@ export const askMessages = defineMessages({
     redacted: 'Diese Antwort wurde entfernt, weil ein verwendeter Eintrag gelöscht wurde.',
     latest: 'Aktuell',
     earlier: 'Früher',
-    limitMessage: 'Nach Mitternacht kannst du wieder fragen. Die Suche hat kein Limit.',
+    limitMessage: 'Gilt bis Mitternacht.',
   },
   fr: {
     title: 'Demander',
@@ -67,6 +67,6 @@ export const askMessages = defineMessages({
     redacted: 'Cette réponse a été effacée, car un souvenir qu’elle citait a été supprimé.',
     latest: 'Le plus récent',
     earlier: 'Avant',
-    limitMessage: 'Vous pourrez redemander après minuit. La recherche est illimitée.',
+    limitMessage: 'Remise à zéro à minuit.',
   },
 })

@@ -113,9 +113,15 @@ function CodeForm(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Aligned to the top, so that the field and its button stay above the keyboard.
-  content: { gap: spacing.md, paddingTop: spacing.xl },
-  introduction: { alignItems: 'center', gap: spacing.sm },
+  // Centered in the upper part, so that the field and its button stay above the keyboard.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: 160,
+  },
+  introduction: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
   centered: { maxWidth: '100%', textAlign: 'center' },
   actions: { marginTop: spacing.md, justifyContent: 'center' },
   code: {
