@@ -2,7 +2,7 @@ import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { pino } from 'pino'
-import { loadRealAiProvider } from './ai/loadRealAiProvider'
+import { loadRealAiServices } from './ai/loadRealAiServices'
 import { createOffsetClock } from './clock/offsetClock'
 import { startDevConsole } from './console/startDevConsole'
 import { prepareDatabase } from './database/prepareDatabase'
@@ -32,7 +32,7 @@ try {
 async function startDevelopment(): Promise<void> {
   const { values: flags } = parseArgs({ options: { 'api-only': { type: 'boolean' } } })
   const settings = loadSettings()
-  const overrides = { ai: await loadRealAiProvider() }
+  const overrides = await loadRealAiServices()
   const databaseUrl = await prepareDatabase(settings.DATABASE_URL)
   const backend = await startBackend(
     { ...createBackendOptions(settings, databaseUrl), overrides },

@@ -69,6 +69,7 @@ export async function startBackend(
     clock,
     logger,
     ai: options.overrides?.ai ?? ai,
+    embeddings: options.overrides?.embeddings ?? null,
     mailer: options.overrides?.mailer ?? createSmtpMailer({ url: mail.smtpUrl, from: MAIL_SENDER }),
     media: options.overrides?.media ?? createDiskMediaStore(options.mediaDirectory),
     photoTextReader: options.overrides?.photoTextReader ?? tesseractReader,

@@ -4,7 +4,7 @@ import { connectDatabase } from '@memory-companion/server/db/connectDatabase'
 import { DEFAULT_RATE_LIMITS } from '@memory-companion/server/http/rateLimits'
 import type { Services } from '@memory-companion/server/services'
 import type { Logger } from 'pino'
-import { createAiProvider } from './services/ai'
+import { createAiProvider, createEmbeddingProvider } from './services/ai'
 import { createBilling } from './services/billing'
 import { createMailer } from './services/mail'
 import { createMediaStore } from './services/media'
@@ -19,6 +19,7 @@ export async function createServices(settings: Settings, logger: Logger): Promis
     clock: systemClock,
     logger,
     ai: await createAiProvider(settings.ai),
+    embeddings: await createEmbeddingProvider(settings.ai),
     mailer: createMailer(settings.mail),
     media: await createMediaStore(settings.media),
     photoTextReader: tesseractReader,

@@ -28,31 +28,61 @@ export interface RecallResult {
   sources: Memory[]
   /** The memories that the main source supersedes, newest first. */
   earlier: Memory[]
+  /** The memories that are candidates only because of their meaning. */
+  semanticOnlyIds: string[]
 }
 
+type KeywordResult = Omit<RecallResult, 'semanticOnlyIds'>
+
 const MATCHED_CANDIDATE_COUNT = 30
+const MAX_SIMILAR_CANDIDATE_COUNT = 10
 const RECENT_CANDIDATE_COUNT = 10
 const MAX_EARLIER_COUNT = 5
 
-/** Finds the candidates for a question, and the sources of its answer among them. */
+/**
+ * Finds the candidates for a question, and the sources of its answer among them. The results of
+ * `findSimilarMemories` become candidates, and never change `sources` or `earlier`.
+ */
 export async function recallMemories(
   index: TermIndex,
   request: RecallRequest,
+  findSimilarMemories?: (sources: Memory[]) => Promise<Memory[]>,
 ): Promise<RecallResult> {
   const { candidates, sources, earlier } = await findMatchingMemories(index, request)
   const recent = await index.findMemories([createLookup([], Infinity, RECENT_CANDIDATE_COUNT)])
-  const matched = removeDuplicates([...sources, ...earlier, ...candidates])
+  const matched = removeDuplicates([...sources, ...earlier, ...candidates]).slice(
+    0,
+    MATCHED_CANDIDATE_COUNT,
+  )
+  const similar = await findLatestVersions(index, (await findSimilarMemories?.(sources)) ?? [])
   return {
-    candidates: removeDuplicates([...matched.slice(0, MATCHED_CANDIDATE_COUNT), ...recent]),
+    candidates: removeDuplicates([...fuseCandidates(matched, similar), ...recent]),
     sources,
     earlier,
+    semanticOnlyIds: excludeMemories(similar, [...matched, ...recent]).map(({ id }) => id),
   }
+}
+
+/** Substitutes each memory that was replaced through `replacesId` with its last replacement. */
+async function findLatestVersions(index: TermIndex, similar: Memory[]): Promise<Memory[]> {
+  const latestVersions: Memory[] = []
+  for (const memory of similar.slice(0, MAX_SIMILAR_CANDIDATE_COUNT)) {
+    const [latestVersion = memory] = await followReplacements(index, [memory])
+    latestVersions.push(latestVersion)
+  }
+  return removeDuplicates(latestVersions)
+}
+
+/** Appends `similar`. Over the limit, it drops the last matches that are not also in `similar`. */
+function fuseCandidates(matched: Memory[], similar: Memory[]): Memory[] {
+  const dropped = excludeMemories(matched, similar).slice(MATCHED_CANDIDATE_COUNT - similar.length)
+  return removeDuplicates([...excludeMemories(matched, dropped), ...similar])
 }
 
 async function findMatchingMemories(
   index: TermIndex,
   { text, now, timeZone }: RecallRequest,
-): Promise<RecallResult> {
+): Promise<KeywordResult> {
   const question = parseQuestion(text, getLocalDate(now, timeZone))
   if (!question.dateRange) return matchQuestion(index, question, timeZone)
 
@@ -70,7 +100,7 @@ async function listPeriod(
   index: TermIndex,
   dateRange: DateRange,
   timeZone: string,
-): Promise<RecallResult> {
+): Promise<KeywordResult> {
   const request = { query: '', ...dateRange, limit: MATCHED_CANDIDATE_COUNT }
   const candidates = await searchMemories(index, request, timeZone)
   return { candidates, sources: candidates.slice(0, MAX_SOURCE_COUNT), earlier: [] }
@@ -80,7 +110,7 @@ async function matchQuestion(
   index: TermIndex,
   question: QuestionQuery,
   timeZone: string,
-): Promise<RecallResult> {
+): Promise<KeywordResult> {
   const { dateRange, selection } = question
   const dateFilter = dateRange && createDateFilter(dateRange, timeZone)
   const query = await resolveQuery(index, question)
@@ -102,7 +132,7 @@ async function matchQuestion(
   return asksAboutPast ? result : applyReplacements(index, result)
 }
 
-async function applyReplacements(index: TermIndex, result: RecallResult): Promise<RecallResult> {
+async function applyReplacements(index: TermIndex, result: KeywordResult): Promise<KeywordResult> {
   const versionLists: Memory[][] = []
   for (const source of result.sources) {
     const knownVersions = versionLists.length === 0 ? [source, ...result.earlier] : [source]
@@ -121,4 +151,8 @@ function getMemories(matches: MemoryMatch[]): Memory[] {
 
 function removeDuplicates(memories: Memory[]): Memory[] {
   return [...new Map(memories.map((memory) => [memory.id, memory])).values()]
+}
+
+function excludeMemories(memories: Memory[], excluded: Memory[]): Memory[] {
+  return memories.filter((memory) => !excluded.some(({ id }) => id === memory.id))
 }

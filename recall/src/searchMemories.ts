@@ -9,7 +9,7 @@ import { createLookup, type TermGroup } from './ranking/createLookup'
 import { compareByScore, matchMemory, type MemoryMatch } from './ranking/matchMemory'
 import { MAX_TERMS_PER_PREFIX, type TermIndex, type Vocabulary } from './termIndex'
 
-const DEFAULT_RESULT_LIMIT = 50
+export const DEFAULT_RESULT_LIMIT = 50
 const MIN_WORD_QUALITY = 0.5
 const MIN_PARTIAL_COVERAGE = 0.55
 const MAX_PARTIAL_LOOKUP_COUNT = 4

@@ -5,6 +5,7 @@ import type { LinkAssociations } from './auth/linkAssociationRoutes'
 import type { DatabaseConnection } from './db/connectDatabase'
 import type { RateLimits } from './http/rateLimits'
 import type { AiProvider } from './interfaces/aiProvider'
+import type { EmbeddingProvider } from './interfaces/embeddingProvider'
 import type { AppleIdentityProvider, GoogleIdentityProvider } from './interfaces/identityProvider'
 import type { Mailer } from './interfaces/mailer'
 import type { MediaStore } from './interfaces/mediaStore'
@@ -30,6 +31,8 @@ export interface ServerConfig {
 export interface Services extends DatabaseConnection {
   clock: Clock
   ai: AiProvider
+  /** Null if no embedding model is configured. Search and Ask then use keywords only. */
+  embeddings: EmbeddingProvider | null
   mailer: Mailer
   media: MediaStore
   photoTextReader: PhotoTextReader

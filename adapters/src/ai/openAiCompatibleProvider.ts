@@ -1,17 +1,15 @@
 import type { AiProvider } from '@memory-companion/server/interfaces/aiProvider'
-import OpenAI, { APIConnectionError, APIError, APIUserAbortError } from 'openai'
+import type OpenAI from 'openai'
 import { zodResponseFormat } from 'openai/helpers/zod'
 import { AiProviderError } from './aiProviderError'
+import { createClient, getErrorCode, type EndpointOptions } from './openAiClient'
 import { parseCompletion } from './parseCompletion'
 import { createAskPrompt, createOrganizePrompt, type Prompt } from './prompts'
 
 type MaxTokensField = 'max_tokens' | 'max_completion_tokens'
 
-export interface OpenAiCompatibleOptions {
-  /** The URL before `/chat/completions`. */
-  baseUrl: string
+export interface OpenAiCompatibleOptions extends EndpointOptions {
   model: string
-  apiKey?: string
   externalName: string | null
   /** False for a model that accepts only text. */
   shouldSendImages: boolean
@@ -55,19 +53,6 @@ export function createOpenAiCompatibleProvider(options: OpenAiCompatibleOptions)
   }
 }
 
-function createClient({ baseUrl, apiKey }: OpenAiCompatibleOptions): OpenAI {
-  return new OpenAI({
-    baseURL: baseUrl,
-    // The client requires a key. A null header removes it from the requests.
-    apiKey: apiKey ?? 'unused',
-    defaultHeaders: apiKey ? {} : { Authorization: null },
-    // The server owns the retry schedule.
-    maxRetries: 0,
-    // The client's log contains request bodies.
-    logLevel: 'off',
-  })
-}
-
 /** OpenAI's reasoning models reject `max_tokens`, and Ollama ignores `max_completion_tokens`. */
 function getDefaultMaxTokensField(baseUrl: string): MaxTokensField {
   return new URL(baseUrl).hostname.endsWith('.openai.com') ? 'max_completion_tokens' : 'max_tokens'
@@ -79,10 +64,4 @@ function attachImage(text: string, jpeg: Uint8Array): OpenAI.ChatCompletionConte
     { type: 'text', text },
     { type: 'image_url', image_url: { url } },
   ]
-}
-
-function getErrorCode(error: unknown): string {
-  if (error instanceof APIUserAbortError) return 'aborted'
-  if (error instanceof APIConnectionError) return 'connection_failed'
-  return error instanceof APIError ? `http_${String(error.status)}` : 'invalid_response'
 }

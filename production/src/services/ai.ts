@@ -1,4 +1,5 @@
 import type { AiProvider } from '@memory-companion/server/interfaces/aiProvider'
+import type { EmbeddingProvider } from '@memory-companion/server/interfaces/embeddingProvider'
 import { z } from 'zod'
 import { httpUrlSchema, isSecureUrl } from '../settings/settingSchemas'
 
@@ -9,6 +10,7 @@ export const aiSettingsSchema = z
     AI_PROVIDER: z.literal('openai-compatible', 'Expected openai-compatible'),
     AI_BASE_URL: httpUrlSchema,
     AI_MODEL: z.string('Expected the name of a model'),
+    AI_EMBEDDING_MODEL: z.string().optional(),
     AI_API_KEY: z.string().optional(),
     AI_PROVIDER_NAME: z.string().optional(),
     AI_SELF_HOSTED: booleanSchema.default(false),
@@ -36,5 +38,19 @@ export async function createAiProvider(
     shouldSendImages: settings.AI_SEND_IMAGES,
     maxTokens: settings.AI_MAX_TOKENS,
     maxTokensField: settings.AI_MAX_TOKENS_FIELD,
+  })
+}
+
+/** There is no separate URL, because users consent to one recipient. */
+export async function createEmbeddingProvider(
+  settings: z.infer<typeof aiSettingsSchema>,
+): Promise<EmbeddingProvider | null> {
+  if (!settings.AI_EMBEDDING_MODEL) return null
+  const { createOpenAiCompatibleEmbeddings } =
+    await import('@memory-companion/adapters/ai/openAiCompatibleEmbeddings')
+  return createOpenAiCompatibleEmbeddings({
+    baseUrl: settings.AI_BASE_URL,
+    model: settings.AI_EMBEDDING_MODEL,
+    apiKey: settings.AI_API_KEY,
   })
 }

@@ -2,16 +2,17 @@ import type { Clock } from '@memory-companion/domain/clock'
 
 const AI_TIMEOUT_MS = 20_000
 
-class AiTimeoutError extends Error {}
+export class AiTimeoutError extends Error {}
 
 /** Runs a provider call. Rejects at the timeout even if the provider ignores `signal`. */
 export async function callWithTimeout<Result>(
   clock: Clock,
   callProvider: (signal: AbortSignal) => Promise<Result>,
+  timeoutMs = AI_TIMEOUT_MS,
 ): Promise<Result> {
   const controller = new AbortController()
-  const timeoutError = new AiTimeoutError(`The AI provider exceeded ${AI_TIMEOUT_MS} ms`)
-  const cancelTimer = clock.setTimer(() => controller.abort(timeoutError), AI_TIMEOUT_MS)
+  const timeoutError = new AiTimeoutError(`The AI provider exceeded ${timeoutMs} ms`)
+  const cancelTimer = clock.setTimer(() => controller.abort(timeoutError), timeoutMs)
   const timeout = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener('abort', () => reject(timeoutError))
   })

@@ -3,18 +3,17 @@ import type { Account } from '@memory-companion/domain/account'
 import { canUseAi } from '@memory-companion/domain/aiConsent'
 import type { NewQuestion, Question } from '@memory-companion/domain/question'
 import { quoteAnswer } from '@memory-companion/recall/quoteAnswer'
-import { recallMemories } from '@memory-companion/recall/recallMemories'
 import { getAccount } from '../account/getAccount'
 import { getUserLocale } from '../ai/getUserLocale'
 import { describeError } from '../logging/describeError'
-import { createPostgresTermIndex } from '../search/postgresTermIndex'
 import type { Services } from '../services'
 import { withUserWrite, type UserWriteServices } from '../sync/userWrite'
 import { generateAnswer } from './generateAnswer'
 import { chargeQuestion, refundQuestion } from './questionQuota'
+import { recallForQuestion } from './recallForQuestion'
 import { findQuestion, storeQuestion, type PreparedAnswer } from './storeQuestion'
 
-export type AskServices = UserWriteServices & Pick<Services, 'ai'>
+export type AskServices = UserWriteServices & Pick<Services, 'embeddings'>
 
 export async function answerQuestion(
   services: AskServices,
@@ -47,8 +46,7 @@ async function prepareAnswer(
   text: string,
 ): Promise<PreparedAnswer> {
   const now = services.clock.now()
-  const index = createPostgresTermIndex(services.db, account.id)
-  const recallResult = await recallMemories(index, { text, now, timeZone: account.timeZone })
+  const recallResult = await recallForQuestion(services, account, text)
   const { candidates } = recallResult
   try {
     const question = { text, ...getUserLocale(account, now.toISOString()) }

@@ -40,9 +40,11 @@ export async function generateAnswer(
   const earlier = mainSource.id === recallResult.sources[0]?.id ? recallResult.earlier : []
   const quotedAnswer = quoteAnswer({ sources, earlier }, question.text)
   const isUsable = reply.answer !== '' && isAnswerSupported(reply.answer, sources, question)
-  return isUsable
-    ? { ...quotedAnswer, answer: reply.answer, answerType: 'generated' }
-    : quotedAnswer
+  if (isUsable) return { ...quotedAnswer, answer: reply.answer, answerType: 'generated' }
+
+  // Similarity and a rejected reply are no evidence that a memory answers the question.
+  const citesSemanticOnly = sources.some(({ id }) => recallResult.semanticOnlyIds.includes(id))
+  return citesSemanticOnly ? quoteAnswer(recallResult, question.text) : quotedAnswer
 }
 
 /** A model may overrule an inferred update, but not one that the user declared. */

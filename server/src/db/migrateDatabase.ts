@@ -9,6 +9,7 @@ import { up as migrateConsentAndReports } from './migrations/005_consent_and_rep
 import { up as migrateIdentitiesAndDeletion } from './migrations/006_identities_and_deletion'
 import { up as migrateSubscriptions } from './migrations/007_subscriptions'
 import { up as migratePhotoText } from './migrations/008_photo_text'
+import { up as migrateEmbeddings } from './migrations/009_embeddings'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '006_identities_and_deletion': { up: migrateIdentitiesAndDeletion },
   '007_subscriptions': { up: migrateSubscriptions },
   '008_photo_text': { up: migratePhotoText },
+  '009_embeddings': { up: migrateEmbeddings },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

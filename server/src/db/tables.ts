@@ -8,6 +8,7 @@ import type { AccountTables } from '../account/tables'
 import type { AskTables } from '../ask/tables'
 import type { AuthTables } from '../auth/tables'
 import type { BillingTables } from '../billing/tables'
+import type { EmbeddingTables } from '../embeddings/tables'
 import type { ReminderTables } from '../reminders/tables'
 import type { SearchTables } from '../search/tables'
 
@@ -16,6 +17,7 @@ export type Tables = CoreTables &
   AuthTables &
   BillingTables &
   SearchTables &
+  EmbeddingTables &
   AskTables &
   ReminderTables
 

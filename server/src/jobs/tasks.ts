@@ -2,6 +2,7 @@ import { revokeAppleTokens } from '../account/appleRevocations'
 import { purgeDeletedAccounts } from '../account/purgeDeletedAccounts'
 import { deleteExpiredAuthRows } from '../auth/deleteExpiredAuthRows'
 import { refreshDueSubscriptions } from '../billing/refreshDueSubscriptions'
+import { embedPendingMemories } from '../embeddings/embedPendingMemories'
 import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
 import { backfillSkippedMemories } from '../organize/backfillSkippedMemories'
 import { ORGANIZE_TASK, sweepOrganizeJobs } from '../organize/organizeQueue'
@@ -36,6 +37,7 @@ export const PERIODIC_TASKS: PeriodicTask[] = [
   { name: 'sweepPhotoTextJobs', intervalMs: 15_000, run: sweepPhotoTextJobs },
   { name: 'sweepOrganizeJobs', intervalMs: 15_000, run: sweepOrganizeJobs },
   { name: 'backfillSkippedMemories', intervalMs: 5000, run: backfillSkippedMemories },
+  { name: 'embedPendingMemories', intervalMs: 5000, run: embedPendingMemories },
   { name: 'pushDueReminders', intervalMs: 5000, run: pushDueReminders },
   { name: 'checkPushReceipts', intervalMs: 60_000, run: checkPushReceipts },
   { name: 'refreshDueSubscriptions', intervalMs: 5000, run: refreshDueSubscriptions },

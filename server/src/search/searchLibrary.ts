@@ -1,12 +1,14 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import type { SearchRequest } from '@memory-companion/domain/search'
-import { searchMemories } from '@memory-companion/recall/searchMemories'
+import { DEFAULT_RESULT_LIMIT, searchMemories } from '@memory-companion/recall/searchMemories'
 import { getAccount } from '../account/getAccount'
+import { findSimilarMemories, type SimilarityServices } from '../embeddings/findSimilarMemories'
 import type { Services } from '../services'
 import { createPostgresTermIndex } from './postgresTermIndex'
 
-export type SearchServices = Pick<Services, 'db' | 'clock' | 'config' | 'ai'>
+export type SearchServices = SimilarityServices & Pick<Services, 'config' | 'ai'>
 
+/** Returns the keyword results in their own order, followed by those that match only by meaning. */
 export async function searchLibrary(
   services: SearchServices,
   userId: string,
@@ -14,5 +16,16 @@ export async function searchLibrary(
 ): Promise<Memory[]> {
   const needsTimeZone = Boolean(request.fromDate ?? request.toDate)
   const timeZone = needsTimeZone ? (await getAccount(services, userId)).timeZone : 'UTC'
-  return searchMemories(createPostgresTermIndex(services.db, userId), request, timeZone)
+  const index = createPostgresTermIndex(services.db, userId)
+  const keywordResults = await searchMemories(index, request, timeZone)
+  const { limit = DEFAULT_RESULT_LIMIT } = request
+  if (!services.embeddings || keywordResults.length >= limit) return keywordResults
+
+  const account = await getAccount(services, userId)
+  const similarMemories = await findSimilarMemories(services, account, request, keywordResults)
+  const keywordIds = new Set(keywordResults.map(({ id }) => id))
+  return [...keywordResults, ...similarMemories.filter(({ id }) => !keywordIds.has(id))].slice(
+    0,
+    limit,
+  )
 }

@@ -1,0 +1,38 @@
+/**
+ * Notes on distinct, uncommon topics in the app's languages. A query's similarity to them shows
+ * what a model scores for unrelated text.
+ */
+export const REFERENCE_SENTENCES = [
+  'The telescope mirror needs recoating before the eclipse',
+  'Beehive number 4 swarmed on Tuesday',
+  'Bassoon reeds are soaking in the green cup',
+  'The glacier retreated 310 metres in a decade',
+  'Ottoline recommended the lecture on Sumerian tablets',
+  'Kiln firing at cone 6, hold for twenty minutes',
+  'Fencing mask is hanging behind the stage curtain',
+  'Lighthouse tour reference LH-20931',
+  'Knight to f5 wins the endgame',
+  'Alpaca shearing',
+  'The trilobite fossil is in the third display case',
+  'Parliament adjourned without voting on the tariff',
+  'A rusty anchor lying on a pebble beach',
+  'I promised to proofread the crossword clues',
+  'Octopuses have three hearts',
+  'The loom takes 480 warp threads',
+  'Conveyor belt inspection postponed until further notice',
+  'Origami dragon, 72 folds',
+  'Moved the theodolite to the site cabin',
+  'Every even number above two may be a sum of two primes',
+  'El volcán lleva dormido desde 1730',
+  'Las marionetas están en el baúl del teatro',
+  'Anselmo entrena halcones los jueves',
+  'Ensayo de campanas en la catedral',
+  'Der Heißluftballon startet bei Sonnenaufgang',
+  'Die Bleilettern liegen im untersten Setzkasten',
+  'Schleuse 12 bleibt wegen Niedrigwasser geschlossen',
+  'Flechten wachsen einen Millimeter im Jahr',
+  'Le sextant est rangé dans la timonerie',
+  'Restauration du vitrail prévue en octobre',
+  'Léontine collectionne les timbres de Mongolie',
+  'La grotte descend à 640 mètres',
+]
