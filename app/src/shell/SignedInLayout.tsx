@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
-import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router'
+import { Redirect, Stack } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { StorefrontProvider } from '../billing/StorefrontProvider'
 import { useHeldDraftSaving } from '../billing/useHeldDraftSaving'
@@ -10,6 +10,7 @@ import { AlertHost } from '../reminders/AlertHost'
 import { useAiStateMonitoring } from '../monitoring/useAiStateMonitoring'
 import { getSignInHref } from '../screens/signIn/nextPath'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
+import { SignInRedirect } from './SignInRedirect'
 import { useAccountLanguage } from './useAccountLanguage'
 import { useForegroundSync } from './useForegroundSync'
 import { useRevertedChangeToasts } from './useRevertedChangeToasts'
@@ -36,12 +37,6 @@ export function SignedInLayout(): ReactElement {
       </QueryProvider>
     </LibraryContext>
   )
-}
-
-function SignInRedirect(): ReactElement {
-  // The global href changes during the redirect, so only its first value is the destination.
-  const [nextPath] = useState(useUnstableGlobalHref())
-  return <Redirect href={getSignInHref(nextPath)} />
 }
 
 function SignedInStack(): ReactElement {
