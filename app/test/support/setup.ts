@@ -1,11 +1,14 @@
 import 'react-native-gesture-handler/jestSetup'
 import { Paths } from 'expo-file-system'
+import { NativeModules } from 'react-native'
+import { androidWidgetModule } from './fakes/androidWidgetModule'
 import { resetImagePicker } from './fakes/expoImagePicker'
 import { resetLocation } from './fakes/expoLocation'
 import { resetNetwork } from './fakes/expoNetwork'
 import { resetNotifications } from './fakes/expoNotifications'
 import { resetSecureStore } from './fakes/expoSecureStore'
 import { resetSqlite } from './fakes/expoSqlite'
+import { resetWidgets } from './fakes/expoWidgets'
 
 // Third-party native modules only. jest-expo itself supplies an in-memory expo-file-system.
 jest.mock('@react-native-google-signin/google-signin', () =>
@@ -28,7 +31,9 @@ jest.mock('expo-network', () => jest.requireActual<object>('./fakes/expoNetwork'
 jest.mock('expo-notifications', () => jest.requireActual<object>('./fakes/expoNotifications'))
 jest.mock('expo-secure-store', () => jest.requireActual<object>('./fakes/expoSecureStore'))
 jest.mock('expo-sqlite', () => jest.requireActual<object>('./fakes/expoSqlite'))
+jest.mock('expo-widgets', () => jest.requireActual<object>('./fakes/expoWidgets'))
 jest.mock('react-native-compressor', () => jest.requireActual<object>('./fakes/compressor'))
+NativeModules.AndroidWidget = androidWidgetModule
 
 // The mocks that these packages publish.
 jest.mock('react-native-worklets', () =>
@@ -80,5 +85,7 @@ beforeEach(() => {
   resetNotifications()
   resetSecureStore()
   resetSqlite()
+  resetWidgets()
+  androidWidgetModule.drawWidgetById.mockClear()
   globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'))
 })
