@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import Trash from 'lucide-react-native/icons/trash-2'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useLibrary } from '../../data/contexts'
 import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
@@ -42,6 +43,7 @@ export function DeleteAccountScreen(): ReactElement {
         </SettingsSection>
         <Button
           variant="danger"
+          style={styles.submit}
           label={t('accountDeletion.submit')}
           onPress={() => setIsConfirming(true)}
         />
@@ -50,3 +52,6 @@ export function DeleteAccountScreen(): ReactElement {
     </Screen>
   )
 }
+
+// At the bottom, so that a double tap cannot reach the centered dialog's confirm button.
+const styles = StyleSheet.create({ submit: { marginTop: 'auto' } })

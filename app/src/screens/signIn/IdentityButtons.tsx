@@ -85,8 +85,8 @@ export function IdentityButtons({ sheets, onMailSent }: IdentityButtonsProps): R
 const useStyles = createStyleHook(({ colors }) => ({
   // The footer below has its own padding.
   buttons: { gap: spacing.sm, marginBottom: -spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  error: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  error: { flexGrow: 1, flexBasis: 200 },
   divider: { marginTop: spacing.sm },
   line: { flex: 1, height: 1, backgroundColor: colors.line },
 }))
