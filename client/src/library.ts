@@ -36,6 +36,8 @@ export interface Capture extends DraftFields {
   /** With a draft's id, `photo`, `tags` and `replacesId` default to the draft's. */
   id?: string
   photo?: PreparedPhoto
+  /** Pushes, uploads and organizes the memory behind ordinary captures. */
+  isBulk?: boolean
 }
 
 export interface SaveResult {

@@ -28,6 +28,8 @@ export interface FileStore {
   getFileUri(path: string): Promise<string | null>
   /** Deletes the file or directory at `path`, if there is one. */
   deletePath(path: string): Promise<void>
+  /** Deletes a temporary file or revokes an object URL. Any other `uri` is ignored. */
+  deleteTemporaryFile(uri: string): Promise<void>
   /** Deletes user content outside the store, such as prepared photos and an exported archive. */
   deleteTemporaryFiles(): Promise<void>
   /** Sends the file with `PUT` as `image/jpeg`, and returns the HTTP status. */

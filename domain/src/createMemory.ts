@@ -24,12 +24,17 @@ export const newMemorySchema = memoryFieldsSchema
     id: idSchema,
     createdAt: timestampSchema,
     hasPhoto: z.boolean().optional(),
+    photoHash: z
+      .string()
+      .regex(/^[0-9a-f]{64}$/, 'Expected SHA-256 in lower-case hexadecimal')
+      .nullish(),
     takenAt: z.iso
       .datetime({ local: true, precision: 0 })
       .regex(/^[12].*\d$/, 'Expected YYYY-MM-DDTHH:mm:ss without an offset')
       .nullish(),
     tags: tagListSchema.optional(),
     replacesId: idSchema.nullish(),
+    isBulk: z.boolean().optional().describe('Processes the memory behind ordinary captures'),
   })
   .refine((capture) => Boolean(capture.hasPhoto) || Boolean(capture.text), {
     message: 'photo_or_text_required' satisfies ValidationCode,
@@ -54,6 +59,7 @@ export function createMemory(capture: NewMemory): Memory {
     hasPhoto,
     photoKey: null,
     thumbKey: null,
+    photoHash: hasPhoto ? (capture.photoHash ?? null) : null,
     takenAt: capture.takenAt ?? null,
     photoText: null,
     aiState: 'pending',

@@ -33,6 +33,7 @@ export const memorySchema = z.object({
   hasPhoto: z.boolean(),
   photoKey: z.string().nullable().describe('Null until the server has confirmed both files'),
   thumbKey: z.string().nullable(),
+  photoHash: z.string().nullable().describe('SHA-256 of the source file, for skipping duplicates'),
   takenAt: z.string().nullable().describe('Wall-clock time of the photo, without an offset'),
   photoText: z.string().nullable().describe('Text recognized in the photo, line by line'),
   aiState: aiStateSchema,

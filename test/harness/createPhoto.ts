@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { mkdir, mkdtemp, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
@@ -32,5 +33,6 @@ export async function createPhoto(
   await writeFile(fullUrl, files.full)
   await writeFile(thumbUrl, files.thumb)
   const { takenAt = null, position = null } = options
-  return { fullUri: fullUrl.href, thumbUri: thumbUrl.href, takenAt, position }
+  const sourceHash = createHash('sha256').update(files.full).digest('hex')
+  return { fullUri: fullUrl.href, thumbUri: thumbUrl.href, sourceHash, takenAt, position }
 }

@@ -2,6 +2,7 @@ import type { FileStore } from '@memory-companion/client/platform'
 import { AppError } from '@memory-companion/domain/appError'
 import { Directory, File, Paths } from 'expo-file-system'
 import { deleteFile } from './deleteFile'
+import { deleteTemporaryFile } from './deleteTemporaryFile'
 import { generateTemporaryUri } from './generateTemporaryUri'
 import { mapWriteError } from './mapWriteError'
 import { deleteTemporaryFiles } from './temporaryFiles'
@@ -23,13 +24,20 @@ export const fileStore: FileStore = {
     else deleteFile(uri)
   },
 
+  deleteTemporaryFile,
   deleteTemporaryFiles,
 
   async uploadFile(path, url, signal) {
     const file = new File(resolvePath(path))
     if (!file.exists) throw new AppError('not_found', `No file exists at path ${path}`)
     const { status } = await runTransfer(() =>
-      file.upload(url, { httpMethod: 'PUT', headers: { 'Content-Type': 'image/jpeg' }, signal }),
+      file.upload(url, {
+        httpMethod: 'PUT',
+        headers: { 'Content-Type': 'image/jpeg' },
+        // On iOS the transfer continues while the app is suspended.
+        sessionType: 'background',
+        signal,
+      }),
     )
     return status
   },

@@ -1,16 +1,14 @@
 import type { FileStore } from '@memory-companion/client/platform'
 import { AppError } from '@memory-companion/domain/appError'
 import { createStore, get, promisifyRequest, set } from 'idb-keyval'
+import { deleteTemporaryFile } from './deleteTemporaryFile'
 import { downloadJpeg, runTransfer } from './transfers'
 
 const blobStore = createStore('memory-companion', 'files')
 const objectUrlByPath = new Map<string, string>()
-/** The object URLs of prepared photos, which keep their bytes in memory until revoked. */
-const importedUrls = new Set<string>()
 
 export const fileStore: FileStore = {
   async importFile(sourceUri, path) {
-    importedUrls.add(sourceUri)
     const response = await fetch(sourceUri)
     await writeBlob(path, await response.blob())
     // This is the only copy until it is uploaded, so ask the browser not to evict it.
@@ -37,10 +35,9 @@ export const fileStore: FileStore = {
     }
   },
 
-  async deleteTemporaryFiles() {
-    for (const url of importedUrls) URL.revokeObjectURL(url)
-    importedUrls.clear()
-  },
+  deleteTemporaryFile,
+  // A browser has no temporary directory, and each object URL is revoked after its use.
+  deleteTemporaryFiles: () => Promise.resolve(),
 
   async uploadFile(path, url, signal) {
     const body = await get<Blob>(path, blobStore)

@@ -11,6 +11,7 @@ const SYNCED_TABLES_SQL = `
     kind TEXT AS (data ->> 'kind') STORED,
     collection_id TEXT AS (data ->> 'collectionId') STORED,
     has_photo INTEGER AS (data ->> 'hasPhoto') STORED,
+    photo_hash TEXT AS (data ->> 'photoHash') STORED,
     taken_at TEXT AS (data ->> 'takenAt') STORED,
     created_at TEXT AS (data ->> 'createdAt') STORED,
     deleted_at TEXT AS (data ->> 'deletedAt') STORED,
@@ -21,6 +22,8 @@ const SYNCED_TABLES_SQL = `
   CREATE INDEX memories_by_photo ON memories (has_photo, created_at, id) WHERE deleted_at IS NULL;
   CREATE INDEX memories_by_collection ON memories (collection_id, created_at, id)
     WHERE deleted_at IS NULL AND collection_id IS NOT NULL;
+  CREATE INDEX memories_by_photo_hash ON memories (photo_hash)
+    WHERE deleted_at IS NULL AND photo_hash IS NOT NULL;
   CREATE INDEX memories_by_deletion_time ON memories (deleted_at, id)
     WHERE deleted_at IS NOT NULL AND NOT data ->> 'isPurged';
 
@@ -78,8 +81,10 @@ const DRAFT_AND_PHOTO_TABLES_SQL = `
     memory_id TEXT PRIMARY KEY,
     full_path TEXT NOT NULL,
     thumb_path TEXT NOT NULL,
+    is_bulk INTEGER NOT NULL DEFAULT 0,
     state TEXT NOT NULL
   );
+  CREATE INDEX uploads_by_priority ON uploads (is_bulk DESC);
 
   CREATE TABLE photo_cache (
     storage_key TEXT PRIMARY KEY,

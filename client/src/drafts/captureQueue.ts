@@ -8,7 +8,7 @@ type CaptureTask<Result> = (tx: Transaction, importedPaths: PhotoPaths | null) =
 
 /** Runs draft writes and saves in call order, so that a save includes a photo still being copied. */
 export interface CaptureQueue {
-  /** Copies `photo` to durable storage first. The copies are deleted unless `task` references them. */
+  /** Moves `photo` to durable storage, where its files are deleted unless `task` references them. */
   runTransaction<Result>(task: CaptureTask<Result>, photo?: PreparedPhoto): Promise<Result>
   waitUntilIdle(): Promise<void>
 }
@@ -26,7 +26,12 @@ export function createCaptureQueue(
     return photoFiles.writeFiles([paths.full, paths.thumb], async () => {
       await platform.files.importFile(photo.fullUri, paths.full)
       await platform.files.importFile(photo.thumbUri, paths.thumb)
-      return db.runTransaction((tx) => task(tx, paths))
+      const result = await db.runTransaction((tx) => task(tx, paths))
+      for (const uri of [photo.fullUri, photo.thumbUri]) {
+        // The transaction has committed, so a failed deletion must not fail the save.
+        await platform.files.deleteTemporaryFile(uri).catch(platform.reportError)
+      }
+      return result
     })
   }
 

@@ -6,6 +6,7 @@ export type DraftFields = MemoryFields & Pick<NewMemory, 'tags' | 'replacesId'>
 export interface Draft extends DraftFields {
   id: string
   hasPhoto: boolean
+  photoHash?: string | null
   takenAt: string | null
   /** When the user first saved the rejected capture. It becomes the memory's `createdAt`. */
   savedAt: string | null

@@ -15,6 +15,7 @@ const DRAFT_DATA_KEYS: (keyof DraftData)[] = [
   ...memoryFieldsSchema.keyof().options,
   'tags',
   'replacesId',
+  'photoHash',
   'takenAt',
   'savedAt',
   'updatedAt',

@@ -4,6 +4,7 @@ import type { Capture, SaveResult } from '../library'
 import type { CoreContext } from '../libraryContext'
 import { selectDraftPhoto, setDraftPhoto } from '../photos/draftPhotoQueries'
 import type { PhotoPaths } from '../photos/photoFiles'
+import type { PhotoMetadata } from '../photos/preparedPhoto'
 import { insertUpload } from '../photos/uploadQueries'
 import { moveCancelledReminders } from '../reminders/draftReminders'
 import { enqueueMutation } from '../sync/outbox'
@@ -15,7 +16,7 @@ import { isMemoryIdUsed } from './memoryQueries'
 export async function saveCapture(
   tx: Transaction,
   context: CoreContext,
-  capture: Capture,
+  capture: Omit<Capture, 'photo'> & { photo?: PhotoMetadata },
   importedPaths: PhotoPaths | null,
 ): Promise<SaveResult> {
   const { platform } = context
@@ -35,6 +36,7 @@ export async function saveCapture(
     id: isIdUsed ? platform.generateUuid() : captureId,
     createdAt: draft?.savedAt ?? now,
     hasPhoto: photoPaths !== null,
+    photoHash: capture.photo ? capture.photo.sourceHash : draft?.photoHash,
     takenAt: capture.photo ? capture.photo.takenAt : draft?.takenAt,
   })
 
@@ -52,7 +54,7 @@ export async function saveCapture(
   }
 
   await enqueueMutation(tx, context, 'memory.create', newMemory)
-  if (photoPaths) await insertUpload(tx, newMemory.id, photoPaths)
+  if (photoPaths) await insertUpload(tx, newMemory.id, photoPaths, newMemory.isBulk)
   if (draft) await deleteDraft(tx, captureId)
   if (isIdUsed) {
     await moveCancelledReminders(tx, context, { draftId: captureId, memoryId: newMemory.id })

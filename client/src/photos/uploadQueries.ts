@@ -12,10 +12,12 @@ export async function insertUpload(
   tx: Transaction,
   memoryId: string,
   paths: PhotoPaths,
+  isBulk = false,
 ): Promise<void> {
   await tx.executeSql(
-    `INSERT INTO uploads (memory_id, full_path, thumb_path, state) VALUES (?, ?, ?, 'pending')`,
-    [memoryId, paths.full, paths.thumb],
+    `INSERT INTO uploads (memory_id, full_path, thumb_path, is_bulk, state)
+     VALUES (?, ?, ?, ?, 'pending')`,
+    [memoryId, paths.full, paths.thumb, Number(isBulk)],
   )
   tx.markChanged('photos')
 }
@@ -31,7 +33,7 @@ export async function selectUploadPaths(
   return paths ?? null
 }
 
-/** Returns the newest upload whose memory exists, undeleted, on the server. */
+/** Returns the newest upload whose memory exists, undeleted, on the server. Bulk ones are last. */
 export async function selectNextUpload(
   reader: SqlReader,
   excludedMemoryIds: string[],
@@ -46,7 +48,7 @@ export async function selectNextUpload(
          WHERE table_name = 'memories' AND row_id = memory_id AND acknowledged_version IS NULL
            AND mutation ->> 'type' IN ('memory.create', 'memory.restore')
        )
-     ORDER BY rowid DESC LIMIT 1`,
+     ORDER BY is_bulk, rowid DESC LIMIT 1`,
     [JSON.stringify(excludedMemoryIds)],
   )
   return upload ?? null

@@ -23,6 +23,7 @@ export function createNodeFileStore(directory: string, fetch: typeof globalThis.
       await writeAtomically(path, await readFile(new URL(sourceUri)))
       importedUris.add(sourceUri)
     },
+    deleteTemporaryFile: (uri) => rm(new URL(uri), { force: true }),
     async deleteTemporaryFiles() {
       for (const uri of importedUris) await rm(new URL(uri), { force: true })
     },

@@ -10,6 +10,7 @@ import { deleteFile } from '../deleteFile'
 import { generateTemporaryUri } from '../generateTemporaryUri'
 import { mapWriteError } from '../mapWriteError'
 import { convertToJpeg } from './convertToJpeg'
+import { hashContent } from './hashContent'
 import { readPhotoMetadata } from './readPhotoMetadata'
 import { checkByteCount, checkPixelCount } from './sourceLimits'
 
@@ -20,8 +21,10 @@ import { checkByteCount, checkPixelCount } from './sourceLimits'
 export async function preparePhoto(sourceUri: string): Promise<PreparedPhoto> {
   const source = new File(sourceUri)
   checkByteCount(source.size)
-  const { takenAt, position, pixelCount, isJpeg } = readPhotoMetadata(await source.arrayBuffer())
+  const content = await source.arrayBuffer()
+  const { takenAt, position, pixelCount, isJpeg } = readPhotoMetadata(content)
   checkPixelCount(pixelCount)
+  const sourceHash = await hashContent(content)
 
   let jpegUri: string | undefined
   try {
@@ -30,7 +33,7 @@ export async function preparePhoto(sourceUri: string): Promise<PreparedPhoto> {
     jpegUri = await convertToJpeg(sourceUri, { canHaveAlpha: !isJpeg })
     const fullUri = await compressJpeg(jpegUri, 'full')
     const thumbUri = await compressJpeg(jpegUri, 'thumb')
-    return { fullUri, thumbUri, takenAt, position }
+    return { fullUri, thumbUri, sourceHash, takenAt, position }
   } catch (error) {
     throw mapWriteError(error)
   } finally {

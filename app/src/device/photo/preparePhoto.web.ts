@@ -7,6 +7,7 @@ import {
 } from '@memory-companion/domain/photo'
 import { runTransfer } from '../transfers'
 import { fitSize } from './fitSize'
+import { hashContent } from './hashContent'
 import { readPhotoMetadata } from './readPhotoMetadata'
 import { checkByteCount, checkPixelCount } from './sourceLimits'
 
@@ -22,14 +23,16 @@ export async function preparePhoto(sourceUri: string): Promise<PreparedPhoto> {
   const response = await fetch(sourceUri)
   const source = await response.blob()
   checkByteCount(source.size)
-  const { takenAt, position, pixelCount } = readPhotoMetadata(await source.arrayBuffer())
+  const content = await source.arrayBuffer()
+  const { takenAt, position, pixelCount } = readPhotoMetadata(content)
   checkPixelCount(pixelCount)
+  const sourceHash = await hashContent(content)
 
   const bitmap = await decodeImage(source)
   try {
     const fullUri = URL.createObjectURL(await encodeJpeg(bitmap, 'full'))
     const thumbUri = URL.createObjectURL(await encodeJpeg(bitmap, 'thumb'))
-    return { fullUri, thumbUri, takenAt, position }
+    return { fullUri, thumbUri, sourceHash, takenAt, position }
   } finally {
     bitmap.close()
   }
