@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup'
 import { Paths } from 'expo-file-system'
+import * as ExpoLinking from 'expo-linking'
 import { NativeModules } from 'react-native'
 import { androidWidgetModule } from './fakes/androidWidgetModule'
 import { resetImagePicker } from './fakes/expoImagePicker'
@@ -76,6 +77,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }))
+
+// expo-router's testing library copies this module. A spy made before that is in both copies.
+jest.spyOn(ExpoLinking, 'getLinkingURL')
 
 beforeEach(() => {
   for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete()
