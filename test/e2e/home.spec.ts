@@ -45,6 +45,17 @@ test.describe('with several pages of memories', () => {
     expect(await getMemoryButton(page, 'Seeded note').count()).toBeLessThan(60)
   })
 
+  test('returning from a memory keeps the scroll position', async ({ signedInPage: page }) => {
+    const tile = getButton(page, /^Seeded note 41 /)
+    await getButton(page, /^Seeded note 1 /).hover()
+    await page.mouse.wheel(0, 3700)
+    await tile.click()
+
+    await getButton(page, 'Back').click()
+
+    await expect(tile).toBeInViewport()
+  })
+
   test('a wide window has more columns', async ({ signedInPage: page }) => {
     await expect(getButton(page, /^Seeded note 1 /)).toBeInViewport()
     await expect(getButton(page, /^Seeded note 12 /)).not.toBeInViewport()

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useToday } from '../data/useToday'
 import { formatMonth } from '../locales/formatDate'
+import { CoveredScreenBoundary } from '../ui/CoveredScreenBoundary'
 import { Text } from '../ui/Text'
 import { spacing } from '../ui/theme'
 import { useGridColumns } from '../ui/useGridColumns'
@@ -38,26 +39,28 @@ export function MemoryGrid({
 
   return (
     <View style={styles.grid} onLayout={handleLayout}>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={({ item: row }) =>
-          row.type === 'heading' ? (
-            <PeriodHeading period={row.period} />
-          ) : (
-            <TileRow memories={row.memories} columnCount={columnCount} />
-          )
-        }
-        // The default would insert a new memory above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={empty}
-        contentContainerStyle={styles.content}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={2}
-      />
+      <CoveredScreenBoundary>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={({ item: row }) =>
+            row.type === 'heading' ? (
+              <PeriodHeading period={row.period} />
+            ) : (
+              <TileRow memories={row.memories} columnCount={columnCount} />
+            )
+          }
+          // The default would insert a new memory above the viewport.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+          contentContainerStyle={styles.content}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={2}
+        />
+      </CoveredScreenBoundary>
     </View>
   )
 }

@@ -1,0 +1,19 @@
+import { useIsFocused } from 'expo-router'
+import { Activity, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react'
+
+/**
+ * Suspends the effects of `children` while the screen is covered. The screen then has
+ * `display: none`, so a FlashList would measure every row as 0 px high and mount all of them.
+ */
+export function CoveredScreenBoundary({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused()
+  const [renderedChildren, setRenderedChildren] = useState(children)
+
+  // A FlashList throws if its data shrinks before its effects have resumed. They run before this one.
+  useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- The delay is intended.
+    if (isFocused) setRenderedChildren(children)
+  }, [isFocused, children])
+
+  return <Activity mode={isFocused ? 'visible' : 'hidden'}>{renderedChildren}</Activity>
+}
