@@ -15,7 +15,7 @@ import {
   getVisibleText,
   openCapture,
   pickFile,
-} from './screens/memoryActions'
+} from './support/memoryActions'
 import { expect, test } from './support/test'
 
 const CAPTION = 'Campsite by the lake'
