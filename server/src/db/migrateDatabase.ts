@@ -10,6 +10,7 @@ import { up as migrateIdentitiesAndDeletion } from './migrations/006_identities_
 import { up as migrateSubscriptions } from './migrations/007_subscriptions'
 import { up as migratePhotoText } from './migrations/008_photo_text'
 import { up as migrateEmbeddings } from './migrations/009_embeddings'
+import { up as migrateBulkIntake } from './migrations/010_bulk_intake'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '007_subscriptions': { up: migrateSubscriptions },
   '008_photo_text': { up: migratePhotoText },
   '009_embeddings': { up: migrateEmbeddings },
+  '010_bulk_intake': { up: migrateBulkIntake },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

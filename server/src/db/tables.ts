@@ -59,6 +59,8 @@ interface UsersTable {
 
 interface MemoriesTable extends Omit<Memory, 'conflicts'>, SyncColumns {
   conflicts: JSONColumnType<Memory['conflicts']>
+  /** The memory's jobs run behind those of ordinary captures. */
+  isBulk: Generated<boolean>
   organizeAttemptCount: Generated<number>
   /** Identifies the running attempt. The result of any other attempt is discarded. */
   organizeLeaseId: string | null

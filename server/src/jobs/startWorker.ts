@@ -1,6 +1,7 @@
 import { run, type Runner } from 'graphile-worker'
 import { describeError } from '../logging/describeError'
-import { PHOTO_TEXT_TASK } from '../photoText/photoTextQueue'
+import { ORGANIZE_QUEUE } from '../organize/organizeQueue'
+import { PHOTO_TEXT_QUEUE } from '../photoText/photoTextQueue'
 import type { Services } from '../services'
 import { createRunnerOptions, type RunnerScope } from './createRunnerOptions'
 import { scheduleTask } from './scheduleTask'
@@ -8,10 +9,14 @@ import { PERIODIC_TASKS } from './tasks'
 
 const RESTART_INTERVAL_MS = 5000
 
-/** OCR is CPU-bound and has its own runner, so that a backlog of photos delays no other job. */
+const PHOTO_TEXT_TASKS = [PHOTO_TEXT_QUEUE.taskName, PHOTO_TEXT_QUEUE.bulkTaskName]
+const ISOLATED_TASKS = [...PHOTO_TEXT_TASKS, ORGANIZE_QUEUE.bulkTaskName]
+
+/** CPU-bound OCR and bulk organizing have their own runners, so their backlogs delay no other job. */
 const RUNNER_SCOPES: RunnerScope[] = [
-  { acceptsTask: (taskName) => taskName !== PHOTO_TEXT_TASK },
-  { acceptsTask: (taskName) => taskName === PHOTO_TEXT_TASK, concurrency: 1 },
+  { acceptsTask: (taskName) => !ISOLATED_TASKS.includes(taskName) },
+  { acceptsTask: (taskName) => PHOTO_TEXT_TASKS.includes(taskName), concurrency: 1 },
+  { acceptsTask: (taskName) => taskName === ORGANIZE_QUEUE.bulkTaskName, concurrency: 1 },
 ]
 
 interface Worker {

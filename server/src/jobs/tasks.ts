@@ -5,15 +5,17 @@ import { refreshDueSubscriptions } from '../billing/refreshDueSubscriptions'
 import { embedPendingMemories } from '../embeddings/embedPendingMemories'
 import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
 import { backfillSkippedMemories } from '../organize/backfillSkippedMemories'
-import { ORGANIZE_TASK, sweepOrganizeJobs } from '../organize/organizeQueue'
+import { ORGANIZE_QUEUE, sweepOrganizeJobs } from '../organize/organizeQueue'
 import { runOrganizeJob } from '../organize/runOrganizeJob'
-import { PHOTO_TEXT_TASK, sweepPhotoTextJobs } from '../photoText/photoTextQueue'
+import { PHOTO_TEXT_QUEUE, sweepPhotoTextJobs } from '../photoText/photoTextQueue'
 import { runPhotoTextJob } from '../photoText/runPhotoTextJob'
 import { checkPushReceipts } from '../push/checkPushReceipts'
 import { pushDueReminders } from '../push/pushDueReminders'
 import type { Services } from '../services'
+import { bulkJobSchema, runBulkJob } from './bulkJobs'
 import { deleteFailedJobs } from './deleteFailedJobs'
-import { memoryJobSchema } from './memoryJobs'
+import { memoryJobSchema, type MemoryJob } from './memoryJobs'
+import type { MemoryQueue } from './memoryQueue'
 
 type QueueTask = (services: Services, payload: unknown) => Promise<void>
 
@@ -25,9 +27,8 @@ interface PeriodicTask {
 
 /** The handlers of queued jobs, by task identifier. */
 export const QUEUE_TASKS: Record<string, QueueTask> = {
-  [ORGANIZE_TASK]: (services, payload) => runOrganizeJob(services, memoryJobSchema.parse(payload)),
-  [PHOTO_TEXT_TASK]: (services, payload) =>
-    runPhotoTextJob(services, memoryJobSchema.parse(payload)),
+  ...createQueueTasks(ORGANIZE_QUEUE, runOrganizeJob),
+  ...createQueueTasks(PHOTO_TEXT_QUEUE, runPhotoTextJob),
 }
 
 /** Every worker process runs these, so each must be safe to repeat and to run concurrently. */
@@ -45,3 +46,18 @@ export const PERIODIC_TASKS: PeriodicTask[] = [
   { name: 'deleteFailedJobs', intervalMs: 3_600_000, run: deleteFailedJobs },
   { name: 'deleteExpiredAuthRows', intervalMs: 3_600_000, run: deleteExpiredAuthRows },
 ]
+
+function createQueueTasks(
+  queue: MemoryQueue,
+  runJob: (services: Services, job: MemoryJob) => Promise<void>,
+): Record<string, QueueTask> {
+  return {
+    [queue.taskName]: (services, payload) => runJob(services, memoryJobSchema.parse(payload)),
+    [queue.bulkTaskName]: (services, payload) => {
+      const { userId } = bulkJobSchema.parse(payload)
+      return runBulkJob(services, queue, userId, (memoryId) =>
+        runJob(services, { userId, memoryId }),
+      )
+    },
+  }
+}

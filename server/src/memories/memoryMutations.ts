@@ -23,7 +23,8 @@ export async function handleMemoryCreate(write: UserWrite, capture: NewMemory): 
   const collectionId = await resolveCollectionId(write, capture.collectionId ?? null)
   const memory = createMemory({ ...capture, collectionId })
 
-  const isInserted = (await canAddMemory(write)) && (await insertMemory(write, memory))
+  const isInserted =
+    (await canAddMemory(write)) && (await insertMemory(write, memory, { isBulk: capture.isBulk }))
   if (isInserted) {
     if (needsOrganizing(memory)) await enqueueOrganizeJob(tx, { userId, memoryId: memory.id })
     return

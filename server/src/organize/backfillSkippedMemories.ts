@@ -21,7 +21,7 @@ export async function backfillSkippedMemories(services: UserWriteServices): Prom
     where is_backfill_pending and not exists (
       select from memories
       where user_id = users.id and ai_state in ('pending', 'processing') and deleted_at is null
-        and (not has_photo or photo_key is not null)
+        and (not has_photo or photo_key is not null) and photo_text_due_at is null
     )`.execute(services.db)
 
   for (const { userId } of users) {
@@ -38,11 +38,8 @@ async function enqueueNextBatch(write: UserWrite): Promise<void> {
   const { tx, userId, now, account } = write
   const memories = canUseAi(account) ? await selectSkippedMemories(write) : []
   for (const memory of memories) {
-    await updateAndReorganizeMemory(write, memory, {
-      ...memory,
-      aiState: 'pending',
-      updatedAt: now,
-    })
+    const pendingMemory: Memory = { ...memory, aiState: 'pending', updatedAt: now }
+    await updateAndReorganizeMemory(write, memory, pendingMemory, { isBulk: true })
   }
   if (memories.length < BACKFILL_BATCH_SIZE) {
     await tx
