@@ -7,8 +7,8 @@ import { getSignInHref } from '../screens/signIn/nextPath'
 export function SignInRedirect(): ReactElement {
   const globalHref = useUnstableGlobalHref()
   // Android reads its launch URL asynchronously, and `globalHref` is empty until a screen renders.
-  const launchPath = findFocusedRoute(useRootNavigationState())?.path
+  const launchPath = findFocusedRoute(useRootNavigationState())?.path ?? ''
   // Both change during the redirect, so only the first value is the destination.
-  const [nextPath] = useState(globalHref || launchPath)
+  const [nextPath] = useState(globalHref || `/${launchPath}`)
   return <Redirect href={getSignInHref(nextPath)} />
 }
