@@ -8,6 +8,7 @@ export type ChangeTopic =
   | 'questions'
   | 'account'
   | 'photos'
+  | 'photoBatches'
   | 'sync'
 
 export type ChangeListener = (topics: ChangeTopic[]) => void

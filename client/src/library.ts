@@ -9,6 +9,7 @@ import type { LibraryAlerts } from './alerts/alertScheduler'
 import type { createAsk } from './ask/createAsk'
 import type { ChangeListener } from './changeTopic'
 import type { Draft, DraftFields } from './drafts/draft'
+import type { LibraryPhotoBatches } from './photoBatches/photoBatch'
 import type { PreparedPhoto } from './photos/preparedPhoto'
 import type { LibraryReminders } from './reminders/createReminders'
 import type { createSearch } from './search/createSearch'
@@ -23,6 +24,7 @@ export interface Library {
   memories: LibraryMemories
   drafts: LibraryDrafts
   photos: LibraryPhotos
+  photoBatches: LibraryPhotoBatches
   collections: LibraryCollections
   reminders: LibraryReminders
   alerts: LibraryAlerts
@@ -152,7 +154,7 @@ export interface LibrarySync {
   pushPending(): Promise<void>
   /** Attempts each photo upload that is due. Resolves even if they fail. */
   uploadPendingPhotos(): Promise<void>
-  /** Counts the drafts, and the rows that have unsent changes or an unconfirmed photo. */
+  /** Counts drafts, unsaved batch photos, and rows with unsent changes or an unconfirmed photo. */
   countUnsyncedItems(): Promise<number>
   /** Reports each rejected change that leaves no draft. Returns a function that unsubscribes. */
   subscribeToRevertedChanges(listener: (change: RevertedChange) => void): () => void

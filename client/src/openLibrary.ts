@@ -14,6 +14,8 @@ import { createEmitter } from './emitter'
 import type { Library } from './library'
 import type { CoreContext, LibraryContext } from './libraryContext'
 import { createMemories } from './memories/createMemories'
+import { createPhotoBatches } from './photoBatches/createPhotoBatches'
+import { recoverBatches } from './photoBatches/photoBatchQueries'
 import { createPhotos } from './photos/createPhotos'
 import { createPhotoDownloader } from './photos/photoDownloader'
 import { createPhotoFiles } from './photos/photoFiles'
@@ -70,6 +72,7 @@ async function createLibrary(
   const changes = createEmitter<ChangeTopic[]>((error) => platform.reportError(error))
   const db = createLocalDatabase(connection, changes.emit)
   await db.runTransaction(resumeFailedUploads)
+  await db.runTransaction(recoverBatches)
 
   const closeController = new AbortController()
   const coreContext: CoreContext = {
@@ -99,6 +102,7 @@ async function createLibrary(
       memories: createMemories(context, captureQueue, retryUpload),
       drafts: createDrafts(context, captureQueue),
       photos: createPhotos(context, downloader),
+      photoBatches: createPhotoBatches(context, captureQueue, photoFiles),
       collections: createCollections(context),
       reminders: createReminders(context),
       alerts: alertScheduler,

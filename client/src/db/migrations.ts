@@ -1,4 +1,5 @@
 import { DEVICE_REPORT_SCHEMA_SQL } from '../alerts/deviceReportQueries'
+import { PHOTO_BATCH_SCHEMA_SQL } from '../photoBatches/photoBatchQueries'
 import type { SqliteConnection } from '../platform'
 import { REMINDERS_SCHEMA_SQL } from '../reminders/reminderQueries'
 import { TERM_INDEX_SCHEMA_SQL } from '../search/localTermIndex'
@@ -103,8 +104,8 @@ const DRAFT_AND_PHOTO_TABLES_SQL = `
     storage_key TEXT NOT NULL
   );
 
-  -- Files to delete unless draft_photos, uploads or photo_cache still references them.
-  CREATE TABLE released_files (path TEXT PRIMARY KEY);
+  -- Files to delete unless draft_photos, batch_photos, uploads or photo_cache references them.
+  CREATE TABLE released_files (path TEXT NOT NULL PRIMARY KEY);
   CREATE TRIGGER release_draft_photo AFTER DELETE ON draft_photos BEGIN
     INSERT OR IGNORE INTO released_files VALUES (old.full_path), (old.thumb_path);
   END;
@@ -121,6 +122,7 @@ const MIGRATIONS = [
   SYNCED_TABLES_SQL +
     SYNC_TABLES_SQL +
     DRAFT_AND_PHOTO_TABLES_SQL +
+    PHOTO_BATCH_SCHEMA_SQL +
     TERM_INDEX_SCHEMA_SQL +
     REMINDERS_SCHEMA_SQL +
     DEVICE_REPORT_SCHEMA_SQL,

@@ -27,14 +27,18 @@ export function createDrafts(context: CoreContext, captureQueue: CaptureQueue): 
     attachPhoto: (id, photo) =>
       captureQueue.runTransaction(async (tx, importedPaths) => {
         if (await isAlreadySaved(tx, id)) return
-        await upsertDraft(tx, id, { takenAt: photo.takenAt, updatedAt: getTimestamp() })
+        await upsertDraft(tx, id, {
+          photoHash: photo.sourceHash,
+          takenAt: photo.takenAt,
+          updatedAt: getTimestamp(),
+        })
         await setDraftPhoto(tx, id, importedPaths)
       }, photo),
 
     removePhoto: (id) =>
       captureQueue.runTransaction(async (tx) => {
         if (!(await selectDraft(tx, id))) return
-        await upsertDraft(tx, id, { takenAt: null, updatedAt: getTimestamp() })
+        await upsertDraft(tx, id, { photoHash: null, takenAt: null, updatedAt: getTimestamp() })
         await setDraftPhoto(tx, id, null)
       }),
 

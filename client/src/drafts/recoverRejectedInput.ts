@@ -4,6 +4,7 @@ import { MAX_TAG_COUNT } from '@memory-companion/domain/limits'
 import { TEXT_FIELDS, type Memory } from '@memory-companion/domain/memory'
 import { mergeTags } from '@memory-companion/domain/tags'
 import type { Transaction } from '../db/localDatabase'
+import { returnPhotoToBatch } from '../photoBatches/returnPhotoToBatch'
 import { copyMemoryPhotoToDraft } from '../photos/draftPhotoQueries'
 import type { EntityMutation, Rejection } from '../sync/syncedEntity'
 import type { Draft } from './draft'
@@ -22,6 +23,10 @@ export async function recoverRejectedInput(
   if (isDeletedBy(laterMutations)) return true
 
   if (mutation.type === 'memory.create') {
+    // Hundreds of rejected photos are one paused batch, not hundreds of drafts.
+    const canReturnToBatch = code === 'memory_limit_reached' && laterMutations.length === 0
+    if (canReturnToBatch && (await returnPhotoToBatch(tx, mutation.args))) return true
+
     const { id, createdAt } = mutation.args
     const edits = laterMutations.flatMap(({ type, args }) => (type === 'memory.edit' ? args : []))
     const fields = edits.reduce<Partial<Draft>>(applyEditToDraft, mutation.args)

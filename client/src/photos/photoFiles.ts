@@ -70,7 +70,8 @@ async function pruneReleasedPaths(tx: Transaction): Promise<string[]> {
     `DELETE FROM released_files AS file
      WHERE EXISTS (SELECT 1 FROM photo_cache WHERE path = file.path)
        OR EXISTS (SELECT 1 FROM uploads WHERE file.path IN (full_path, thumb_path))
-       OR EXISTS (SELECT 1 FROM draft_photos WHERE file.path IN (full_path, thumb_path))`,
+       OR EXISTS (SELECT 1 FROM draft_photos WHERE file.path IN (full_path, thumb_path))
+       OR EXISTS (SELECT 1 FROM batch_photos WHERE file.path IN (batch_photos.path, thumb_path))`,
   )
   const rows = await tx.queryRows<{ path: string }>('SELECT path FROM released_files')
   return rows.map(({ path }) => path)

@@ -17,6 +17,19 @@ export function selectUnacknowledgedEntries(
   ])
 }
 
+/** Omits bulk creates. */
+export function selectUnacknowledgedOrdinaryEntries(
+  reader: SqlReader,
+  limit: number,
+): Promise<OutboxEntry[]> {
+  return selectEntries(
+    reader,
+    `WHERE acknowledged_version IS NULL AND mutation ->> '$.args.isBulk' IS NOT TRUE
+     ORDER BY sequence LIMIT ?`,
+    [limit],
+  )
+}
+
 /** Returns the acknowledged entries whose version pull has reached. */
 export function selectPulledEntries(reader: SqlReader): Promise<OutboxEntry[]> {
   return selectEntries(

@@ -1,13 +1,13 @@
 import type { DeviceReport } from '@memory-companion/domain/alert'
 import { AppError } from '@memory-companion/domain/appError'
-import { MAX_MUTATIONS_PER_PUSH } from '@memory-companion/domain/limits'
 import { pushResponseSchema } from '@memory-companion/domain/sync'
 import { markReportSent, selectUnsentReport } from '../alerts/deviceReportQueries'
 import type { SqlReader } from '../db/localDatabase'
 import type { CoreContext } from '../libraryContext'
 import { deleteOrphanedReminders } from '../reminders/draftReminders'
 import { applyPushResults } from './outbox'
-import { selectUnacknowledgedEntries, type OutboxEntry } from './outboxQueries'
+import type { OutboxEntry } from './outboxQueries'
+import { selectEntriesToPush } from './selectEntriesToPush'
 import type { RevertedChange } from './syncedEntity'
 import type { SyncStatusStore } from './syncStatusStore'
 
@@ -79,7 +79,7 @@ async function selectNextPayload(reader: SqlReader): Promise<PushPayload> {
 async function selectNextBatch(reader: SqlReader): Promise<OutboxEntry[]> {
   const batch: OutboxEntry[] = []
   let jsonLength = 0
-  for (const entry of await selectUnacknowledgedEntries(reader, MAX_MUTATIONS_PER_PUSH)) {
+  for (const entry of await selectEntriesToPush(reader)) {
     jsonLength += JSON.stringify(entry.mutation).length
     if (jsonLength > MAX_BATCH_JSON_LENGTH && batch.length > 0) break
     batch.push(entry)

@@ -23,6 +23,7 @@ export async function countUnsyncedItems(reader: SqlReader): Promise<number> {
        SELECT row_id FROM outbox WHERE acknowledged_version IS NULL
          AND (table_name <> 'account' OR mutation ->> '$.args.aiConsent' IS NOT NULL)
        UNION SELECT id FROM drafts
+       UNION SELECT id FROM batch_photos WHERE state IN ('unstored', 'pending')
        UNION SELECT memory_id FROM uploads JOIN memories ON id = memory_id
          WHERE state <> 'confirmed' AND deleted_at IS NULL
      )`,
