@@ -65,3 +65,9 @@ test('the web app loads the HEIC decoder only on demand', async () => {
   expect(await listModulePaths('web', 'heic-to')).toContainEqual(decoderPath)
   expect(await listModulePaths('web', 'main')).not.toContainEqual(decoderPath)
 })
+
+test('the web app does not include Sentry in its first load', async () => {
+  expect(await listModulePaths('web', 'main')).not.toContainEqual(
+    expect.stringContaining('/@sentry'),
+  )
+})
