@@ -52,6 +52,7 @@ export function registerExportRoutes(api: SignedInApi, services: RouteServices):
     {
       schema: {
         summary: 'Get a signed link to the ZIP archive, for a download without headers',
+        body: z.strictObject({}),
         response: { 200: exportLinkSchema },
       },
     },

@@ -69,7 +69,7 @@ const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
     expect(await readArchiveText(response)).not.toContain('confidential')
   },
   'GET /v1/account/export-file': async ({ otherUser, owner }) => {
-    const { body } = await otherUser.request('POST', '/v1/account/export-link')
+    const { body } = await otherUser.request('POST', '/v1/account/export-link', {})
     const response = await fetch(`${body.url}&userId=${owner.id}`)
     expect(await readArchiveText(response)).not.toContain('confidential')
   },
