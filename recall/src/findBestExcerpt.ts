@@ -14,6 +14,8 @@ export interface Excerpt {
 
 const MAX_EXCERPT_LENGTH = 160
 const LEADING_CONTEXT_LENGTH = 40
+/** The least distance between two windows, as a share of their length. */
+const MIN_WINDOW_STRIDE = 0.1
 
 /** Returns the part of `memory` that best matches a search or a question. Null if none does. */
 export function findBestExcerpt(memory: MemoryContent, query: string): Excerpt | null {
@@ -34,11 +36,19 @@ export function cropPassage(passage: Passage, query: string, maxLength: number):
   const { text, tokens } = passage
   if (text.length <= maxLength) return text
 
-  const windows = matchWords([passage], resolveInPassages(query, [passage]))
+  const offsets = matchWords([passage], resolveInPassages(query, [passage]))
     .flatMap(({ hits }) => hits)
     .map((hit) => (tokens[hit.startIndex]?.start ?? 0) - LEADING_CONTEXT_LENGTH)
     .sort((first, second) => first - second)
-    .map((offset) => createWindow(passage, offset, maxLength))
+
+  // Repetitive text has a hit at every token, and would yield a nearly identical window for each.
+  const windows: Passage[] = []
+  let minOffset = -Infinity
+  for (const offset of offsets) {
+    if (offset < minOffset) continue
+    windows.push(createWindow(passage, offset, maxLength))
+    minOffset = offset + maxLength * MIN_WINDOW_STRIDE
+  }
   return (findBestPassage(windows, query) ?? createWindow(passage, 0, maxLength)).text
 }
 

@@ -35,6 +35,12 @@ describe('quoteMemories', () => {
       /^….{0,40}stopcock is behind the bath.*…$/,
     )
   })
+
+  test('crops a repetitive Chinese text around its best match', () => {
+    const memory = { ...emptyMemory, text: `${'钥匙'.repeat(980)}备用钥匙在抽屉里` }
+
+    expect(quoteMemories([memory], '备用钥匙在哪里？')).toContain('备用钥匙在抽屉里')
+  })
 })
 
 describe('findBestExcerpt', () => {

@@ -6,7 +6,7 @@ import { foldText } from '../text/foldText'
 import type { Token } from '../text/tokenizeText'
 import { isAboutAnotherThing } from './measureCoverage'
 import {
-  getSourceTokens,
+  getDistinctSourceTokens,
   hasChangeWord,
   hasExpectedValue,
   hasSameValueFormat,
@@ -120,7 +120,7 @@ function isSamePerson(newer: MemoryMatch, older: MemoryMatch): boolean {
 
 /** Returns the qualifiers of `match` that `other` does not mention. */
 function findOwnQualifiers(match: MemoryMatch, other: MemoryMatch, lexicon: Lexicon): Token[] {
-  const otherStems = getSourceTokens(other).map(({ term }) => lexicon.stemWord(term))
+  const otherStems = getDistinctSourceTokens(other).map(({ term }) => lexicon.stemWord(term))
   return findQualifiers(match, lexicon).filter(
     ({ term }) => !otherStems.includes(lexicon.stemWord(term)),
   )

@@ -10,12 +10,25 @@ function getSourcePassages({ passages }: MemoryMatch): Passage[] {
   return passages.filter(({ field }) => isSourceField(field))
 }
 
-export function getSourceTokens(match: MemoryMatch): Token[] {
-  return getSourcePassages(match).flatMap(({ tokens }) => tokens)
+// One memory is compared with every other match, and can have thousands of tokens.
+const distinctTokenCache = new WeakMap<MemoryMatch, Token[]>()
+
+/** Returns one token for each distinct term of the fields that no model wrote. */
+export function getDistinctSourceTokens(match: MemoryMatch): Token[] {
+  const cachedTokens = distinctTokenCache.get(match)
+  if (cachedTokens) return cachedTokens
+
+  const tokensByTerm = new Map<string, Token>()
+  for (const { tokens } of getSourcePassages(match)) {
+    for (const token of tokens) tokensByTerm.set(token.term, token)
+  }
+  const distinctTokens = [...tokensByTerm.values()]
+  distinctTokenCache.set(match, distinctTokens)
+  return distinctTokens
 }
 
 export function hasChangeWord(match: MemoryMatch, { changeStems, stemWord }: Lexicon): boolean {
-  return getSourceTokens(match).some(({ term }) => changeStems.has(stemWord(term)))
+  return getDistinctSourceTokens(match).some(({ term }) => changeStems.has(stemWord(term)))
 }
 
 /** False if the question asks for a place or a number and the memory states none. */
@@ -29,7 +42,7 @@ export function statesValue(match: MemoryMatch, lexicon: Lexicon): boolean {
 }
 
 function statesNumber(match: MemoryMatch): boolean {
-  return getSourceTokens(match).some(({ type }) => type === 'number')
+  return getDistinctSourceTokens(match).some(({ type }) => type === 'number')
 }
 
 function statesPlace(match: MemoryMatch, { placeWords }: Lexicon): boolean {
@@ -38,7 +51,7 @@ function statesPlace(match: MemoryMatch, { placeWords }: Lexicon): boolean {
     placeName !== null ||
     hasPhoto ||
     /[:=>→]/.test(text ?? '') ||
-    getSourceTokens(match).some(({ term }) => placeWords.has(term))
+    getDistinctSourceTokens(match).some(({ term }) => placeWords.has(term))
   )
 }
 

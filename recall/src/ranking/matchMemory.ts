@@ -53,12 +53,14 @@ export function matchWords(passages: Passage[], words: ResolvedWord[]): WordMatc
 }
 
 function findBestHits(word: ResolvedWord, passages: Passage[]): WordMatch['hits'] {
-  return passages
-    .flatMap((passage) =>
-      findHits(word, passage.tokens, MAX_HITS_PER_PASSAGE).map((hit) => ({ ...hit, passage })),
-    )
-    .sort((first, second) => second.quality - first.quality)
-    .slice(0, MAX_HITS_PER_WORD)
+  const hits: WordMatch['hits'] = []
+  for (const passage of passages) {
+    const passageHits = findHits(word, passage.tokens, MAX_HITS_PER_PASSAGE)
+    for (const { startIndex, endIndex, quality } of passageHits) {
+      hits.push({ passage, startIndex, endIndex, quality })
+    }
+  }
+  return hits.sort((first, second) => second.quality - first.quality).slice(0, MAX_HITS_PER_WORD)
 }
 
 /** An abbreviation counts only right after the previous query word: "wifi pw". */

@@ -1,4 +1,6 @@
 const NON_ASCII = /[^ -~]/
+/** One kana, Han ideograph or Hangul syllable. Folding does not change it, and is slow. */
+const FOLDED_CHARACTER = /^[\u3041-\u3096\u30a1-\u30fc\u3400-\u9fff\uac00-\ud7a3]$/
 
 // Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. The marks of Japanese
 // and of Indic scripts distinguish words, so they are kept.
@@ -21,6 +23,7 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 /** Removes differences of case, accents and character width. */
 export function foldText(text: string): string {
   if (!NON_ASCII.test(text)) return text.toLowerCase()
+  if (FOLDED_CHARACTER.test(text)) return text
   return text
     .normalize('NFKD')
     .toLowerCase()
