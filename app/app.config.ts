@@ -8,6 +8,7 @@ import { parseBuildSettings } from './config/buildSettings'
 import { nativeLocales } from './config/nativeLocales'
 import { androidPermissions, permissionPlugins } from './config/permissions'
 import { privacyManifest } from './config/privacyManifest'
+import { createSharingPlugins, withShareExtensionName } from './config/sharing'
 import { createGoogleSignInPlugins, createSignInLinkConfig } from './config/signIn'
 import { createWidgetPlugins } from './config/widgetPlugins'
 import { withLegacyCameraStorage } from './config/withLegacyCameraStorage'
@@ -65,6 +66,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       'expo-sqlite',
       'expo-apple-authentication',
       'expo-iap',
+      'expo-background-task',
       ['expo-localization', { supportedLocales: LANGUAGES }],
       [
         'expo-notifications',
@@ -88,8 +90,9 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       ],
       ...permissionPlugins,
       ...createWidgetPlugins(settings.APPLICATION_ID, getAssetPath('widget-preview.png')),
+      ...createSharingPlugins(settings.APPLICATION_ID),
       ...createGoogleSignInPlugins(settings.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     ],
   }
-  return withWidgetResources(withLegacyCameraStorage(config))
+  return withWidgetResources(withLegacyCameraStorage(withShareExtensionName(config)))
 }

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo'
 import { ExpoRoot } from 'expo-router'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import type { ReactElement } from 'react'
+import { registerBackgroundUpload } from './backgroundUpload/registerBackgroundUpload'
 import { DeviceContext } from './data/contexts'
 import type { Device } from './device/createDevice'
 import { homeScreenWidget } from './widgets/homeScreenWidget'
@@ -20,5 +21,6 @@ export function startApp(device: Device): void {
 
   void preventAutoHideAsync()
   homeScreenWidget?.registerBackgroundTask?.()
+  registerBackgroundUpload(device.platform)
   registerRootComponent(App)
 }

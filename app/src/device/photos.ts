@@ -1,10 +1,14 @@
-import type { PreparedPhoto } from '@memory-companion/client/photos/preparedPhoto'
+import type { SourcePhoto } from '@memory-companion/client/photoBatches/photoBatch'
 import { AppError } from '@memory-companion/domain/appError'
+import { File } from 'expo-file-system'
 import * as ImagePicker from 'expo-image-picker'
-import { deleteFile } from './deleteFile'
-import { preparePhoto } from './photo/preparePhoto'
 
 export type PhotoSource = 'camera' | 'gallery'
+
+export interface PickOptions {
+  /** Applies to the gallery only. */
+  allowsMultiple: boolean
+}
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: ['images'],
@@ -15,37 +19,34 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
 }
 
 /**
- * Resolves to null if the user cancels. Throws `camera_denied` and the errors of `preparePhoto`.
+ * Resolves to temporary copies, or to none if the user cancels. Throws `camera_denied`.
  * Save the draft first: Android may destroy the activity while the picker is open.
  */
-export async function pickPhoto(source: PhotoSource): Promise<PreparedPhoto | null> {
+export async function pickPhotos(
+  source: PhotoSource,
+  { allowsMultiple }: PickOptions,
+): Promise<SourcePhoto[]> {
   if (source === 'gallery') {
+    const options = { ...PICKER_OPTIONS, allowsMultipleSelection: allowsMultiple }
     // The system photo picker requires no permission.
-    return preparePickerResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS))
+    return getSourcePhotos(await ImagePicker.launchImageLibraryAsync(options))
   }
 
   const { granted } = await ImagePicker.requestCameraPermissionsAsync()
   if (!granted) throw new AppError('camera_denied', 'Camera permission was denied')
-  return preparePickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS))
+  return getSourcePhotos(await ImagePicker.launchCameraAsync(PICKER_OPTIONS))
 }
 
-/** Returns, once, the photo that was picked after Android destroyed the activity. */
-export async function recoverPendingPhoto(): Promise<PreparedPhoto | null> {
+/** Returns, once, the photos that were picked after Android destroyed the activity. */
+export async function recoverPendingPhotos(): Promise<SourcePhoto[]> {
   const result = await ImagePicker.getPendingResultAsync()
-  if (!result) return null
+  if (!result) return []
   if ('code' in result) {
     throw new AppError('invalid_image', `Pending picker result failed with code ${result.code}`)
   }
-  return preparePickerResult(result)
+  return getSourcePhotos(result)
 }
 
-async function preparePickerResult(
-  result: ImagePicker.ImagePickerResult,
-): Promise<PreparedPhoto | null> {
-  const asset = result.assets?.[0]
-  if (!asset) return null
-  const photo = await preparePhoto(asset.uri)
-  // `asset.uri` is the picker's copy in the cache directory, and still contains the GPS position.
-  deleteFile(asset.uri)
-  return photo
+function getSourcePhotos({ assets }: ImagePicker.ImagePickerResult): SourcePhoto[] {
+  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? new File(uri).name }))
 }

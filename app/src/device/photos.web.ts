@@ -1,36 +1,33 @@
-import type { PreparedPhoto } from '@memory-companion/client/photos/preparedPhoto'
-import { preparePhoto } from './photo/preparePhoto'
-import type { PhotoSource } from './photos'
+import type { SourcePhoto } from '@memory-companion/client/photoBatches/photoBatch'
+import type { PhotoSource, PickOptions } from './photos'
 
-/** Resolves to null if the user cancels. A browser opens its picker only after a user gesture. */
-export async function pickPhoto(source: PhotoSource): Promise<PreparedPhoto | null> {
-  const file = await chooseFile(source)
-  if (!file) return null
-  const sourceUri = URL.createObjectURL(file)
-  try {
-    return await preparePhoto(sourceUri)
-  } finally {
-    URL.revokeObjectURL(sourceUri)
-  }
+/** Resolves to none if the user cancels. A browser opens its picker only after a user gesture. */
+export async function pickPhotos(
+  source: PhotoSource,
+  options: PickOptions,
+): Promise<SourcePhoto[]> {
+  const files = await chooseFiles(source, options)
+  return files.map((file) => ({ uri: URL.createObjectURL(file), name: file.name }))
 }
 
 /** A browser keeps no picker result across page loads. */
-export function recoverPendingPhoto(): Promise<PreparedPhoto | null> {
-  return Promise.resolve(null)
+export function recoverPendingPhotos(): Promise<SourcePhoto[]> {
+  return Promise.resolve([])
 }
 
 // expo-image-picker rejects a file without an image MIME type, as HEIC files are on some desktops.
-function chooseFile(source: PhotoSource): Promise<File | null> {
+function chooseFiles(source: PhotoSource, { allowsMultiple }: PickOptions): Promise<File[]> {
   const input = document.createElement('input')
   input.type = 'file'
   input.accept = source === 'camera' ? 'image/*' : 'image/*,.heic,.heif'
+  input.multiple = allowsMultiple && source === 'gallery'
   input.hidden = true
   if (source === 'camera') input.setAttribute('capture', 'environment')
   document.body.append(input)
 
   return new Promise((resolve) => {
     function handleClose(): void {
-      resolve(input.files?.[0] ?? null)
+      resolve(Array.from(input.files ?? []))
       input.remove()
     }
     input.addEventListener('change', handleClose)

@@ -12,6 +12,7 @@ import { homeMessages } from './homeMessages'
 import { identityMessages } from './identityMessages'
 import { memoryLabelMessages } from './memoryLabelMessages'
 import { memoryMessages } from './memoryMessages'
+import { photoBatchMessages } from './photoBatchMessages'
 import { planMessages } from './planMessages'
 import { recentlyDeletedMessages } from './recentlyDeletedMessages'
 import { reminderMessages } from './reminderMessages'
@@ -36,6 +37,7 @@ export const messageCatalog = {
   identity: identityMessages,
   memory: memoryMessages,
   memoryLabel: memoryLabelMessages,
+  photoBatch: photoBatchMessages,
   plan: planMessages,
   recentlyDeleted: recentlyDeletedMessages,
   reminder: reminderMessages,

@@ -1,1 +1,1 @@
-export { preserveLinkFragment as redirectSystemPath } from '../shell/preserveLinkFragment'
+export { redirectSystemPath } from '../shell/redirectSystemPath'

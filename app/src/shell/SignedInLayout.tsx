@@ -6,6 +6,8 @@ import { useHeldDraftSaving } from '../billing/useHeldDraftSaving'
 import { LibraryContext, useClientState } from '../data/contexts'
 import { QueryProvider } from '../data/QueryProvider'
 import { useQueryInvalidation } from '../data/useQueryInvalidation'
+import { useIncomingShares } from '../incoming/useIncomingShares'
+import { usePhotoBatchSaving } from '../photoBatches/usePhotoBatchSaving'
 import { AlertHost } from '../reminders/AlertHost'
 import { useAiStateMonitoring } from '../monitoring/useAiStateMonitoring'
 import { getSignInHref } from '../screens/signIn/nextPath'
@@ -45,6 +47,8 @@ function SignedInStack(): ReactElement {
   useForegroundSync()
   useAccountLanguage()
   useHeldDraftSaving()
+  usePhotoBatchSaving()
+  useIncomingShares()
   useAiStateMonitoring()
   return (
     <BottomSheetModalProvider>

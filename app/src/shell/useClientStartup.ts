@@ -1,11 +1,11 @@
 import type { Client } from '@memory-companion/client/client'
-import { createClient } from '@memory-companion/client/createClient'
 import type { Platform } from '@memory-companion/client/platform'
 import { SIGN_IN_LINK_PATH } from '@memory-companion/domain/auth'
 import { usePathname } from 'expo-router'
 import { useEffect, useRef, useState } from 'react'
 import { useDevice } from '../data/contexts'
 import { acquireInstanceLock } from '../device/instanceLock'
+import { openSharedClient } from './openSharedClient'
 
 type StartupState =
   | { status: 'starting' | 'lockedByOtherTab' }
@@ -58,7 +58,7 @@ async function startClient(
   try {
     const hasLock = await acquireInstanceLock({ shouldTakeOver, onLost })
     if (!hasLock) return { status: 'lockedByOtherTab' }
-    return { status: 'ready', client: await createClient(platform) }
+    return { status: 'ready', client: await openSharedClient(platform) }
   } catch (error) {
     platform.reportError(error)
     return { status: 'failed', error }

@@ -1,10 +1,11 @@
 import { Buffer } from 'node:buffer'
 import { Directory, File, Paths } from 'expo-file-system'
 import sharp from 'sharp'
-import { pickPhoto, recoverPendingPhoto } from '../../src/device/photos'
+import { recoverPendingPhotos } from '../../src/device/photos'
 import { createPickerResult } from '../support/createPickerResult'
 import { Image as compressor } from '../support/fakes/compressor'
 import * as picker from '../support/fakes/expoImagePicker'
+import { pickPhoto } from '../support/pickPhoto'
 
 const SAN_FRANCISCO_GPS = {
   GPSLatitudeRef: 'N',
@@ -59,17 +60,17 @@ describe('sources', () => {
   test('a photo picked after Android destroyed the activity is recovered', async () => {
     picker.getPendingResultAsync.mockResolvedValue(createPickerResult())
 
-    expect(await recoverPendingPhoto()).toHaveProperty('fullUri')
+    expect(await recoverPendingPhotos()).toHaveLength(1)
   })
 
-  test('recovery returns null without a pending result', async () => {
-    expect(await recoverPendingPhoto()).toBeNull()
+  test('recovery returns no photo without a pending result', async () => {
+    expect(await recoverPendingPhotos()).toEqual([])
   })
 
   test('recovery of a failed pending result throws invalid_image', async () => {
     picker.getPendingResultAsync.mockResolvedValue({ code: 'ERR_FAILED_TO_READ_FILE' })
 
-    await expect(recoverPendingPhoto()).rejects.toMatchObject({ code: 'invalid_image' })
+    await expect(recoverPendingPhotos()).rejects.toMatchObject({ code: 'invalid_image' })
   })
 })
 

@@ -91,7 +91,7 @@ describe('files', () => {
     await expect(files.deletePath(PATH)).resolves.toBeUndefined()
   })
 
-  test('an upload is a PUT of image/jpeg and returns the status', async () => {
+  test('an upload is a PUT of image/jpeg in a background session, and returns the status', async () => {
     await files.importFile(writeCacheFile(JPEG), PATH)
     const upload = jest.spyOn(File.prototype, 'upload')
     upload.mockResolvedValueOnce({ status: 403, body: '', headers: {} })
@@ -100,6 +100,7 @@ describe('files', () => {
     expect(upload).toHaveBeenLastCalledWith(SIGNED_URL, {
       httpMethod: 'PUT',
       headers: { 'Content-Type': 'image/jpeg' },
+      sessionType: 'background',
       signal,
     })
   })

@@ -6,15 +6,13 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 import { listIdentitySheets } from '../../src/device/identitySheets'
-import { pickPhoto } from '../../src/device/photos'
 import { createPickerResult } from '../support/createPickerResult'
 import type { ApiScript } from '../support/createScriptedFetch'
 import { signInAsync } from '../support/fakes/expoAppleAuthentication'
 import { launchImageLibraryAsync } from '../support/fakes/expoImagePicker'
 import { GoogleSignin } from '../support/fakes/googleSignIn'
+import { pickPhoto } from '../support/pickPhoto'
 import { renderApp } from '../support/renderApp'
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
 const FEATURES = { ...NO_FEATURES, appleSignIn: true, googleSignIn: { webClientId: 'web-client' } }
 const SESSION = {

@@ -8,6 +8,7 @@ import { resetLocation } from './fakes/expoLocation'
 import { resetNetwork } from './fakes/expoNetwork'
 import { resetNotifications } from './fakes/expoNotifications'
 import { resetSecureStore } from './fakes/expoSecureStore'
+import { clearSharedPayloads } from './fakes/expoSharing'
 import { resetSqlite } from './fakes/expoSqlite'
 import { resetWidgets } from './fakes/expoWidgets'
 
@@ -31,6 +32,7 @@ jest.mock('expo-location', () => jest.requireActual<object>('./fakes/expoLocatio
 jest.mock('expo-network', () => jest.requireActual<object>('./fakes/expoNetwork'))
 jest.mock('expo-notifications', () => jest.requireActual<object>('./fakes/expoNotifications'))
 jest.mock('expo-secure-store', () => jest.requireActual<object>('./fakes/expoSecureStore'))
+jest.mock('expo-sharing', () => jest.requireActual<object>('./fakes/expoSharing'))
 jest.mock('expo-sqlite', () => jest.requireActual<object>('./fakes/expoSqlite'))
 jest.mock('expo-widgets', () => jest.requireActual<object>('./fakes/expoWidgets'))
 jest.mock('react-native-compressor', () => jest.requireActual<object>('./fakes/compressor'))
@@ -83,6 +85,7 @@ jest.spyOn(ExpoLinking, 'getLinkingURL')
 
 beforeEach(() => {
   for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete()
+  clearSharedPayloads()
   resetImagePicker()
   resetLocation()
   resetNetwork()

@@ -2,7 +2,7 @@ import type { Draft } from '@memory-companion/client/drafts/draft'
 import type { Library } from '@memory-companion/client/library'
 import type { ErrorCode } from '@memory-companion/domain/appError'
 import type { MemoryFields } from '@memory-companion/domain/createMemory'
-import { recoverPendingPhoto } from '../../device/photos'
+import { recoverPickerResult } from '../../incoming/recoverPickerResult'
 import { getFormValues } from '../../memories/form/getFormValues'
 import { loadDraftPhoto, type DraftPhoto } from './loadDraftPhoto'
 
@@ -32,8 +32,7 @@ export async function loadInitialCapture(
   if (!draft) return createInitialCapture(library, params.replacesId)
 
   // A draft is stored just before the picker opens, so a pending photo belongs to the latest one.
-  const pendingPhoto = draft === drafts[0] ? await recoverPendingPhoto() : null
-  if (pendingPhoto) await library.drafts.attachPhoto(draft.id, pendingPhoto)
+  const pendingPhoto = draft === drafts[0] ? await recoverPickerResult(library, draft.id) : null
   return {
     draftId: draft.id,
     values: getFormValues(draft),

@@ -1,10 +1,15 @@
 import type { LibraryDrafts } from '@memory-companion/client/library'
+import type { SourcePhoto } from '@memory-companion/client/photoBatches/photoBatch'
 import type { MemoryFields } from '@memory-companion/domain/createMemory'
 import { TEXT_FIELDS } from '@memory-companion/domain/memory'
 import { useMutation } from '@tanstack/react-query'
+import { router } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useDevice, useLibrary } from '../../data/contexts'
-import { pickPhoto, type PhotoSource } from '../../device/photos'
+import { consumeSourcePhoto } from '../../device/photo/consumeSourcePhoto'
+import { pickPhotos, type PhotoSource } from '../../device/photos'
+import { convertDraftToBatch } from '../../photoBatches/convertDraftToBatch'
+import { getPhotoBatchHref } from '../../photoBatches/getPhotoBatchHref'
 import { createCoalescingWriter } from './createCoalescingWriter'
 import { loadDraftPhoto, type DraftPhoto } from './loadDraftPhoto'
 import type { InitialCapture } from './loadInitialCapture'
@@ -44,14 +49,23 @@ export function useCaptureDraft(initialCapture: InitialCapture): CaptureDraft {
     setIsStored(true)
   }
 
+  async function openBatch(sources: SourcePhoto[]): Promise<void> {
+    await writer.waitUntilIdle()
+    const batchId = await convertDraftToBatch(library, draftId, sources)
+    router.replace(getPhotoBatchHref(batchId))
+    await library.photoBatches.storeSources(batchId)
+  }
+
   const storage = useMutation({ mutationFn: saveDraft, meta: { showsErrorInline: true } })
 
   const photoSelection = useMutation({
     async mutationFn({ source, values }: { source: PhotoSource; values: MemoryFields }) {
       // Android may destroy the activity while the picker is open.
       await saveDraft(values)
-      const pickedPhoto = await pickPhoto(source)
-      if (!pickedPhoto) return
+      const sources = await pickPhotos(source, { allowsMultiple: !photo && !replacesId })
+      if (sources.length > 1) return openBatch(sources)
+      if (!sources[0]) return
+      const pickedPhoto = await consumeSourcePhoto(sources[0])
       await drafts.attachPhoto(draftId, pickedPhoto)
       setPhoto(await loadDraftPhoto(library, draftId, pickedPhoto))
       setPhotoSource(source)

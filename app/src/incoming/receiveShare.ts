@@ -1,0 +1,39 @@
+import { hasErrorCode } from '@memory-companion/client/api/apiErrors'
+import type { Library } from '@memory-companion/client/library'
+import { clearSharedPayloads, getSharedPayloads, type SharePayload } from 'expo-sharing'
+import { openIncomingContent } from './openIncomingContent'
+import { readSharedContent } from './readSharedContent'
+import { recoverPickerResult } from './recoverPickerResult'
+
+/** Stores and opens the pending share, if any, and only then clears it. Calls must not overlap. */
+export async function receiveShare(library: Library): Promise<void> {
+  const payloads = getSharedPayloads()
+  if (payloads.length === 0) return
+
+  // A pending picker result belongs to the latest draft, and must not reach the shared one.
+  const [latestDraft] = await library.drafts.listDrafts()
+  if (latestDraft) await recoverPickerResult(library, latestDraft.id)
+
+  try {
+    await openIncomingContent(library, await readSharedContent(payloads))
+  } catch (error) {
+    // Any other failure would recur on every return to the app.
+    const canRetry = hasErrorCode(error, 'storage_full', 'unauthorized')
+    if (!canRetry) clearIfUnchanged(payloads)
+    throw error
+  }
+  clearIfUnchanged(payloads)
+}
+
+/** A share that arrived in the meantime stays for the next call. */
+function clearIfUnchanged(payloads: SharePayload[]): void {
+  if (
+    JSON.stringify(getSharedPayloads().map(getValue)) === JSON.stringify(payloads.map(getValue))
+  ) {
+    clearSharedPayloads()
+  }
+}
+
+function getValue({ value }: SharePayload): string {
+  return value
+}
