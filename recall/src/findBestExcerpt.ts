@@ -1,4 +1,5 @@
 import { resolveInPassages } from './query/resolveInPassages'
+import type { ResolvedWord } from './query/resolveQuery'
 import { matchWords, scoreWordMatches } from './ranking/matchMemory'
 import {
   getPassages,
@@ -23,9 +24,27 @@ export function findBestExcerpt(memory: MemoryContent, query: string): Excerpt |
   return passage && { field: passage.field, text: cropPassage(passage, query, MAX_EXCERPT_LENGTH) }
 }
 
-/** Returns the first of the passages that match `query` best. Null if none matches. */
-export function findBestPassage(passages: Passage[], query: string): Passage | null {
-  const words = resolveInPassages(query, passages)
+/** Returns the best passage, then the best for the words of `query` that it lacks, and so on. */
+export function findCoveringPassages(passages: Passage[], query: string): Passage[] {
+  return coverWords(passages, resolveInPassages(query, passages))
+}
+
+function coverWords(passages: Passage[], words: ResolvedWord[]): Passage[] {
+  const bestPassage = selectBestPassage(passages, words)
+  if (!bestPassage) return []
+  const otherPassages = passages.filter((passage) => passage !== bestPassage)
+  const missingWords = matchWords([bestPassage], words)
+    .filter(({ hits }) => hits.length === 0)
+    .map(({ word }) => word)
+  return [bestPassage, ...coverWords(otherPassages, missingWords)]
+}
+
+function findBestPassage(passages: Passage[], query: string): Passage | null {
+  return selectBestPassage(passages, resolveInPassages(query, passages))
+}
+
+/** Returns the first of the passages that match `words` best. Null if none matches. */
+function selectBestPassage(passages: Passage[], words: ResolvedWord[]): Passage | null {
   const scores = passages.map((passage) => scoreWordMatches(matchWords([passage], words)))
   const bestScore = Math.max(0, ...scores)
   return bestScore > 0 ? (passages[scores.indexOf(bestScore)] ?? null) : null

@@ -27,6 +27,12 @@ describe('quoteMemories', () => {
     expect(quoteMemories([memory], 'wifi password')).toBe('Wi-Fi Password:\ntidy-otter')
   })
 
+  test('quotes several lines of a photo if the words of the question are spread over them', () => {
+    const memory = { ...emptyMemory, photoText: 'Boiler 24 kW\nMade in Wales\nSerial\nQX7-48213' }
+
+    expect(quoteMemories([memory], 'boiler serial')).toBe('Boiler 24 kW\nSerial\nQX7-48213')
+  })
+
   test('crops a long text around the match', () => {
     const filler = 'Lorem ipsum dolor. '.repeat(40)
     const memory = { ...emptyMemory, text: `${filler}The stopcock is behind the bath. ${filler}` }

@@ -1,4 +1,4 @@
-import { cropPassage, findBestPassage } from './findBestExcerpt'
+import { cropPassage, findCoveringPassages } from './findBestExcerpt'
 import { findMatchRanges } from './findMatchRanges'
 import { getPassages, type MemoryContent, type Passage } from './text/getPassages'
 
@@ -24,13 +24,19 @@ function quoteMemory(memory: MemoryContent, question: string): string {
   return lines.join('\n') || (memory.aiSummary ?? passages[0]?.text ?? '')
 }
 
-/** Returns the best line, and the next one too if the best is a label without its value. */
+/** Returns the lines with the words of `question`. A label is followed by the line of its value. */
 function selectPhotoLines(lines: Passage[], question: string): Passage[] {
-  const bestLine = findBestPassage(lines, question)
-  if (!bestLine) return []
+  const selectedLines = findCoveringPassages(lines, question).flatMap((line) => {
+    const lineIndex = lines.indexOf(line)
+    return lines.slice(lineIndex, lineIndex + (hasValue(line, question) ? 1 : 2))
+  })
+  return lines.filter((line) => selectedLines.includes(line))
+}
 
-  const matchEnd = findMatchRanges(bestLine.text, question).at(-1)?.end ?? 0
-  const hasValue = bestLine.tokens.some(({ type, start }) => type === 'number' || start >= matchEnd)
-  const lineIndex = lines.indexOf(bestLine)
-  return lines.slice(lineIndex, lineIndex + (hasValue && !bestLine.text.endsWith(':') ? 1 : 2))
+function hasValue({ text, tokens }: Passage, question: string): boolean {
+  if (text.endsWith(':')) return false
+  const matchEnd = findMatchRanges(text, question).at(-1)?.end ?? 0
+  // OCR reads the edge of a label as a single letter.
+  const reliableTokens = tokens.filter(({ type, term }) => type !== 'word' || term.length > 1)
+  return reliableTokens.some(({ type, start }) => type === 'number' || start >= matchEnd)
 }
