@@ -7,6 +7,7 @@ import type { PhotoTextReader } from '@memory-companion/server/interfaces/photoT
 import Tesseract from 'tesseract.js'
 
 const MODEL_BY_LANGUAGE: Record<Language, string> = { en: 'eng', es: 'spa', de: 'deu', fr: 'fra' }
+const SAUVOLA_THRESHOLDING = '2'
 const MIN_WORD_CONFIDENCE = 60
 const MIN_WORD_CHARACTER_COUNT = 3
 
@@ -39,10 +40,11 @@ async function recognizePage(
 
   const startup = startWorker(model, emitError)
   startup
-    .then((worker) =>
-      // `debug` collects the engine's diagnostics, which would otherwise go to stderr.
-      worker.recognize(Buffer.from(image), { rotateAuto: true }, { blocks: true, debug: true }),
-    )
+    .then((worker) => {
+      // A job for a terminated worker causes an unhandled rejection inside tesseract.js.
+      signal.throwIfAborted()
+      return worker.recognize(Buffer.from(image), { rotateAuto: true }, { blocks: true })
+    })
     .then(({ data }) => outcomes.emit('page', data), emitError)
   try {
     const [page] = (await once(outcomes, 'page', { signal })) as [Tesseract.Page]
@@ -64,6 +66,10 @@ async function startWorker(
     errorHandler: onError,
   })) as TesseractWorker
   worker.worker.on('error', onError)
+  // Discards the engine's diagnostics, which would be mixed into the structured log.
+  worker.worker.stderr.unpipe().resume()
+  // The default, one threshold for the whole photo, loses a light label on a dark device.
+  await worker.setParameters({ thresholding_method: SAUVOLA_THRESHOLDING })
   return worker
 }
 
