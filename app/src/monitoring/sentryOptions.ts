@@ -1,5 +1,5 @@
 import { AppError } from '@memory-companion/domain/appError'
-import type { ErrorEvent, EventHint, Exception } from '@sentry/browser'
+import type { ErrorEvent, EventHint, Exception, StackFrame } from '@sentry/browser'
 
 /** Shared by the phone and the web app. */
 export const SENTRY_OPTIONS = {
@@ -12,7 +12,6 @@ export const SENTRY_OPTIONS = {
 /** Copies only the fields that cannot contain user content. */
 function redactEvent(event: ErrorEvent, { originalException }: EventHint): ErrorEvent {
   const { app, device, os } = event.contexts ?? {}
-  const messages = listErrorMessages(originalException)
   return {
     type: undefined,
     event_id: event.event_id,
@@ -30,23 +29,24 @@ function redactEvent(event: ErrorEvent, { originalException }: EventHint): Error
       errorCode: originalException instanceof AppError ? originalException.code : undefined,
     },
     exception: {
-      values: event.exception?.values?.map((exception) => redactException(exception, messages)),
+      values: event.exception?.values?.map(redactException),
     },
   }
 }
 
-function redactException(
-  { type, mechanism, stacktrace }: Exception,
-  messages: string[],
-): Exception {
-  // `error.stack` starts with the message, and the SDK parses any of its lines that resembles a frame.
-  const frames = stacktrace?.frames?.filter(({ filename = '' }) => {
-    const baseName = filename.slice(filename.lastIndexOf('/') + 1)
-    return !messages.some((message) => message.includes(baseName))
-  })
+function redactException({
+  type,
+  value: message = '',
+  mechanism,
+  stacktrace,
+}: Exception): Exception {
+  const frames = stacktrace?.frames?.filter((frame) => !isPartOfMessage(frame, message))
   return { type: type ?? 'Error', mechanism, stacktrace: frames?.length ? { frames } : undefined }
 }
 
-function listErrorMessages(error: unknown): string[] {
-  return error instanceof Error ? [error.message, ...listErrorMessages(error.cause)] : []
+/** `error.stack` starts with the message, and the SDK parses its extra lines as frames if it can. */
+function isPartOfMessage(frame: StackFrame, message: string): boolean {
+  const extraLines = message.split('\n').slice(1)
+  const names = [frame.function, frame.filename?.split('/').at(-1)]
+  return names.some((name) => name && extraLines.some((line) => line.includes(name)))
 }
