@@ -50,7 +50,7 @@ test('exporting 100,000 photo memories retains less than 25 MB', async ({ harnes
     if (++photoCount % PHOTOS_PER_SAMPLE === 0) samples.push(measureRetainedBytes())
     return Buffer.alloc(PHOTO_BYTE_COUNT)
   }
-  const { body: link } = await user.request('POST', '/v1/account/export-link', {})
+  const { body: link } = await user.request('GET', '/v1/account/export-link')
   const baselineBytes = measureRetainedBytes()
 
   const response = await fetch(link.url)

@@ -170,7 +170,7 @@ describe('identity sign-in', () => {
 })
 
 describe('export', () => {
-  const api: ApiScript = { 'POST /v1/account/export-link': () => EXPORT_LINK }
+  const api: ApiScript = { 'GET /v1/account/export-link': () => EXPORT_LINK }
 
   async function exportToShareSheet() {
     await pressButton(/Export everything/)

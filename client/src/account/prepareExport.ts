@@ -7,9 +7,8 @@ export async function prepareExport(api: ApiClient, sync: LibrarySync): Promise<
   await sync.uploadPendingPhotos()
   const omittedItemCount = await sync.countUnsyncedItems()
   const link = await api.sendRequest({
-    method: 'POST',
+    method: 'GET',
     path: '/v1/account/export-link',
-    body: {},
     responseSchema: exportLinkSchema,
   })
   return { ...link, omittedItemCount }

@@ -47,12 +47,11 @@ export function registerExportRoutes(api: SignedInApi, services: RouteServices):
     },
   )
 
-  api.post(
+  api.get(
     '/account/export-link',
     {
       schema: {
         summary: 'Get a signed link to the ZIP archive, for a download without headers',
-        body: z.strictObject({}),
         response: { 200: exportLinkSchema },
       },
     },

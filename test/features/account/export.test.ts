@@ -11,7 +11,7 @@ import { pullWithToken, UNAUTHORIZED } from '../auth/authRequests'
 import { populateAccount } from './populateAccount'
 
 async function requestLink(user: TestUser): Promise<string> {
-  return (await user.request('POST', '/v1/account/export-link', {})).body.url
+  return (await user.request('GET', '/v1/account/export-link')).body.url
 }
 
 async function downloadBytes(url: string, init?: RequestInit) {

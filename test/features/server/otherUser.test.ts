@@ -30,7 +30,7 @@ const ROUTES_WITHOUT_IDS = [
   'POST /v1/auth/refresh',
   'POST /v1/auth/sign-out',
   'POST /v1/billing/notifications/{store}',
-  'POST /v1/account/export-link',
+  'GET /v1/account/export-link',
 ]
 
 /** Each check calls its route as `otherUser`, with ids of the owner. */
@@ -69,7 +69,7 @@ const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
     expect(await readArchiveText(response)).not.toContain('confidential')
   },
   'GET /v1/account/export-file': async ({ otherUser, owner }) => {
-    const { body } = await otherUser.request('POST', '/v1/account/export-link', {})
+    const { body } = await otherUser.request('GET', '/v1/account/export-link')
     const response = await fetch(`${body.url}&userId=${owner.id}`)
     expect(await readArchiveText(response)).not.toContain('confidential')
   },
