@@ -4,22 +4,28 @@ import { consumeSourcePhoto } from '../device/photo/consumeSourcePhoto'
 import { recoverPendingPhotos } from '../device/photos'
 import { convertDraftToBatch } from '../photoBatches/convertDraftToBatch'
 
+interface RecoveredResult {
+  photo?: PreparedPhoto
+  batchId?: string
+}
+
 /**
  * Stores what the user picked for `draftId` after Android destroyed the activity. One photo is
- * attached to the draft and returned. Several become a batch, which Home lists.
+ * attached to the draft, and several become a batch.
  */
 export async function recoverPickerResult(
   library: Library,
   draftId: string,
-): Promise<PreparedPhoto | null> {
+): Promise<RecoveredResult> {
   const sources = await recoverPendingPhotos()
   const [source] = sources
-  if (!source) return null
+  if (!source) return {}
   if (sources.length > 1) {
-    await library.photoBatches.storeSources(await convertDraftToBatch(library, draftId, sources))
-    return null
+    const batchId = await convertDraftToBatch(library, draftId, sources)
+    await library.photoBatches.storeSources(batchId)
+    return { batchId }
   }
   const photo = await consumeSourcePhoto(source)
   await library.drafts.attachPhoto(draftId, photo)
-  return photo
+  return { photo }
 }

@@ -64,6 +64,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   await openApp(device, initialUrl)
 
   return {
+    platform: device.platform,
     /** Closes the app and starts it again with the same storage. */
     async restartApp(url = '/') {
       await closeApp()

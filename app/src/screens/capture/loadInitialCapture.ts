@@ -2,8 +2,10 @@ import type { Draft } from '@memory-companion/client/drafts/draft'
 import type { Library } from '@memory-companion/client/library'
 import type { ErrorCode } from '@memory-companion/domain/appError'
 import type { MemoryFields } from '@memory-companion/domain/createMemory'
+import { router } from 'expo-router'
 import { recoverPickerResult } from '../../incoming/recoverPickerResult'
 import { getFormValues } from '../../memories/form/getFormValues'
+import { getPhotoBatchHref } from '../../photoBatches/getPhotoBatchHref'
 import { loadDraftPhoto, type DraftPhoto } from './loadDraftPhoto'
 
 export type CaptureRouteParams = {
@@ -32,11 +34,12 @@ export async function loadInitialCapture(
   if (!draft) return createInitialCapture(library, params.replacesId)
 
   // A draft is stored just before the picker opens, so a pending photo belongs to the latest one.
-  const pendingPhoto = draft === drafts[0] ? await recoverPickerResult(library, draft.id) : null
+  const recovered = draft === drafts[0] ? await recoverPickerResult(library, draft.id) : {}
+  if (recovered.batchId) router.replace(getPhotoBatchHref(recovered.batchId))
   return {
     draftId: draft.id,
     values: getFormValues(draft),
-    photo: await loadDraftPhoto(library, draft.id, pendingPhoto),
+    photo: await loadDraftPhoto(library, draft.id, recovered.photo ?? null),
     replacesId: draft.replacesId ?? null,
     rejectionCode: draft.rejectionCode,
     isRestored: true,
