@@ -19,6 +19,7 @@ import { registerHealthRoute } from './http/healthRoute'
 import { registerOpenApi } from './http/openApi'
 import { requireSignIn } from './http/requireSignIn'
 import { sendError } from './http/sendError'
+import { registerImportRoutes } from './import/importRoutes'
 import { registerMediaFileRoutes } from './media/mediaFileRoutes'
 import { registerMediaRoutes } from './media/mediaRoutes'
 import { registerSearchRoutes } from './search/searchRoutes'
@@ -99,6 +100,7 @@ async function registerApiRoutes(api: Api, services: Services): Promise<void> {
     registerReceiptRoute(signedInApi, services)
     registerAccountRoutes(signedInApi, services)
     registerExportRoutes(signedInApi, services)
+    registerImportRoutes(signedInApi, services)
     done()
   })
 }

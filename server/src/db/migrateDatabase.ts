@@ -11,6 +11,7 @@ import { up as migrateSubscriptions } from './migrations/007_subscriptions'
 import { up as migratePhotoText } from './migrations/008_photo_text'
 import { up as migrateEmbeddings } from './migrations/009_embeddings'
 import { up as migrateBulkIntake } from './migrations/010_bulk_intake'
+import { up as migrateImports } from './migrations/011_imports'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '008_photo_text': { up: migratePhotoText },
   '009_embeddings': { up: migrateEmbeddings },
   '010_bulk_intake': { up: migrateBulkIntake },
+  '011_imports': { up: migrateImports },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

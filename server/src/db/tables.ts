@@ -9,6 +9,7 @@ import type { AskTables } from '../ask/tables'
 import type { AuthTables } from '../auth/tables'
 import type { BillingTables } from '../billing/tables'
 import type { EmbeddingTables } from '../embeddings/tables'
+import type { ImportTables } from '../import/tables'
 import type { ReminderTables } from '../reminders/tables'
 import type { SearchTables } from '../search/tables'
 
@@ -19,6 +20,7 @@ export type Tables = CoreTables &
   SearchTables &
   EmbeddingTables &
   AskTables &
+  ImportTables &
   ReminderTables
 
 /** The columns of every table that pull reads. */

@@ -7,6 +7,7 @@ export const DEFAULT_RATE_LIMITS = {
   requestsPerUser: { maxRequests: 3000, windowSeconds: 60 },
   uploadsPerUser: { maxRequests: 1200, windowSeconds: 60 },
   exportsPerUser: { maxRequests: 10, windowSeconds: 3600 },
+  importsPerUser: { maxRequests: 30, windowSeconds: 3600 },
   signInMailsPerIp: { maxRequests: 100, windowSeconds: 3600 },
   signInAttemptsPerIp: { maxRequests: 300, windowSeconds: 3600 },
   tokenRequestsPerIp: { maxRequests: 600, windowSeconds: 60 },

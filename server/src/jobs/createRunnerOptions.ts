@@ -35,9 +35,9 @@ function createTaskList(services: Services, acceptsTask: (taskName: string) => b
   const taskList: TaskList = {}
   for (const [name, runTask] of Object.entries(QUEUE_TASKS)) {
     if (!acceptsTask(name)) continue
-    taskList[name] = async (payload) => {
+    taskList[name] = async (payload, { abortSignal }) => {
       try {
-        await runTask(services, payload)
+        await runTask(services, payload, abortSignal)
       } catch (cause) {
         if (isAccountDeletedError(cause)) return
         services.logger.error({ task: name, error: describeError(cause) }, 'Job failed')

@@ -1,4 +1,5 @@
 import { run, type Runner } from 'graphile-worker'
+import { IMPORT_TASK } from '../import/importQueue'
 import { describeError } from '../logging/describeError'
 import { ORGANIZE_QUEUE } from '../organize/organizeQueue'
 import { PHOTO_TEXT_QUEUE } from '../photoText/photoTextQueue'
@@ -10,13 +11,14 @@ import { PERIODIC_TASKS } from './tasks'
 const RESTART_INTERVAL_MS = 5000
 
 const PHOTO_TEXT_TASKS = [PHOTO_TEXT_QUEUE.taskName, PHOTO_TEXT_QUEUE.bulkTaskName]
-const ISOLATED_TASKS = [...PHOTO_TEXT_TASKS, ORGANIZE_QUEUE.bulkTaskName]
+const ISOLATED_TASKS = [...PHOTO_TEXT_TASKS, ORGANIZE_QUEUE.bulkTaskName, IMPORT_TASK]
 
-/** CPU-bound OCR and bulk organizing have their own runners, so their backlogs delay no other job. */
+/** OCR, bulk organizing and imports have their own runners, so their backlogs delay no other job. */
 const RUNNER_SCOPES: RunnerScope[] = [
   { acceptsTask: (taskName) => !ISOLATED_TASKS.includes(taskName) },
   { acceptsTask: (taskName) => PHOTO_TEXT_TASKS.includes(taskName), concurrency: 1 },
   { acceptsTask: (taskName) => taskName === ORGANIZE_QUEUE.bulkTaskName, concurrency: 1 },
+  { acceptsTask: (taskName) => taskName === IMPORT_TASK },
 ]
 
 interface Worker {

@@ -3,6 +3,10 @@ import { purgeDeletedAccounts } from '../account/purgeDeletedAccounts'
 import { deleteExpiredAuthRows } from '../auth/deleteExpiredAuthRows'
 import { refreshDueSubscriptions } from '../billing/refreshDueSubscriptions'
 import { embedPendingMemories } from '../embeddings/embedPendingMemories'
+import { purgeImports } from '../import/importLifecycle'
+import { IMPORT_TASK, sweepImportJobs } from '../import/importQueue'
+import { importKeySchema } from '../import/importRows'
+import { runImportJob } from '../import/runImportJob'
 import { purgeDeletedMemories } from '../memories/purgeDeletedMemories'
 import { backfillSkippedMemories } from '../organize/backfillSkippedMemories'
 import { ORGANIZE_QUEUE, sweepOrganizeJobs } from '../organize/organizeQueue'
@@ -17,7 +21,11 @@ import { deleteFailedJobs } from './deleteFailedJobs'
 import { memoryJobSchema, type MemoryJob } from './memoryJobs'
 import type { MemoryQueue } from './memoryQueue'
 
-type QueueTask = (services: Services, payload: unknown) => Promise<void>
+type QueueTask = (
+  services: Services,
+  payload: unknown,
+  shutdownSignal: AbortSignal,
+) => Promise<void>
 
 interface PeriodicTask {
   name: string
@@ -29,6 +37,8 @@ interface PeriodicTask {
 export const QUEUE_TASKS: Record<string, QueueTask> = {
   ...createQueueTasks(ORGANIZE_QUEUE, runOrganizeJob),
   ...createQueueTasks(PHOTO_TEXT_QUEUE, runPhotoTextJob),
+  [IMPORT_TASK]: (services, payload, shutdownSignal) =>
+    runImportJob(services, importKeySchema.parse(payload), shutdownSignal),
 }
 
 /** Every worker process runs these, so each must be safe to repeat and to run concurrently. */
@@ -37,6 +47,8 @@ export const PERIODIC_TASKS: PeriodicTask[] = [
   { name: 'revokeAppleTokens', intervalMs: 5000, run: revokeAppleTokens },
   { name: 'sweepPhotoTextJobs', intervalMs: 15_000, run: sweepPhotoTextJobs },
   { name: 'sweepOrganizeJobs', intervalMs: 15_000, run: sweepOrganizeJobs },
+  { name: 'sweepImportJobs', intervalMs: 15_000, run: sweepImportJobs },
+  { name: 'purgeImports', intervalMs: 15_000, run: purgeImports },
   { name: 'backfillSkippedMemories', intervalMs: 5000, run: backfillSkippedMemories },
   { name: 'embedPendingMemories', intervalMs: 5000, run: embedPendingMemories },
   { name: 'pushDueReminders', intervalMs: 5000, run: pushDueReminders },

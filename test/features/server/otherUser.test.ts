@@ -18,6 +18,7 @@ import {
 
 type Scenario = Awaited<ReturnType<typeof createScenario>>
 
+const NEW_IMPORT = { files: [{ name: 'note.txt', size: 4 }] }
 const TIMESTAMP = '2027-01-07T12:00:00Z'
 
 /** These accept a credential, and no id of a user's data. */
@@ -83,6 +84,37 @@ const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
   'POST /v1/billing/receipts': async ({ otherUser, ownerReceipt }) => {
     const { body } = await otherUser.request('POST', '/v1/billing/receipts', ownerReceipt)
     expect(body).toMatchObject({ code: 'purchase_already_claimed' })
+  },
+  'GET /v1/imports/current': async ({ otherUser }) => {
+    expect((await otherUser.request('GET', '/v1/imports/current')).body).toEqual({ status: null })
+  },
+  'POST /v1/imports': async (scenario) => {
+    await scenario.otherUser.request('POST', '/v1/imports', NEW_IMPORT)
+    await expectOwnerImportUnchanged(scenario)
+  },
+  'PUT /v1/imports/{id}/chunks/{index}': async ({ harness, otherUser, importId }) => {
+    const { accessToken } = await harness.signIn(otherUser.email)
+    const response = await fetch(`${harness.url}/v1/imports/${importId}/chunks/0`, {
+      method: 'PUT',
+      headers: {
+        authorization: `Bearer ${accessToken}`,
+        'content-type': 'application/octet-stream',
+      },
+      body: 'text',
+    })
+    expect(await readError(response)).toEqual({ status: 404, code: 'not_found' })
+  },
+  'POST /v1/imports/{id}/preview': async ({ otherUser, importId }) => {
+    const { body } = await otherUser.request('POST', `/v1/imports/${importId}/preview`)
+    expect(body).toMatchObject({ code: 'not_found' })
+  },
+  'POST /v1/imports/{id}/start': async ({ otherUser, importId }) => {
+    const { body } = await otherUser.request('POST', `/v1/imports/${importId}/start`)
+    expect(body).toMatchObject({ code: 'not_found' })
+  },
+  'DELETE /v1/imports/{id}': async (scenario) => {
+    await scenario.otherUser.request('DELETE', `/v1/imports/${scenario.importId}`)
+    await expectOwnerImportUnchanged(scenario)
   },
   'POST /v1/search': async ({ otherUser, collectionId }) => {
     for (const request of [{ query: 'padlock' }, { query: '', collectionId }]) {
@@ -151,8 +183,14 @@ async function createScenario(harness: Harness) {
     reminderId: reminder.id,
     rejectedMutationId: rejectedMutation.id,
     ownerReceipt,
+    importId: (await owner.request('POST', '/v1/imports', NEW_IMPORT)).body.id,
     ownerPage: await pullPage(owner),
   }
+}
+
+async function expectOwnerImportUnchanged({ owner, importId }: Scenario) {
+  const { body } = await owner.request('GET', '/v1/imports/current')
+  expect(body.status).toMatchObject({ id: importId, state: 'uploading' })
 }
 
 async function readArchiveText(response: Response) {

@@ -1,0 +1,67 @@
+import path from 'node:path/posix'
+import { unescape as decodePercentEscapes } from 'node:querystring'
+import MarkdownIt from 'markdown-it'
+import { createSkippedItem } from '../importItem'
+import type { SourceFile } from '../sources/sourceFile'
+import { normalizeText } from './convertNote'
+import { resolveAttachment, type FileResolver, type Note } from './note'
+import { parseDate } from './parseDate'
+import { parseFrontMatter } from './parseFrontMatter'
+
+const HEADING_PATTERN = /^# +(.+)/
+const FILE_NAME_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}/
+const URL_PATTERN = /^(https?:|data:|\/\/)/i
+/** Obsidian's `![[name.png]]` and `![[name.png|300]]`. */
+const EMBED_PATTERN = /!\[\[([^[\]|]{1,255}\.[a-z]\w{2,3})(?:\|[^[\]]*)?\]\]/gi
+
+const markdownParser = new MarkdownIt()
+
+/** Parses a Markdown or plain text file. The body keeps its markup. */
+export function parseTextNote(
+  file: SourceFile,
+  text: string,
+  resolveFile: FileResolver,
+  timeZone: string,
+): Note {
+  const { base: fileName, name: stem } = path.parse(file.path)
+  const frontMatter = parseFrontMatter(normalizeText(text))
+  const { created = '', updated = '', otherProperties = '', tags = [] } = frontMatter
+  const heading = HEADING_PATTERN.exec(frontMatter.body)?.[1]?.trim()
+  const title = frontMatter.title || heading || ''
+  const fileNameDate = FILE_NAME_DATE_PATTERN.exec(stem)?.[0] ?? ''
+  const createdAt = parseDate(created, timeZone)
+  const updatedAt = parseDate(updated, timeZone)
+  const isDateInvalid = created !== '' && !createdAt
+
+  const attachments = listEmbeddedFiles(frontMatter.body).map((reference) =>
+    resolveAttachment(fileName, reference, resolveFile),
+  )
+  if (isDateInvalid) attachments.push(createSkippedItem(`${created} (${fileName})`, 'invalid_date'))
+
+  return {
+    name: fileName,
+    identity: `text:${created || fileNameDate}:${title ? '' : stem.toLowerCase()}`,
+    title,
+    body: title === heading ? frontMatter.body.replace(HEADING_PATTERN, '') : frontMatter.body,
+    label: title ? undefined : stem,
+    remarks: [otherProperties, isDateInvalid ? created : ''],
+    createdAt: createdAt ?? parseDate(fileNameDate, timeZone) ?? updatedAt ?? file.modifiedAt,
+    updatedAt,
+    tags,
+    attachments,
+  }
+}
+
+/** A picture at a URL is never downloaded. Its link stays in the text. */
+function listEmbeddedFiles(markdown: string): string[] {
+  if (!markdown.includes('![')) return []
+  const inlineTokens = markdownParser.parse(markdown, {}).flatMap((token) => token.children ?? [])
+  const references = inlineTokens.flatMap((token) => {
+    if (token.type === 'image') return decodePercentEscapes(String(token.attrGet('src') ?? ''))
+    if (token.type !== 'text') return []
+    return [...token.content.matchAll(EMBED_PATTERN)].flatMap((match) => match[1] ?? [])
+  })
+  return [...new Set(references)]
+    .filter((reference) => reference && !URL_PATTERN.test(reference))
+    .map((reference) => reference.replaceAll('\\', '/'))
+}

@@ -1,0 +1,76 @@
+import type { ImportSummary, SkipReason } from '@memory-companion/domain/import'
+import { sql } from 'kysely'
+import type { Database } from '../db/connectDatabase'
+import type { ImportItem, RecordItem } from './importItem'
+import { truncateName } from './truncateName'
+
+const MAX_NAMES_PER_REASON = 200
+
+interface Selection {
+  userId: string
+  /** The number of memories that may be selected. */
+  capacity: number
+  /** Receives the outcome of each item. */
+  summary: ImportSummary
+  /** The keys of the records that were selected and are not stored. Receives the new ones. */
+  selectedKeys: Set<string>
+}
+
+/** Returns the records that the account lacks. The preview and the import both decide with this. */
+export async function selectNewItems(
+  db: Database,
+  items: ImportItem[],
+  { userId, capacity, summary, selectedKeys }: Selection,
+): Promise<RecordItem[]> {
+  const isDeletedByKey = await findStoredRecords(db, userId, items)
+  const maxMemoryCount = summary.memoryCount + capacity
+  const newItems: RecordItem[] = []
+
+  for (const item of items) {
+    if (item.type === 'skipped') {
+      addSkippedName(summary, item.reason, item.name)
+      continue
+    }
+    const key = `${item.type}:${item.record.id}`
+    const isMemory = item.type === 'memory'
+    if (isMemory && isDeletedByKey.get(key)) {
+      addSkippedName(summary, 'deleted', item.name)
+    } else if (isDeletedByKey.has(key) || selectedKeys.has(key)) {
+      if (isMemory) summary.duplicateCount++
+    } else if (isMemory && summary.memoryCount >= maxMemoryCount) {
+      addSkippedName(summary, 'plan_limit', item.name)
+    } else {
+      summary[`${item.type}Count`]++
+      if (isMemory && item.record.hasPhoto) summary.photoCount++
+      selectedKeys.add(key)
+      newItems.push(item)
+    }
+  }
+  return newItems
+}
+
+async function findStoredRecords(
+  db: Database,
+  userId: string,
+  items: ImportItem[],
+): Promise<Map<string, boolean>> {
+  const ids = items.flatMap((item) => (item.type === 'skipped' ? [] : item.record.id))
+  const isInBatch = sql`user_id = ${userId} and id = any(${ids})`
+  const { rows } = await sql<{ key: string; isDeleted: boolean }>`
+    select 'memory:' || id as key, deleted_at is not null as is_deleted
+      from memories where ${isInBatch}
+    union all select 'collection:' || id, false from collections where ${isInBatch}
+    union all select 'reminder:' || id, false from reminders where ${isInBatch}
+    union all select 'question:' || id, false from questions where ${isInBatch}`.execute(db)
+  return new Map(rows.map(({ key, isDeleted }) => [key, isDeleted]))
+}
+
+function addSkippedName({ skipped }: ImportSummary, reason: SkipReason, name: string): void {
+  let group = skipped.find((candidate) => candidate.reason === reason)
+  if (!group) {
+    group = { reason, count: 0, names: [] }
+    skipped.push(group)
+  }
+  group.count++
+  if (group.names.length < MAX_NAMES_PER_REASON) group.names.push(truncateName(name))
+}
