@@ -4,6 +4,7 @@ import { runPrebuild, type NativeProject } from './support/runPrebuild'
 
 const IOS_APP_DIRECTORY = 'ios/MemoryCompanion'
 const IOS_WIDGET_DIRECTORY = 'ios/ExpoWidgetsTarget'
+const IOS_SHARE_DIRECTORY = 'ios/expo-sharing-extension'
 const ANDROID_DIRECTORY = 'android/app/src/main'
 
 let project: NativeProject
@@ -79,6 +80,44 @@ describe('with the default settings', () => {
 
     test('the app registers the scheme of the widget links', () => {
       expect(listIosUrlSchemes()).toContain('memorycompanion')
+    })
+
+    test('the app embeds the share extension', () => {
+      const phases = readXcodeProject().match(/isa = PBXCopyFilesBuildPhase;[^}]+/g) ?? []
+
+      expect(phases.filter((phase) => phase.includes('expo-sharing-extension.appex'))).toHaveLength(
+        1,
+      )
+    })
+
+    test("the share extension has the app's name, and accepts text, a link and photos", () => {
+      expect(project.readPlist(`${IOS_SHARE_DIRECTORY}/Info.plist`)).toMatchObject({
+        CFBundleDisplayName: 'Memory Companion',
+        MainTargetUrlScheme: 'memorycompanion',
+        NSExtension: {
+          NSExtensionAttributes: {
+            NSExtensionActivationRule: {
+              NSExtensionActivationSupportsText: true,
+              NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+              NSExtensionActivationSupportsImageWithMaxCount: 500,
+            },
+          },
+        },
+      })
+    })
+
+    test('the app reads shares from the app group that the share extension writes', () => {
+      const groupId = 'group.com.memorycompanion.app'
+
+      expect(project.readPlist(`${IOS_SHARE_DIRECTORY}/Info.plist`).AppGroupId).toBe(groupId)
+      expect(readInfoPlist().ExpoShareIntoAppGroupId).toBe(groupId)
+    })
+
+    test('the app may schedule the background task', () => {
+      expect(readInfoPlist()).toMatchObject({
+        UIBackgroundModes: expect.arrayContaining(['processing']),
+        BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
+      })
     })
 
     test('the app declares exactly the permissions that it uses', () => {
@@ -164,6 +203,29 @@ describe('with the default settings', () => {
 
     test('the app registers the scheme of the widget links', async () => {
       expect(await listAndroidLinks()).toContainEqual({ scheme: 'memorycompanion' })
+    })
+
+    test.each([
+      ['android.intent.action.SEND', ['text/plain', 'image/*']],
+      ['android.intent.action.SEND_MULTIPLE', ['image/*']],
+    ])('the app receives %s', async (action, expectedTypes) => {
+      const [mainActivity] = (await readManifest()).application[0].activity
+
+      expect(mainActivity['intent-filter']).toContainEqual(
+        expect.objectContaining({
+          action: [{ $: { 'android:name': action } }],
+          data: expectedTypes.map((type) => ({ $: { 'android:mimeType': type } })),
+        }),
+      )
+    })
+
+    test('the background task modules are linked', async () => {
+      const args = ['resolve', '--platform', 'android', '--json']
+      const { modules } = JSON.parse(await project.runCommand('expo-modules-autolinking', args))
+
+      expect(modules.map((module: any) => module.packageName)).toEqual(
+        expect.arrayContaining(['expo-background-task', 'expo-task-manager']),
+      )
     })
 
     test('a server without HTTPS gets no app link', async () => {

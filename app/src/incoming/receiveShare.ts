@@ -1,4 +1,3 @@
-import { hasErrorCode } from '@memory-companion/client/api/apiErrors'
 import type { Library } from '@memory-companion/client/library'
 import { clearSharedPayloads, getSharedPayloads, type SharePayload } from 'expo-sharing'
 import { openIncomingContent } from './openIncomingContent'
@@ -14,14 +13,7 @@ export async function receiveShare(library: Library): Promise<void> {
   const [latestDraft] = await library.drafts.listDrafts()
   if (latestDraft) await recoverPickerResult(library, latestDraft.id)
 
-  try {
-    await openIncomingContent(library, await readSharedContent(payloads))
-  } catch (error) {
-    // Any other failure would recur on every return to the app.
-    const canRetry = hasErrorCode(error, 'storage_full', 'unauthorized')
-    if (!canRetry) clearIfUnchanged(payloads)
-    throw error
-  }
+  await openIncomingContent(library, await readSharedContent(payloads))
   clearIfUnchanged(payloads)
 }
 

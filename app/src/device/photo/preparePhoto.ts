@@ -1,4 +1,5 @@
 import type { PreparedPhoto } from '@memory-companion/client/photos/preparedPhoto'
+import { AppError } from '@memory-companion/domain/appError'
 import {
   PHOTO_JPEG_QUALITY,
   PHOTO_MAX_SIDE,
@@ -20,6 +21,7 @@ import { checkByteCount, checkPixelCount } from './sourceLimits'
  */
 export async function preparePhoto(sourceUri: string): Promise<PreparedPhoto> {
   const source = new File(sourceUri)
+  if (!source.exists) throw new AppError('invalid_image', 'No file exists at sourceUri')
   checkByteCount(source.size)
   const content = await source.arrayBuffer()
   const { takenAt, position, pixelCount, isJpeg } = readPhotoMetadata(content)
