@@ -1,11 +1,13 @@
-// Renders every image in app/assets. Run it with `npm run assets -w @memory-companion/app`.
+// Renders every image in app/assets and app/pwa.
+// Run it with `npm run assets -w @memory-companion/app`.
 import path from 'node:path'
 import sharp from 'sharp'
 import { darkTheme, lightTheme } from '../src/ui/palette'
 import { buildTileIconSvg } from '../src/widgets/buildTileIconSvg'
 import { buildWidgetContent } from '../src/widgets/widgetContent'
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../assets')
+const ASSET_DIRECTORY = path.join(__dirname, '../assets')
+const PWA_DIRECTORY = path.join(__dirname, '../pwa')
 
 const PIN_COLOR = '#F2C566'
 const PIN_COLOR_ON_LIGHT = '#E0A63A'
@@ -16,6 +18,8 @@ const PIN_HOLE_PATH = 'M-12 -63a12 12 0 1 0 24 0a12 12 0 1 0 -24 0Z'
 /** Keeps the mark well inside the 66 dp circle that every launcher shows of a 108 dp layer. */
 const ADAPTIVE_ICON_SCALE = 0.5
 const ICON_SCALE = 0.76
+/** Keeps the mark inside the safe zone of a maskable web icon, a circle of 80%. */
+const MASKABLE_ICON_SCALE = 0.64
 
 /** Draws a forget-me-not whose top petal is a map pin. At `scale` 1 it fills the canvas. */
 function drawMark(scale: number, petalColor: string, pinColor = PIN_COLOR): string {
@@ -56,19 +60,40 @@ function buildWidgetPreviewSvg(): string {
 async function renderAssets(): Promise<void> {
   const { accent, background } = lightTheme.colors
   const darkAccent = darkTheme.colors.accent
-  const svgByFileName = {
+  const logo = drawBackground(44) + drawMark(0.86, background)
+  await writeImages(ASSET_DIRECTORY, {
     'icon.png': buildSquareSvg(1024, drawBackground(0), drawMark(ICON_SCALE, background)),
     'icon-dark.png': buildSquareSvg(1024, drawMark(ICON_SCALE, darkAccent)),
     'adaptive-icon.png': buildSquareSvg(1024, drawMark(ADAPTIVE_ICON_SCALE, background)),
     'monochrome-icon.png': buildSquareSvg(1024, drawMark(ADAPTIVE_ICON_SCALE, 'white', 'white')),
     'notification-icon.png': buildSquareSvg(96, drawMark(1, 'white', 'white')),
-    'logo.png': buildSquareSvg(512, drawBackground(44), drawMark(0.86, background)),
+    'logo.png': buildSquareSvg(512, logo),
     'splash.png': buildSquareSvg(512, drawMark(1, accent, PIN_COLOR_ON_LIGHT)),
     'splash-dark.png': buildSquareSvg(512, drawMark(1, darkAccent)),
     'widget-preview.png': buildWidgetPreviewSvg(),
-  }
+  })
+  await writeImages(PWA_DIRECTORY, {
+    'icon-192.png': buildSquareSvg(192, logo),
+    'icon-512.png': buildSquareSvg(512, logo),
+    'icon-maskable.png': buildSquareSvg(
+      512,
+      drawBackground(0),
+      drawMark(MASKABLE_ICON_SCALE, background),
+    ),
+    'apple-touch-icon.png': buildSquareSvg(
+      180,
+      drawBackground(0),
+      drawMark(ICON_SCALE, background),
+    ),
+  })
+}
+
+async function writeImages(
+  outputDirectory: string,
+  svgByFileName: Record<string, string>,
+): Promise<void> {
   for (const [fileName, svg] of Object.entries(svgByFileName)) {
-    await sharp(Buffer.from(svg)).toFile(path.join(OUTPUT_DIRECTORY, fileName))
+    await sharp(Buffer.from(svg)).toFile(path.join(outputDirectory, fileName))
   }
 }
 

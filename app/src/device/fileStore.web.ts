@@ -11,8 +11,6 @@ export const fileStore: FileStore = {
   async importFile(sourceUri, path) {
     const response = await fetch(sourceUri)
     await writeBlob(path, await response.blob())
-    // This is the only copy until it is uploaded, so ask the browser not to evict it.
-    void navigator.storage.persist()
   },
 
   async getFileUri(path) {

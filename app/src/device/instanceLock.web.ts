@@ -1,22 +1,33 @@
 import type { InstanceLockOptions } from './instanceLock'
+import { waitForFileRelease } from './waitForFileRelease'
 
 const LOCK_NAME = 'memory-companion.database'
 const TAKEOVER_TIMEOUT_MS = 10_000
+/** After a reload, the previous page of this tab may not have released the lock yet. */
+const UNLOAD_TIMEOUT_MS = 1000
 
 const takeoverChannel = new BroadcastChannel(LOCK_NAME)
 
 /** Set only while this tab holds the lock. */
 let lossListener: InstanceLockOptions['onLost'] | null = null
+/** Once it is true, any lock on the database's files is this page's own. */
+let hasFileAccess = false
 
 /** Resolves to whether this tab may open the database, which only one tab can have open. */
 export async function acquireInstanceLock(options: InstanceLockOptions): Promise<boolean> {
   let isOwner = lossListener !== null || (await requestLock({ ifAvailable: true }))
-  if (!isOwner && options.shouldTakeOver) isOwner = await takeOverLock()
-  if (isOwner) {
-    lossListener = options.onLost
-    takeoverChannel.onmessage = releaseLock
-  }
-  return isOwner
+  if (!isOwner) isOwner = await (options.shouldTakeOver ? takeOverLock() : waitForUnload())
+  if (!isOwner) return false
+
+  lossListener = options.onLost
+  takeoverChannel.onmessage = releaseLock
+  if (!hasFileAccess) await waitForFileRelease()
+  hasFileAccess = true
+  return true
+}
+
+function waitForUnload(): Promise<boolean> {
+  return requestLock({ signal: AbortSignal.timeout(UNLOAD_TIMEOUT_MS) })
 }
 
 async function takeOverLock(): Promise<boolean> {

@@ -20,6 +20,7 @@ import { searchMessages } from './searchMessages'
 import { settingsMessages } from './settingsMessages'
 import { shellMessages } from './shellMessages'
 import { signInMessages } from './signInMessages'
+import { webMessages } from './webMessages'
 
 /** Every string of the app, by key prefix and then by language. */
 export const messageCatalog = {
@@ -45,4 +46,5 @@ export const messageCatalog = {
   settings: settingsMessages,
   shell: shellMessages,
   signIn: signInMessages,
+  web: webMessages,
 }

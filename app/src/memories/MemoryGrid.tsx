@@ -1,15 +1,15 @@
 import type { Memory } from '@memory-companion/domain/memory'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
 import { useMemo, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useToday } from '../data/useToday'
 import { formatMonth } from '../locales/formatDate'
-import { CoveredScreenBoundary } from '../ui/CoveredScreenBoundary'
 import { Text } from '../ui/Text'
 import { spacing } from '../ui/theme'
 import { useGridColumns } from '../ui/useGridColumns'
+import { VirtualList } from '../ui/VirtualList'
 import { buildGridRows, type GridRow, type Period } from './buildGridRows'
 import { MemoryTile } from './MemoryTile'
 
@@ -39,28 +39,26 @@ export function MemoryGrid({
 
   return (
     <View style={styles.grid} onLayout={handleLayout}>
-      <CoveredScreenBoundary>
-        <FlashList
-          ref={listRef}
-          data={rows}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
-          renderItem={({ item: row }) =>
-            row.type === 'heading' ? (
-              <PeriodHeading period={row.period} />
-            ) : (
-              <TileRow memories={row.memories} columnCount={columnCount} />
-            )
-          }
-          // The default would insert a new memory above the viewport.
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={header}
-          ListEmptyComponent={empty}
-          contentContainerStyle={styles.content}
-          onEndReached={onEndReached}
-          onEndReachedThreshold={2}
-        />
-      </CoveredScreenBoundary>
+      <VirtualList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item: row }) =>
+          row.type === 'heading' ? (
+            <PeriodHeading period={row.period} />
+          ) : (
+            <TileRow memories={row.memories} columnCount={columnCount} />
+          )
+        }
+        // The default would insert a new memory above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        contentContainerStyle={styles.content}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+      />
     </View>
   )
 }

@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { useDevice } from '../data/contexts'
 import { QueryProvider } from '../data/QueryProvider'
 import { i18n } from '../locales/i18n'
+import { useServiceWorker } from '../pwa/useServiceWorker'
 import { useTheme } from '../ui/theme'
 import { ToastHost } from '../ui/toast'
 import { useWidgetLanguage } from '../widgets/useWidgetLanguage'
@@ -25,6 +26,7 @@ export function RootLayout(): ReactElement {
     void i18n.changeLanguage(platform.getLanguage())
   }, [platform])
   useWidgetLanguage()
+  useServiceWorker()
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>

@@ -6,11 +6,14 @@ import { useHeldDraftSaving } from '../billing/useHeldDraftSaving'
 import { LibraryContext, useClientState } from '../data/contexts'
 import { QueryProvider } from '../data/QueryProvider'
 import { useQueryInvalidation } from '../data/useQueryInvalidation'
+import { PasteAndDropHost } from '../incoming/PasteAndDropHost'
 import { useIncomingShares } from '../incoming/useIncomingShares'
 import { usePhotoBatchSaving } from '../photoBatches/usePhotoBatchSaving'
+import { usePersistentStorage } from '../pwa/usePersistentStorage'
 import { AlertHost } from '../reminders/AlertHost'
 import { useAiStateMonitoring } from '../monitoring/useAiStateMonitoring'
 import { getSignInHref } from '../screens/signIn/nextPath'
+import { ShortcutProvider } from '../shortcuts/ShortcutProvider'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
 import { SignInRedirect } from './SignInRedirect'
 import { useAccountLanguage } from './useAccountLanguage'
@@ -34,7 +37,9 @@ export function SignedInLayout(): ReactElement {
     <LibraryContext key={library.userId} value={library}>
       <QueryProvider>
         <StorefrontProvider>
-          <SignedInStack />
+          <ShortcutProvider>
+            <SignedInStack />
+          </ShortcutProvider>
         </StorefrontProvider>
       </QueryProvider>
     </LibraryContext>
@@ -50,6 +55,7 @@ function SignedInStack(): ReactElement {
   usePhotoBatchSaving()
   useIncomingShares()
   useAiStateMonitoring()
+  usePersistentStorage()
   return (
     <BottomSheetModalProvider>
       <OfflineBannerLayout>
@@ -60,6 +66,7 @@ function SignedInStack(): ReactElement {
         </Stack>
       </OfflineBannerLayout>
       <AlertHost />
+      <PasteAndDropHost />
     </BottomSheetModalProvider>
   )
 }

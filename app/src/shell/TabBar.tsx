@@ -3,11 +3,13 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import Bell from 'lucide-react-native/icons/bell'
 import Folder from 'lucide-react-native/icons/folder'
 import House from 'lucide-react-native/icons/house'
+import Keyboard from 'lucide-react-native/icons/keyboard'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
-import type { ReactElement } from 'react'
+import { useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { OpenShortcutsContext } from '../shortcuts/OpenShortcutsContext'
 import { Icon } from '../ui/Icon'
 import { Text, type TextProps } from '../ui/Text'
 import { createStyleHook, radii, spacing } from '../ui/theme'
@@ -28,6 +30,7 @@ export function TabBar({
 }: BottomTabBarProps & { isRail: boolean }): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
+  const openShortcuts = useContext(OpenShortcutsContext)
   const itemStyle = [styles.item, !isRail && styles.barItem]
 
   function renderTab(routeName: keyof typeof TABS): ReactElement {
@@ -69,6 +72,12 @@ export function TabBar({
       </Touchable>
       {renderTab('reminders')}
       {renderTab('collections')}
+      {isRail && openShortcuts && (
+        <Touchable style={[styles.item, styles.railFooter]} onPress={openShortcuts}>
+          <Icon icon={Keyboard} color="muted" size={24} />
+          <TabLabel color="muted">{t('web.shortcuts')}</TabLabel>
+        </Touchable>
+      )}
     </View>
   )
 }
@@ -100,6 +109,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   barItem: { flex: 1 },
+  railFooter: { marginTop: 'auto', marginBottom: spacing.lg },
   captureCircle: {
     width: 52,
     height: 52,

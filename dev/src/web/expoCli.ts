@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline'
 import type { Readable } from 'node:stream'
 import { text } from 'node:stream/consumers'
 import { stripVTControlCharacters } from 'node:util'
+import { addPwaFiles } from '@memory-companion/production/build/addPwaFiles'
 import { ROOT_DIRECTORY } from '../startup/settings'
 import { SetupError } from '../startup/setupError'
 
@@ -74,6 +75,7 @@ export async function exportWebApp(outputDirectory: string): Promise<void> {
   if (expo.exitCode !== 0) {
     throw new Error(`expo export exited with code ${expo.exitCode}:\n${output}`)
   }
+  await addPwaFiles(outputDirectory)
 }
 
 function spawnExpo(

@@ -6,11 +6,9 @@ import { SENTRY_DSN_META_NAME } from '@memory-companion/domain/monitoring'
 import type { Api } from '@memory-companion/server/http/api'
 import { listFiles } from '../listFiles'
 import { createSecurityHeaderOptions } from './securityHeaders'
+import { API_PATH_PATTERN, HASHED_PATH_PATTERN } from './webPaths'
 
 const INDEX_FILE = 'index.html'
-/** Expo puts a content hash in the name of every file below these directories. */
-const HASHED_PATH_PATTERN = /^(_expo\/static|assets)\//
-const API_PATH_PATTERN = /^(v1|\.well-known)(\/|$)/
 
 interface WebAppOptions {
   webDirectory: string
@@ -30,10 +28,12 @@ export async function registerWebApp(api: Api, options: WebAppOptions): Promise<
   api.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, (request, reply) => {
     const path = request.params['*']
     if (filePaths.has(path)) {
-      const cacheOptions = HASHED_PATH_PATTERN.test(path) ? { maxAge: '365d', immutable: true } : {}
+      const cacheOptions = HASHED_PATH_PATTERN.test(`/${path}`)
+        ? { maxAge: '365d', immutable: true }
+        : {}
       return reply.header('vary', 'accept-encoding').sendFile(path, cacheOptions)
     }
-    if (API_PATH_PATTERN.test(path) || extname(path)) return reply.callNotFound()
+    if (API_PATH_PATTERN.test(`/${path}`) || extname(path)) return reply.callNotFound()
     return reply
       .header('cache-control', 'no-cache')
       .type('text/html; charset=utf-8')

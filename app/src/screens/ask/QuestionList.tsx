@@ -1,7 +1,8 @@
 import type { Question } from '@memory-companion/domain/question'
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+import { VirtualList } from '../../ui/VirtualList'
 import { PendingQuestionRow, QuestionRow } from './QuestionRow'
 
 /** Within this distance of the end, in points, the list follows new content. */
@@ -38,7 +39,7 @@ export function QuestionList({ questions, pendingText }: QuestionListProps): Rea
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={questions}
       renderItem={renderQuestion}

@@ -1,11 +1,13 @@
 import type { MemoryFields } from '@memory-companion/domain/createMemory'
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import ImagePlus from 'lucide-react-native/icons/image-plus'
 import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, type TextInput } from 'react-native'
 import { useLibrary } from '../../data/contexts'
+import { refetchDraftList } from '../../data/draftListQuery'
+import { usePhotoTransfer } from '../../incoming/usePhotoTransfer'
 import { getErrorMessage } from '../../locales/getErrorMessage'
 import { MainTextField } from '../../memories/form/MainTextField'
 import { OptionalFields } from '../../memories/form/OptionalFields'
@@ -38,6 +40,7 @@ interface CaptureFormProps {
 export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): ReactElement {
   const { t } = useTranslation()
   const { memories } = useLibrary()
+  const queryClient = useQueryClient()
   const { draftId, replacesId, rejectionCode } = initialCapture
   const draft = useCaptureDraft(initialCapture)
   const sourceOptions = useSourceOptions()
@@ -49,8 +52,9 @@ export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): 
   const submission = useMutation({
     mutationFn: (values: MemoryFields) =>
       memories.saveMemory({ ...values, id: draftId, replacesId }),
-    onSuccess({ status }) {
+    async onSuccess({ status }) {
       if (status !== 'saved') return
+      await refetchDraftList(queryClient)
       router.dismissTo('/')
       showToast(t('capture.saved'))
     },
@@ -64,6 +68,11 @@ export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): 
       draft.storeValues(values)
     },
     onSubmit: submission.mutate,
+  })
+
+  usePhotoTransfer({
+    isEnabled: !hasPhoto && !draft.isPickingPhoto && !submission.isPending,
+    onPhoto: (photo) => draft.attachPhoto(photo, form.state.values),
   })
 
   function selectSource(source: CaptureSource): void {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,6 +11,7 @@ import { QueryFallback } from '../../ui/QueryFallback'
 import { Screen } from '../../ui/Screen'
 import { ScreenFooter } from '../../ui/ScreenFooter'
 import { StackHeader } from '../../ui/StackHeader'
+import { VirtualList } from '../../ui/VirtualList'
 import { CollectionFallback } from './CollectionFallback'
 import { MembershipRow } from './MembershipRow'
 
@@ -26,7 +26,7 @@ export function AddMemoriesScreen(): ReactElement {
   return (
     <Screen avoidsKeyboard={false}>
       <StackHeader title={t('collections.addTo', { name: collectionName })} />
-      <FlashList
+      <VirtualList
         data={pages.memories}
         keyExtractor={(memory) => memory.id}
         renderItem={({ item }) => <MembershipRow memory={item} collectionId={collectionId} />}

@@ -1,10 +1,11 @@
 import type { CollectionSummary } from '@memory-companion/client/library'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
 import { useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../ui/theme'
 import { useGridColumns } from '../../ui/useGridColumns'
+import { VirtualList } from '../../ui/VirtualList'
 import { CollectionTile } from './CollectionTile'
 
 export function CollectionGrid({
@@ -17,7 +18,7 @@ export function CollectionGrid({
   useScrollToTop(listRef)
   return (
     <View style={styles.grid} onLayout={handleLayout}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={collections}
         numColumns={columnCount}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useQuery } from '@tanstack/react-query'
 import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
@@ -14,6 +13,7 @@ import { ScreenBody } from '../../ui/ScreenBody'
 import { StackHeader } from '../../ui/StackHeader'
 import { Text } from '../../ui/Text'
 import { spacing } from '../../ui/theme'
+import { VirtualList } from '../../ui/VirtualList'
 import { DeletedMemoryRow } from './DeletedMemoryRow'
 
 export function RecentlyDeletedScreen(): ReactElement {
@@ -41,7 +41,7 @@ export function RecentlyDeletedScreen(): ReactElement {
       )
     }
     return (
-      <FlashList
+      <VirtualList
         data={query.data}
         keyExtractor={(memory) => memory.id}
         renderItem={({ item }) => (

@@ -1,5 +1,4 @@
 import type { Reminder } from '@memory-companion/domain/reminder'
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -7,6 +6,7 @@ import { ReminderRow } from '../../reminders/ReminderRow'
 import { useNow } from '../../reminders/useNow'
 import { Text } from '../../ui/Text'
 import { createStyleHook, radii, spacing } from '../../ui/theme'
+import { VirtualList } from '../../ui/VirtualList'
 import { buildListRows, type ReminderListRow } from './buildListRows'
 import { ExactAlarmRow } from './ExactAlarmRow'
 import { MemoryLink } from './MemoryLink'
@@ -19,7 +19,7 @@ export function ReminderList({ reminders }: { reminders: Reminder[] }): ReactEle
   const rows = useMemo(() => buildListRows(reminders, now), [reminders, now])
   const hasDueTimes = reminders.some(({ dueAt, done }) => dueAt && !done)
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={({ reminder }) => reminder.id}
       renderItem={({ item }) => <SectionRow row={item} now={now} />}

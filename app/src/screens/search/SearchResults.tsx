@@ -1,5 +1,5 @@
 import type { Memory } from '@memory-companion/domain/memory'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useCallback, useEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,6 +10,7 @@ import { QueryFallback } from '../../ui/QueryFallback'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { Text } from '../../ui/Text'
 import { spacing } from '../../ui/theme'
+import { VirtualList } from '../../ui/VirtualList'
 import { hasActiveFilter, type SearchFilters } from './searchFilters'
 import { useSearchResults } from './useSearchResults'
 
@@ -61,7 +62,7 @@ export function SearchResults({ query, filters }: SearchResultsProps): ReactElem
           ? t('search.firstResults', { resultCount: memories.length })
           : t('search.results', { count: memories.length })}
       </Text>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={memories}
         renderItem={renderMemory}

@@ -17,6 +17,7 @@ import { spacing } from '../../ui/theme'
 import { FilterBar } from './FilterBar'
 import { searchQueryParam } from './openSearch'
 import { hasActiveFilter, type SearchFilters } from './searchFilters'
+import { useSearchFocus } from './searchFocus'
 import { SearchResults } from './SearchResults'
 
 export function SearchScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function SearchScreen(): ReactElement {
   const [filters, setFilters] = useState<SearchFilters>({})
   const query = removeUnstorableCharacters(text.slice(0, MAX_LENGTH.searchQuery)).trim()
 
+  useSearchFocus(inputRef)
   useFocusEffect(
     useCallback(() => {
       const requestedQuery = searchQueryParam.consumeValue()

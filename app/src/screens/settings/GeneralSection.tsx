@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAccount } from '../../data/libraryQueries'
+import { ShortcutsRow } from '../../shortcuts/ShortcutsRow'
 import { Icon } from '../../ui/Icon'
 import { ListRow } from '../../ui/ListRow'
 import { AiConsentRow } from './AiConsentRow'
@@ -23,6 +24,7 @@ export function GeneralSection(): ReactElement {
         trailing={<Icon icon={ChevronRight} color="muted" />}
         onPress={() => router.navigate('/recently-deleted')}
       />
+      <ShortcutsRow />
     </SettingsSection>
   )
 }

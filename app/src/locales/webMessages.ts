@@ -1,0 +1,68 @@
+import { defineMessages } from './defineMessages'
+
+export const webMessages = defineMessages({
+  en: {
+    dropTitle: 'Drop to capture',
+    dropMessage: 'A photo, several photos or some text.',
+    unsupportedFiles:
+      'Only photos and short texts can be added here. For notes, use Import in Settings.',
+    pasteHint: 'You can also paste or drop a photo or text anywhere to capture it.',
+    shortcuts: 'Shortcuts',
+    shortcutsTitle: 'Keyboard shortcuts',
+    shortcutsOn: 'They work whenever you aren’t typing.',
+    shortcutsOff: 'They are off in this browser.',
+    showShortcuts: 'Show this list',
+    enableShortcuts: 'Turn on shortcuts',
+    disableShortcuts: 'Turn off shortcuts',
+    updateReady: 'A new version is ready',
+    reload: 'Reload',
+  },
+  es: {
+    dropTitle: 'Suelta para capturar',
+    dropMessage: 'Una foto, varias fotos o un texto.',
+    unsupportedFiles:
+      'Aquí solo puedes añadir fotos y textos cortos. Para notas, usa Importar en Ajustes.',
+    pasteHint: 'También puedes pegar o soltar una foto o un texto en cualquier parte.',
+    shortcuts: 'Atajos',
+    shortcutsTitle: 'Atajos de teclado',
+    shortcutsOn: 'Funcionan siempre que no estés escribiendo.',
+    shortcutsOff: 'Están desactivados en este navegador.',
+    showShortcuts: 'Mostrar esta lista',
+    enableShortcuts: 'Activar atajos',
+    disableShortcuts: 'Desactivar atajos',
+    updateReady: 'Hay una versión nueva',
+    reload: 'Recargar',
+  },
+  de: {
+    dropTitle: 'Zum Merken ablegen',
+    dropMessage: 'Ein Foto, mehrere Fotos oder Text.',
+    unsupportedFiles:
+      'Hier gehen nur Fotos und kurze Texte. Notizen importierst du in den Einstellungen.',
+    pasteHint: 'Du kannst auch überall ein Foto oder Text einfügen oder ablegen.',
+    shortcuts: 'Kürzel',
+    shortcutsTitle: 'Tastenkürzel',
+    shortcutsOn: 'Sie gelten, solange du nicht schreibst.',
+    shortcutsOff: 'Sie sind in diesem Browser aus.',
+    showShortcuts: 'Diese Liste zeigen',
+    enableShortcuts: 'Kürzel einschalten',
+    disableShortcuts: 'Kürzel ausschalten',
+    updateReady: 'Eine neue Version ist da',
+    reload: 'Neu laden',
+  },
+  fr: {
+    dropTitle: 'Déposez pour capturer',
+    dropMessage: 'Une photo, plusieurs photos ou du texte.',
+    unsupportedFiles:
+      'Seuls les photos et les textes courts sont acceptés ici. Importez vos notes depuis les réglages.',
+    pasteHint: 'Vous pouvez aussi coller ou déposer une photo ou du texte n’importe où.',
+    shortcuts: 'Raccourcis',
+    shortcutsTitle: 'Raccourcis clavier',
+    shortcutsOn: 'Ils fonctionnent tant que vous n’écrivez pas.',
+    shortcutsOff: 'Ils sont désactivés dans ce navigateur.',
+    showShortcuts: 'Afficher cette liste',
+    enableShortcuts: 'Activer les raccourcis',
+    disableShortcuts: 'Désactiver les raccourcis',
+    updateReady: 'Une nouvelle version est prête',
+    reload: 'Recharger',
+  },
+})
