@@ -7,6 +7,7 @@ import {
   openCapture,
   saveNote,
 } from '../e2e/support/memoryActions'
+import { waitForServiceWorker } from '../e2e/support/waitForServiceWorker'
 import { readHeic } from '../fixtures/images'
 import { readSignInMail } from '../harness/signIn'
 import type { Deployment } from './support/createDeployment'
@@ -43,6 +44,34 @@ test('a user signs in, saves and asks over HTTPS', async ({ deployment, page }) 
     .poll(() => page.getByRole('article').innerText(), POLL_OPTIONS)
     .toContain(`You saved: ${TEXT}`)
   expect(violations).toEqual([])
+})
+
+test('the app opens and saves offline under the CSP', async ({ deployment, page }) => {
+  const violations = await openApp(deployment, page)
+  await waitForServiceWorker(page)
+  await page.context().setOffline(true)
+
+  const response = await page.reload()
+  await saveNote(page, TEXT)
+
+  await page.getByRole('button', { name: TEXT }).waitFor()
+  expect(response?.headers()['content-security-policy']).toContain("default-src 'self'")
+  expect(violations).toEqual([])
+})
+
+test('the first load downloads less than 1 MB of JavaScript', async ({ deployment, page }) => {
+  await deployment.startProcess()
+  await page.goto('/')
+  await getField(page, 'E-mail').waitFor()
+
+  const byteCount = await page.evaluate(() =>
+    (performance.getEntriesByType('resource') as PerformanceResourceTiming[])
+      .filter(({ name }) => name.endsWith('.js'))
+      .reduce((sum, { encodedBodySize }) => sum + encodedBodySize, 0),
+  )
+
+  expect(byteCount).toBeGreaterThan(0)
+  expect(byteCount).toBeLessThan(1_000_000)
 })
 
 test('a HEIC photo is decoded, uploaded and displayed under the CSP', async ({
@@ -82,13 +111,11 @@ test('an uncaught error reaches Sentry with the latest transition and no content
     TEXT,
   )
 
-  await expect
-    .poll(sentry.listEvents, POLL_OPTIONS)
-    .toMatchObject([
-      {
-        exception: { values: [{ type: 'TypeError' }] },
-        tags: { aiStateTransition: expect.stringMatching(/->done$/) },
-      },
-    ])
+  await expect.poll(sentry.listEvents, POLL_OPTIONS).toMatchObject([
+    {
+      exception: { values: [{ type: 'TypeError' }] },
+      tags: { aiStateTransition: expect.stringMatching(/->done$/) },
+    },
+  ])
   expect(sentry.envelopes.join()).not.toMatch(/Garage|noor/)
 })

@@ -1,9 +1,4 @@
-// Hermes has no Intl.PluralRules. The polyfill installs itself only where it is missing.
-import '@formatjs/intl-pluralrules/polyfill.js'
-import '@formatjs/intl-pluralrules/locale-data/en.js'
-import '@formatjs/intl-pluralrules/locale-data/es.js'
-import '@formatjs/intl-pluralrules/locale-data/de.js'
-import '@formatjs/intl-pluralrules/locale-data/fr.js'
+import './pluralRulesPolyfill'
 import { LANGUAGES, type Language } from '@memory-companion/domain/account'
 import { createInstance, type ResourceLanguage } from 'i18next'
 import { initReactI18next } from 'react-i18next'

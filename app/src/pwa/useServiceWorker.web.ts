@@ -41,11 +41,12 @@ async function checkForUpdate(): Promise<void> {
   if (navigator.onLine) await registration?.update()
 }
 
-/** The page is outdated if the active worker's release does not contain the page's script. */
+/** The page is outdated if the active worker's release lacks one of the page's scripts. */
 async function offerReloadIfOutdated(): Promise<void> {
   if (navigator.serviceWorker.controller?.state !== 'activated') return
-  const script = document.querySelector<HTMLScriptElement>('body > script[src^="/"]')
-  if (!script || (await caches.match(script.src))) return
+  const scripts = document.querySelectorAll<HTMLScriptElement>('script[src^="/_expo/"]')
+  const cachedResponses = await Promise.all(Array.from(scripts, ({ src }) => caches.match(src)))
+  if (cachedResponses.every(Boolean)) return
   showToast(i18n.t('web.updateReady'), {
     label: i18n.t('web.reload'),
     onPress: () => window.location.reload(),

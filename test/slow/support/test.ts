@@ -15,6 +15,8 @@ export const test = baseTest.extend<{ deployment: Deployment; page: Page }>({
   page: async ({ deployment }, use) => {
     const browser = await chromium.launch({
       executablePath: findChromium(loadSettings().CHROMIUM_PATH),
+      // `ignoreHTTPSErrors` does not cover the download of a service worker.
+      args: ['--ignore-certificate-errors'],
     })
     await use(
       await browser.newPage({
