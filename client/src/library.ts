@@ -10,6 +10,8 @@ import type { createAsk } from './ask/createAsk'
 import type { ChangeListener } from './changeTopic'
 import type { Draft, DraftFields } from './drafts/draft'
 import type { LibraryPhotoBatches } from './photoBatches/photoBatch'
+import type { LibraryImports } from './imports/createImports'
+import type { Anniversary } from './memories/selectAnniversaries'
 import type { PreparedPhoto } from './photos/preparedPhoto'
 import type { LibraryReminders } from './reminders/createReminders'
 import type { createSearch } from './search/createSearch'
@@ -29,6 +31,7 @@ export interface Library {
   reminders: LibraryReminders
   alerts: LibraryAlerts
   account: LibraryAccount
+  imports: LibraryImports
   sync: LibrarySync
   search: ReturnType<typeof createSearch>
   ask: ReturnType<typeof createAsk>
@@ -70,6 +73,8 @@ export interface LibraryMemories {
   listMemories(options?: MemoryListOptions): Promise<Memory[]>
   /** The memories that can still be restored, most recently deleted first. */
   listDeletedMemories(): Promise<DeletedMemory[]>
+  /** The memories of today's local date in earlier years, newest first. */
+  listAnniversaries(): Promise<Anniversary[]>
   countMemories(): Promise<number>
   /**
    * `edit.previous` defaults to the current values of the changed text fields. Before throwing

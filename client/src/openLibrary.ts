@@ -11,6 +11,7 @@ import { runMigrations } from './db/migrations'
 import { createCaptureQueue } from './drafts/captureQueue'
 import { createDrafts } from './drafts/createDrafts'
 import { createEmitter } from './emitter'
+import { createImports } from './imports/createImports'
 import type { Library } from './library'
 import type { CoreContext, LibraryContext } from './libraryContext'
 import { createMemories } from './memories/createMemories'
@@ -112,6 +113,7 @@ async function createLibrary(
         submitReceipt: (submission) => submitReceipt(context, submission),
         prepareExport: () => prepareExport(api, sync),
       },
+      imports: createImports(context),
       sync,
       search: createSearch(context),
       ask: createAsk(context),

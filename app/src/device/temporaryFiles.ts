@@ -1,8 +1,8 @@
 import { Directory, Paths } from 'expo-file-system'
 
 const TEMPORARY_DIRECTORY_NAME = 'temporary'
-/** Where expo-image-picker and expo-image-manipulator write their output. */
-const LIBRARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator']
+/** Where Expo's pickers and expo-image-manipulator write their output. */
+const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator']
 
 /** Returns the app's own directory in the cache, which the system can delete at any time. */
 export function ensureTemporaryDirectory(): Directory {

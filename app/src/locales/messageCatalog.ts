@@ -10,8 +10,11 @@ import { errorMessages } from './errorMessages'
 import { exportMessages } from './exportMessages'
 import { homeMessages } from './homeMessages'
 import { identityMessages } from './identityMessages'
+import { importMessages } from './importMessages'
+import { importReportMessages } from './importReportMessages'
 import { memoryLabelMessages } from './memoryLabelMessages'
 import { memoryMessages } from './memoryMessages'
+import { onThisDayMessages } from './onThisDayMessages'
 import { photoBatchMessages } from './photoBatchMessages'
 import { planMessages } from './planMessages'
 import { recentlyDeletedMessages } from './recentlyDeletedMessages'
@@ -36,8 +39,11 @@ export const messageCatalog = {
   export: exportMessages,
   home: homeMessages,
   identity: identityMessages,
+  import: importMessages,
+  importReport: importReportMessages,
   memory: memoryMessages,
   memoryLabel: memoryLabelMessages,
+  onThisDay: onThisDayMessages,
   photoBatch: photoBatchMessages,
   plan: planMessages,
   recentlyDeleted: recentlyDeletedMessages,

@@ -19,6 +19,8 @@ export interface ApiRequest<ResponseBody> {
   /** Undefined values are omitted. */
   query?: Record<string, string | number | undefined>
   body?: unknown
+  /** Sent as `application/octet-stream`, instead of `body`. */
+  binaryBody?: Uint8Array<ArrayBuffer>
   /** `z.void()` for a 204 response. */
   responseSchema: z.ZodType<ResponseBody>
   signal?: AbortSignal
@@ -66,9 +68,11 @@ async function fetchWithTimeout(
 ): Promise<TextResponse> {
   const { method, path, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = request
   const url = buildUrl(platform.apiUrl, request)
-  const body = request.body === undefined ? undefined : JSON.stringify(request.body)
+  const jsonBody = request.body === undefined ? undefined : JSON.stringify(request.body)
+  const body = request.binaryBody ?? jsonBody
   const headers: Record<string, string> = { accept: 'application/json' }
-  if (body !== undefined) headers['content-type'] = 'application/json'
+  if (jsonBody !== undefined) headers['content-type'] = 'application/json'
+  if (request.binaryBody) headers['content-type'] = 'application/octet-stream'
   if (accessToken !== undefined) headers.authorization = `Bearer ${accessToken}`
 
   const controller = new AbortController()

@@ -10,6 +10,7 @@ import { commitEdit } from './commitEdit'
 import { hasFreeCapacity } from './hasFreeCapacity'
 import { countMemories, selectMemories, selectMemory } from './memoryQueries'
 import { saveCapture } from './saveCapture'
+import { selectAnniversaries } from './selectAnniversaries'
 
 export function createMemories(
   context: CoreContext,
@@ -26,6 +27,7 @@ export function createMemories(
     getMemory: (id) => db.runRead((reader) => selectMemory(reader, id)),
     listMemories: (options = {}) => db.runRead((reader) => selectMemoryPage(reader, options)),
     listDeletedMemories: () => db.runRead(selectDeletedMemories),
+    listAnniversaries: () => db.runRead((reader) => selectAnniversaries(reader, context.platform)),
     countMemories: () => db.runRead(countMemories),
     editMemory: (edit) => commitEdit(context, edit),
     deleteMemory: (id) => commitMutation(context, 'memory.delete', { id }),

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Upload from 'lucide-react-native/icons/upload'
 import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -13,6 +14,13 @@ export function DataSection(): ReactElement {
   const { t } = useTranslation()
   return (
     <SettingsSection title={t('export.sectionTitle')}>
+      <ListRow
+        icon={Upload}
+        label={t('import.title')}
+        description={t('import.description')}
+        trailing={<Icon icon={ChevronRight} color="muted" />}
+        onPress={() => router.navigate('/import')}
+      />
       <ExportRow />
       <ListRow
         isDestructive
