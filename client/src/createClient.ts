@@ -6,11 +6,13 @@ import type { Client, ClientState } from './client'
 import { createEmitter } from './emitter'
 import { deleteLibrary, openLibrary, type LibraryHandle } from './openLibrary'
 import type { Platform } from './platform'
+import { createLibraryRegistry } from './session/libraryRegistry'
 import { createSessionManager } from './session/sessionManager'
 
 /** Restores the stored session and opens its library, without waiting for the network. */
 export async function createClient(platform: Platform): Promise<Client> {
   const sessionManager = await createSessionManager(platform)
+  const registry = createLibraryRegistry(platform.secrets)
   const stateChanges = createEmitter((error) => platform.reportError(error))
   // Serializes opening, closing and deleting libraries.
   const mutex = new Mutex()
@@ -51,9 +53,17 @@ export async function createClient(platform: Platform): Promise<Client> {
       isAccountDeleted = false
       await closeLibrary()
       const api = createApiClient(platform, sessionManager, session.userId)
-      handle = await openLibrary(platform, { userId: session.userId, email: session.email, api })
+      const { userId, email } = session
+      const owner = { userId, email, epoch: sessionManager.getEpoch() }
+      const libraryId = await registry.assignLibraryId(owner)
+      handle = await openLibrary(platform, { ...owner, libraryId, api })
       publishState()
     })
+  }
+
+  async function deleteLocalData(userId: string): Promise<void> {
+    await deleteLibrary(platform, await registry.getLibraryId(userId))
+    await registry.removeEntry(userId)
   }
 
   /** After a failure or a crash the session stays `deleted`, so the next start repeats this. */
@@ -61,7 +71,7 @@ export async function createClient(platform: Platform): Promise<Client> {
     isAccountDeleted = true
     await closeLibrary()
     try {
-      await deleteLibrary(platform, userId)
+      await deleteLocalData(userId)
       await sessionManager.clearDeletedSession()
     } catch (error) {
       platform.reportError(error)
@@ -89,7 +99,7 @@ export async function createClient(platform: Platform): Promise<Client> {
       await mutex.runExclusive(async () => {
         await closeLibrary()
         const session = sessionManager.getState()
-        if (session.status !== 'signedOut') await deleteLibrary(platform, session.userId)
+        if (session.status !== 'signedOut') await deleteLocalData(session.userId)
       })
     } finally {
       await sessionManager.signOut()

@@ -5,6 +5,8 @@ import type { Platform } from './platform'
 /** The dependencies of a library feature, bound to one account. */
 export interface LibraryContext {
   userId: string
+  /** Names the database and the directory of the photos. */
+  libraryId: string
   platform: Platform
   db: LocalDatabase
   api: ApiClient

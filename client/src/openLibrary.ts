@@ -22,14 +22,17 @@ import { createPhotoDownloader } from './photos/photoDownloader'
 import { createPhotoFiles } from './photos/photoFiles'
 import { resumeFailedUploads } from './photos/uploadQueries'
 import type { Platform, SqliteConnection } from './platform'
+import { adoptSessionEpoch } from './recovery/adoptSessionEpoch'
 import { createReminders } from './reminders/createReminders'
 import { createSearch } from './search/createSearch'
 import { commitMutation } from './sync/outbox'
 import { createSyncEngine } from './sync/syncEngine'
 
 interface LibraryOptions {
+  libraryId: string
   userId: string
   email: string
+  epoch: string | null
   api: ApiClient
 }
 
@@ -43,7 +46,7 @@ export async function openLibrary(
   platform: Platform,
   options: LibraryOptions,
 ): Promise<LibraryHandle> {
-  const connection = await platform.databases.openDatabase(getDatabaseName(options.userId))
+  const connection = await platform.databases.openDatabase(getDatabaseName(options.libraryId))
   try {
     await runMigrations(connection)
     return await createLibrary(platform, connection, options)
@@ -54,30 +57,32 @@ export async function openLibrary(
 }
 
 /** The library must be closed. The database goes first, so that no row outlives its file. */
-export async function deleteLibrary(platform: Platform, userId: string): Promise<void> {
-  await platform.databases.deleteDatabase(getDatabaseName(userId))
-  await platform.files.deletePath(userId)
+export async function deleteLibrary(platform: Platform, libraryId: string): Promise<void> {
+  await platform.databases.deleteDatabase(getDatabaseName(libraryId))
+  await platform.files.deletePath(libraryId)
   await platform.files.deleteTemporaryFiles()
   await platform.notifier.clearAlerts()
 }
 
-function getDatabaseName(userId: string): string {
-  return `${userId}.db`
+function getDatabaseName(libraryId: string): string {
+  return `${libraryId}.db`
 }
 
 async function createLibrary(
   platform: Platform,
   connection: SqliteConnection,
-  { userId, email, api }: LibraryOptions,
+  { libraryId, userId, email, epoch, api }: LibraryOptions,
 ): Promise<LibraryHandle> {
   const changes = createEmitter<ChangeTopic[]>((error) => platform.reportError(error))
   const db = createLocalDatabase(connection, changes.emit)
+  await db.runTransaction((tx) => adoptSessionEpoch(tx, { userId, epoch }))
   await db.runTransaction(resumeFailedUploads)
   await db.runTransaction(recoverBatches)
 
   const closeController = new AbortController()
   const coreContext: CoreContext = {
     userId,
+    libraryId,
     platform,
     db,
     api,

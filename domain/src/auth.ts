@@ -52,6 +52,7 @@ export const sessionSchema = z.object({
   refreshToken: z.string(),
   userId: z.uuid(),
   email: z.string(),
+  epoch: z.string().optional().describe('Changes when the server is restored from a backup'),
 })
 export type Session = z.infer<typeof sessionSchema>
 

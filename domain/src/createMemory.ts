@@ -35,6 +35,7 @@ export const newMemorySchema = memoryFieldsSchema
     tags: tagListSchema.optional(),
     replacesId: idSchema.nullish(),
     isBulk: z.boolean().optional().describe('Processes the memory behind ordinary captures'),
+    isResent: z.boolean().optional().describe('Saved before the server was restored from a backup'),
   })
   .refine((capture) => Boolean(capture.hasPhoto) || Boolean(capture.text), {
     message: 'photo_or_text_required' satisfies ValidationCode,

@@ -7,8 +7,8 @@ import { getDefaultKind, TEXT_FIELDS, type Memory } from './memory'
 import { mergeTags, tagListSchema } from './tags'
 
 // Both bound the size of a row. The oldest entries are dropped first.
-const MAX_CONFLICT_COUNT = 50
-const MAX_REMOVED_TAG_COUNT = 100
+export const MAX_CONFLICT_COUNT = 50
+export const MAX_REMOVED_TAG_COUNT = 100
 
 export const memoryEditSchema = z.object({
   id: idSchema,

@@ -6,6 +6,7 @@ import { memoryEditSchema } from './editMemory'
 import { idSchema } from './fieldSchemas'
 import { TEXT_FIELDS } from './memory'
 import { answerReportSchema } from './question'
+import { collectionSnapshotSchema, memorySnapshotSchema, reminderSnapshotSchema } from './recovery'
 import {
   newReminderSchema,
   reminderCompletionSchema,
@@ -23,15 +24,18 @@ export const MUTATION_ARGS_SCHEMAS = {
   'memory.restore': rowIdSchema,
   'memory.retry': rowIdSchema,
   'memory.dismissConflict': rowIdSchema.extend({ field: z.enum(TEXT_FIELDS), value: z.string() }),
+  'memory.recover': memorySnapshotSchema,
   'collection.create': newCollectionSchema,
   'collection.rename': rowIdSchema.extend({ name: collectionNameSchema }),
   'collection.delete': rowIdSchema,
+  'collection.recover': collectionSnapshotSchema,
   'reminder.create': newReminderSchema,
   'reminder.edit': reminderEditSchema,
   'reminder.complete': reminderCompletionSchema,
   'reminder.reopen': reminderCompletionSchema,
   'reminder.snooze': reminderSnoozeSchema,
   'reminder.delete': rowIdSchema,
+  'reminder.recover': reminderSnapshotSchema,
   'question.report': answerReportSchema,
   'account.update': accountUpdateSchema,
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { idSchema } from './fieldSchemas'
+import type { Memory } from './memory'
 
 export const PHOTO_VARIANTS = ['full', 'thumb'] as const
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number]
@@ -22,5 +23,17 @@ export const mediaLinksResponseSchema = z.object({
 })
 
 /** Body of `POST /v1/media/confirm`, sent after both variants are uploaded with `PUT`. */
-export const mediaConfirmRequestSchema = z.object({ memoryId: idSchema })
+export const mediaConfirmRequestSchema = z.object({
+  memoryId: idSchema,
+  isThumbnailOnly: z.boolean().optional().describe('Accepts a missing `full` file'),
+})
 export const mediaConfirmResponseSchema = z.object({ photoKey: z.string(), thumbKey: z.string() })
+
+/** True while the server has only the thumbnail, and serves it as both variants. */
+export function hasThumbnailOnly({ photoKey, thumbKey }: Memory): boolean {
+  return photoKey !== null && photoKey === thumbKey
+}
+
+export function isVariantConfirmed(memory: Memory, variant: PhotoVariant): boolean {
+  return memory.photoKey !== null && (variant === 'thumb' || !hasThumbnailOnly(memory))
+}

@@ -12,12 +12,17 @@ const uncheckedMutationSchema = z
   .object({ id: z.string(), type: z.unknown().optional(), args: z.unknown().optional() })
   .catch({ id: '' })
 
+const cursorSchema = z.string().max(512)
+
 export const pushRequestSchema = z.object({
   mutations: z
     .array(z.unknown())
     .max(MAX_MUTATIONS_PER_PUSH)
     .pipe(z.array(uncheckedMutationSchema)),
   device: deviceReportSchema.optional(),
+  cursor: cursorSchema
+    .optional()
+    .describe('The last pulled cursor. If it is invalid, nothing is applied'),
 })
 export type PushRequest = z.infer<typeof pushRequestSchema>
 
@@ -33,7 +38,7 @@ export const pushResponseSchema = z.object({
 export type PushResponse = z.infer<typeof pushResponseSchema>
 
 export const pullRequestSchema = z.object({
-  cursor: z.string().max(512).optional(),
+  cursor: cursorSchema.optional(),
   wait: z.coerce
     .number()
     .min(0)

@@ -1,14 +1,14 @@
-import { existsSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { migrateDatabase } from '@memory-companion/server/db/migrateDatabase'
 import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { createServices } from './createServices'
+import { formatErrorChain } from './formatErrorChain'
 import { startApi } from './http/startApi'
 import { exitOnCrash, exitOnSignal } from './processExit'
 import { createMonitoring } from './services/monitoring'
+import { loadEnvironment } from './settings/loadEnvironment'
 import { parseSettings } from './settings/settings'
 
-const ENV_FILE_PATH = '.env'
 // The build writes the web app beside the bundle of this file.
 const WEB_DIRECTORY = fileURLToPath(new URL('web', import.meta.url))
 
@@ -20,8 +20,7 @@ try {
 }
 
 async function startProcess(): Promise<void> {
-  if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH)
-  const settings = parseSettings(process.env)
+  const settings = parseSettings(loadEnvironment())
   const monitoring = await createMonitoring(settings.monitoring)
   exitOnCrash(monitoring)
 
@@ -38,11 +37,4 @@ async function startProcess(): Promise<void> {
     await services.pool.end()
   })
   monitoring.logger.info({ role, url: api?.listeningOrigin }, 'Process started')
-}
-
-/** Start-up handles no user content, so its error messages may be printed. */
-function formatErrorChain(error: unknown): string {
-  if (!(error instanceof Error)) return String(error)
-  if (error instanceof AggregateError) return error.errors.map(formatErrorChain).join(', ')
-  return error.cause ? `${error.message}: ${formatErrorChain(error.cause)}` : error.message
 }

@@ -16,6 +16,7 @@ import { registerReceiptRoute, registerStoreNotificationRoute } from './billing/
 import type { Api, SignedInApi } from './http/api'
 import { registerFeaturesRoute } from './http/featuresRoute'
 import { registerHealthRoute } from './http/healthRoute'
+import { limitJsonBodies } from './http/limitJsonBodies'
 import { registerOpenApi } from './http/openApi'
 import { requireSignIn } from './http/requireSignIn'
 import { sendError } from './http/sendError'
@@ -55,6 +56,7 @@ export async function createServer(
   server.setValidatorCompiler(validatorCompiler)
   server.setSerializerCompiler(serializerCompiler)
   server.removeContentTypeParser('text/plain')
+  limitJsonBodies(server)
   server.setErrorHandler((error, _request, reply) => sendError(logger, reply, error))
   server.setNotFoundHandler((_request, reply) =>
     sendError(logger, reply, new AppError('not_found', 'No route matches the method and path')),

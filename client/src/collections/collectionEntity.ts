@@ -5,6 +5,7 @@ import {
   renameCollection,
   type Collection,
 } from '@memory-companion/domain/collection'
+import { recoverCollection } from '@memory-companion/domain/recovery'
 import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
 
 export const collectionEntity: MutableEntity<Collection, EntityMutation<'collection'>> = {
@@ -15,6 +16,7 @@ export const collectionEntity: MutableEntity<Collection, EntityMutation<'collect
 
   applyMutation(collection, { type, args }, now) {
     if (type === 'collection.create') return collection ?? createCollection(args)
+    if (type === 'collection.recover') return recoverCollection(args)
     if (!collection) throw new AppError('not_found', `No collection has id ${args.id}`)
     switch (type) {
       case 'collection.rename':

@@ -65,7 +65,12 @@ const SYNC_TABLES_SQL = `
     PRIMARY KEY (table_name, row_id)
   );
 
-  CREATE TABLE sync_state (cursor TEXT, pulled_version INTEGER, reported_time_zone TEXT);
+  CREATE TABLE sync_state (
+    epoch TEXT,
+    cursor TEXT,
+    pulled_version INTEGER,
+    reported_time_zone TEXT
+  );
   INSERT INTO sync_state DEFAULT VALUES;
 `
 

@@ -4,7 +4,7 @@ import { MAX_TAG_COUNT } from '@memory-companion/domain/limits'
 import { TEXT_FIELDS, type Memory } from '@memory-companion/domain/memory'
 import { mergeTags } from '@memory-companion/domain/tags'
 import type { Transaction } from '../db/localDatabase'
-import { returnPhotoToBatch } from '../photoBatches/returnPhotoToBatch'
+import { moveReturnedPhotoToDraft, returnPhotoToBatch } from '../photoBatches/returnPhotoToBatch'
 import { copyMemoryPhotoToDraft } from '../photos/draftPhotoQueries'
 import type { EntityMutation, Rejection } from '../sync/syncedEntity'
 import type { Draft } from './draft'
@@ -22,7 +22,9 @@ export async function recoverRejectedInput(
 ): Promise<boolean> {
   if (isDeletedBy(laterMutations)) return true
 
-  if (mutation.type === 'memory.create') {
+  if (mutation.type === 'memory.recover' && mutation.args.deletedAt) return true
+
+  if (mutation.type === 'memory.create' || mutation.type === 'memory.recover') {
     // Hundreds of rejected photos are one paused batch, not hundreds of drafts.
     const canReturnToBatch = code === 'memory_limit_reached' && laterMutations.length === 0
     if (canReturnToBatch && (await returnPhotoToBatch(tx, mutation.args))) return true
@@ -55,11 +57,28 @@ export async function recoverRejectedEdit(
   const hasTypedText = TEXT_FIELDS.some((field) => edit.changes?.[field])
   if (!draft && !hasTypedText) return false
 
-  const fields = applyEditToDraft(draft ?? getUserInput(memory), edit)
+  const fields = draft
+    ? applyEditToDraft(draft, appendToDraftText(draft, edit))
+    : applyEditToDraft(getUserInput(memory), edit)
   const rejectionCode = draft?.rejectionCode ?? code
   await upsertDraft(tx, edit.id, { ...fields, updatedAt: now, rejectionCode })
   if (!draft) await copyMemoryPhotoToDraft(tx, edit.id)
+  await moveReturnedPhotoToDraft(tx, edit.id, now)
   return true
+}
+
+/** Keeps each text of `draft` that the user did not see while editing, and so did not replace. */
+function appendToDraftText(draft: Draft, edit: MemoryEdit): MemoryEdit {
+  const changes = { ...edit.changes }
+  for (const field of TEXT_FIELDS) {
+    const draftText = draft[field]
+    const newText = changes[field]
+    const isUnseen = draftText && draftText !== edit.previous?.[field] && draftText !== newText
+    if (isUnseen && newText !== undefined) {
+      changes[field] = newText ? `${draftText}\n${newText}` : draftText
+    }
+  }
+  return { ...edit, changes }
 }
 
 function isDeletedBy(mutations: MemoryMutation[]): boolean {

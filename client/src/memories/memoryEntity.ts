@@ -8,6 +8,7 @@ import {
   restoreMemory,
   retryMemory,
 } from '@memory-companion/domain/memoryLifecycle'
+import { recoverMemory } from '@memory-companion/domain/recovery'
 import { recoverRejectedInput } from '../drafts/recoverRejectedInput'
 import { releasePhotos, updatePhotoRecords } from '../photos/photoRecords'
 import { redactStoredQuestions } from '../questions/questionQueries'
@@ -23,6 +24,7 @@ export const memoryEntity: MutableEntity<Memory, EntityMutation<'memory'>> = {
   applyMutation(memory, { type, args }, now) {
     // A pull can deliver the created row before the create is acknowledged.
     if (type === 'memory.create') return memory ?? createMemory(args)
+    if (type === 'memory.recover') return recoverMemory(memory, args, now)
     if (!memory) throw new AppError('not_found', `No memory has id ${args.id}`)
     switch (type) {
       case 'memory.edit':

@@ -51,7 +51,7 @@ export async function selectMemories(
   )
   return rows.map(({ data, uploadState, collectionDeletedAt }) => {
     const memory = JSON.parse(data) as Memory
-    if (uploadState) memory.aiState = AI_STATE_BY_UPLOAD_STATE[uploadState]
+    if (uploadState && !memory.deletedAt) memory.aiState = AI_STATE_BY_UPLOAD_STATE[uploadState]
     if (collectionDeletedAt) memory.collectionId = null
     return memory
   })

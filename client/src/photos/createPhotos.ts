@@ -1,4 +1,5 @@
 import { AppError } from '@memory-companion/domain/appError'
+import { hasThumbnailOnly } from '@memory-companion/domain/photo'
 import type { SqlReader } from '../db/localDatabase'
 import type { LibraryPhotos } from '../library'
 import type { CoreContext } from '../libraryContext'
@@ -34,11 +35,12 @@ export function createPhotos(
   }
 
   return {
-    async getPhotoUri(id, variant) {
+    async getPhotoUri(id, requestedVariant) {
       const localPaths = await db.runRead((reader) => selectUnsyncedPaths(reader, id))
-      if (localPaths) return files.getFileUri(localPaths[variant])
+      if (localPaths) return files.getFileUri(localPaths[requestedVariant])
 
       const [memory] = await db.runRead((reader) => selectMemories(reader, 'WHERE id = ?', [id]))
+      const variant = memory && hasThumbnailOnly(memory) ? 'thumb' : requestedVariant
       const storageKey = variant === 'full' ? memory?.photoKey : memory?.thumbKey
       if (!storageKey) return null
       const photo = { memoryId: id, variant, storageKey }

@@ -19,11 +19,11 @@ export interface PhotoFiles {
   waitForWrites(): Promise<void>
 }
 
-export function createPhotoFiles({ db, platform, userId }: CoreContext): PhotoFiles {
+export function createPhotoFiles({ db, platform, libraryId }: CoreContext): PhotoFiles {
   const writesByPath = new Map<string, Promise<unknown>>()
 
   return {
-    generatePath: () => `${userId}/${platform.generateUuid()}.jpg`,
+    generatePath: () => `${libraryId}/${platform.generateUuid()}.jpg`,
 
     async writeFiles(paths, task) {
       const write = db.runTransaction((tx) => insertReleasedPaths(tx, paths)).then(task)

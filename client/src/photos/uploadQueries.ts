@@ -4,6 +4,7 @@ import type { PhotoPaths } from './photoFiles'
 /** `confirmed` lasts until a pull delivers the storage keys, which ends the upload. */
 export type UploadState = 'pending' | 'uploading' | 'confirmed' | 'failed'
 
+/** `full` equals `thumb` if the device has only the thumbnail. */
 export interface Upload extends PhotoPaths {
   memoryId: string
 }
@@ -46,7 +47,7 @@ export async function selectNextUpload(
        AND NOT EXISTS (
          SELECT 1 FROM outbox
          WHERE table_name = 'memories' AND row_id = memory_id AND acknowledged_version IS NULL
-           AND mutation ->> 'type' IN ('memory.create', 'memory.restore')
+           AND mutation ->> 'type' IN ('memory.create', 'memory.restore', 'memory.recover')
        )
      ORDER BY is_bulk, rowid DESC LIMIT 1`,
     [JSON.stringify(excludedMemoryIds)],

@@ -99,7 +99,9 @@ async function transferPhoto(
   const { memoryId } = upload
   if (!links) throw new AppError('not_found', `No upload links for memoryId ${memoryId}`)
 
+  const isThumbnailOnly = upload.full === upload.thumb
   for (const variant of PHOTO_VARIANTS) {
+    if (isThumbnailOnly && variant === 'full') continue
     const status = await runWithTimeout(platform.clock, UPLOAD_TIMEOUT_MS, signal, (uploadSignal) =>
       platform.files.uploadFile(upload[variant], links[variant], uploadSignal),
     )
@@ -111,7 +113,7 @@ async function transferPhoto(
   await api.sendRequest({
     method: 'POST',
     path: '/v1/media/confirm',
-    body: { memoryId },
+    body: { memoryId, isThumbnailOnly },
     responseSchema: mediaConfirmResponseSchema,
     signal,
   })

@@ -1,4 +1,5 @@
 import { AppError } from '@memory-companion/domain/appError'
+import { recoverReminder } from '@memory-companion/domain/recovery'
 import type { Reminder } from '@memory-companion/domain/reminder'
 import {
   completeReminder,
@@ -17,6 +18,7 @@ export const reminderEntity: MutableEntity<Reminder, EntityMutation<'reminder'>>
 
   applyMutation(reminder, { type, args }, now) {
     if (type === 'reminder.create') return reminder ?? createReminder(args)
+    if (type === 'reminder.recover') return recoverReminder(args)
     if (!reminder) throw new AppError('not_found', `No reminder has id ${args.id}`)
     switch (type) {
       case 'reminder.edit':

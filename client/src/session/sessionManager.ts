@@ -20,6 +20,7 @@ type Tokens = z.infer<typeof tokensSchema>
 const storedSessionSchema = z.object({
   userId: z.uuid(),
   email: z.string(),
+  epoch: z.string().optional(),
   /** Null once the server has rejected the refresh token. */
   tokens: tokensSchema.nullable(),
   /** True from the account's deletion until its local data is deleted too. */
@@ -34,6 +35,8 @@ export type SessionState =
 export interface SessionManager extends EmailSignIn {
   signInWithIdentity(credential: IdentityCredential): Promise<IdentitySignInResult>
   getState(): SessionState
+  /** Returns the server's sync epoch at sign-in. */
+  getEpoch(): string | null
   /** Calls `listener` on sign-in, expiry, deletion and sign-out. Returns its remover. */
   subscribe(listener: () => void): () => void
   /** Throws `unauthorized` unless `userId` is signed in. */
@@ -89,11 +92,12 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
   async function startSession({
     userId,
     email,
+    epoch,
     accessToken,
     refreshToken,
   }: Session): Promise<void> {
     const tokens = { accessToken, refreshToken }
-    await mutex.runExclusive(() => storeSession({ userId, email, tokens }))
+    await mutex.runExclusive(() => storeSession({ userId, email, epoch, tokens }))
     notifyListeners()
     await deleteSignInRequest(platform)
   }
@@ -153,6 +157,7 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
     ...createEmailSignIn(platform, startSession),
     signInWithIdentity: (credential) => signInWithIdentity(platform, credential, startSession),
     getState,
+    getEpoch: () => session?.epoch ?? null,
     subscribe(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)

@@ -100,7 +100,9 @@ async function rejectEntry(
     laterMutations: rowEntries.slice(index + 1).map((entry) => entry.mutation),
     now,
   })
-  await deleteEntries(tx, mutation.type.endsWith('.create') ? rowEntries : [rejectedEntry])
+  const isInsertion =
+    mutation.type.endsWith('.create') || (mutation.type.endsWith('.recover') && !serverCopy)
+  await deleteEntries(tx, isInsertion ? rowEntries : [rejectedEntry])
   return isHandled ? null : { type: mutation.type, code }
 }
 

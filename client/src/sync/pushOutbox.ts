@@ -9,6 +9,7 @@ import { applyPushResults } from './outbox'
 import type { OutboxEntry } from './outboxQueries'
 import { selectEntriesToPush } from './selectEntriesToPush'
 import type { RevertedChange } from './syncedEntity'
+import { selectSyncState } from './syncState'
 import type { SyncStatusStore } from './syncStatusStore'
 
 const PUSH_TIMEOUT_MS = 30_000
@@ -23,6 +24,8 @@ interface PushObservers {
 interface PushPayload {
   batch: OutboxEntry[]
   report: DeviceReport | null
+  /** Makes a restored server reject the batch until `recoverLibrary` has run. */
+  cursor: string | null
 }
 
 /** Sends the unacknowledged mutations in order, and the device report. Calls must not overlap. */
@@ -41,7 +44,7 @@ export async function pushOutbox(
 async function pushBatch(
   context: CoreContext,
   { statusStore, onChangeReverted }: PushObservers,
-  { batch, report }: PushPayload,
+  { batch, report, cursor }: PushPayload,
   signal: AbortSignal,
 ): Promise<void> {
   const { api, db, platform } = context
@@ -49,7 +52,7 @@ async function pushBatch(
   const request = api.sendRequest({
     method: 'POST',
     path: '/v1/sync/push',
-    body: { mutations, device: report ?? undefined },
+    body: { mutations, device: report ?? undefined, cursor: cursor ?? undefined },
     responseSchema: pushResponseSchema,
     signal,
     timeoutMs: PUSH_TIMEOUT_MS,
@@ -73,7 +76,8 @@ async function pushBatch(
 }
 
 async function selectNextPayload(reader: SqlReader): Promise<PushPayload> {
-  return { batch: await selectNextBatch(reader), report: await selectUnsentReport(reader) }
+  const { cursor } = await selectSyncState(reader)
+  return { batch: await selectNextBatch(reader), report: await selectUnsentReport(reader), cursor }
 }
 
 async function selectNextBatch(reader: SqlReader): Promise<OutboxEntry[]> {

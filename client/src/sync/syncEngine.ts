@@ -65,10 +65,26 @@ export async function createSyncEngine(
       throw new AppError('network_unavailable', 'The device is offline')
     try {
       await reportTimeZone(context)
-      await pushMutex.runExclusive(() => pushOutbox(context, pushObservers, signal))
+      await pushMutex.runExclusive(() => pushWithRecovery(signal))
     } finally {
       uploadLoop.requestRun()
     }
+  }
+
+  async function pushWithRecovery(signal: AbortSignal): Promise<void> {
+    try {
+      await pushOutbox(context, pushObservers, signal)
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_cursor')) throw error
+      await puller.pullChanges(signal)
+      await pushOutbox(context, pushObservers, signal)
+    }
+  }
+
+  /** The snapshots of a recovery would otherwise stay in the outbox until the next sync. */
+  async function pullWithRecovery(signal: AbortSignal): Promise<void> {
+    const { hasRecovered } = await puller.pullChanges(signal)
+    if (hasRecovered) await pushChanges(signal)
   }
 
   async function pollContinuously(signal: AbortSignal): Promise<void> {
@@ -143,7 +159,7 @@ export async function createSyncEngine(
 
   async function syncNow(): Promise<void> {
     await refreshNetworkState()
-    for (const task of [pushChanges, uploader.uploadPhotos, puller.pullChanges, prefetchPhotos]) {
+    for (const task of [pushChanges, uploader.uploadPhotos, pullWithRecovery, prefetchPhotos]) {
       if (statusStore.hasNetwork()) await task(closeSignal).catch(handleError)
     }
     await photoFiles.deleteReleasedFiles().catch(handleError)

@@ -7,11 +7,11 @@ const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url))
 const WORKSPACE_SCOPE = '@memory-companion/'
 const PACKAGE_IMPORT_PATTERN = /^[^./]/
 
-/** Compiles the workspaces' TypeScript to `main.js`, with a chunk for each dynamic import. */
+/** Compiles the workspaces' TypeScript to a file for each entry point and dynamic import. */
 export async function bundleServer(outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: ROOT_DIRECTORY,
-    entryPoints: ['./production/src/main.ts'],
+    entryPoints: ['./production/src/main.ts', './production/src/finishRestore.ts'],
     outdir: outputDirectory,
     bundle: true,
     splitting: true,

@@ -22,9 +22,10 @@ export async function findOrCreateUser(
   if (user) return user.id
 
   const id = randomUUID()
+  const version = db.selectFrom('syncEpoch').select('baseVersion')
   await db
     .insertInto('users')
-    .values({ id, email, language, timeZone, createdAt: clock.now().toISOString() })
+    .values({ id, email, language, timeZone, version, createdAt: clock.now().toISOString() })
     .execute()
   return id
 }

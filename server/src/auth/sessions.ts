@@ -86,6 +86,7 @@ async function issueTokens(
     refreshToken: await signToken(services, 'refresh', { ...claims, epoch }, refreshExpiresAt),
     userId: claims.userId,
     email,
+    epoch,
   }
 }
 

@@ -12,6 +12,7 @@ import { up as migratePhotoText } from './migrations/008_photo_text'
 import { up as migrateEmbeddings } from './migrations/009_embeddings'
 import { up as migrateBulkIntake } from './migrations/010_bulk_intake'
 import { up as migrateImports } from './migrations/011_imports'
+import { up as migrateRecovery } from './migrations/012_recovery'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '009_embeddings': { up: migrateEmbeddings },
   '010_bulk_intake': { up: migrateBulkIntake },
   '011_imports': { up: migrateImports },
+  '012_recovery': { up: migrateRecovery },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

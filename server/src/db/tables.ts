@@ -2,6 +2,7 @@ import type { Language, Plan } from '@memory-companion/domain/account'
 import type { AiConsent } from '@memory-companion/domain/aiConsent'
 import type { Collection } from '@memory-companion/domain/collection'
 import type { Memory } from '@memory-companion/domain/memory'
+import type { MutationType } from '@memory-companion/domain/mutation'
 import type { Subscription } from '@memory-companion/domain/subscription'
 import type { Generated, JSONColumnType } from 'kysely'
 import type { AccountTables } from '../account/tables'
@@ -35,7 +36,10 @@ interface CoreTables {
   memories: MemoriesTable
   collections: Collection & SyncColumns
   mutationOutcomes: SyncColumns & { id: string; error: string | null }
-  syncEpoch: { epoch: string }
+  /** The version at which each type of mutation last changed a row. */
+  rowChanges: SyncColumns & { rowId: string; mutationType: MutationType }
+  /** `baseVersion` is the first version of the epoch, and exceeds those of all earlier epochs. */
+  syncEpoch: { epoch: string; baseVersion: number; restoredAt: string | null }
 }
 
 interface UsersTable {

@@ -36,6 +36,6 @@ export function registerMediaRoutes(api: SignedInApi, services: MediaServices): 
         response: { 200: mediaConfirmResponseSchema },
       },
     },
-    ({ userId, body }) => confirmUpload(services, userId, body.memoryId),
+    ({ userId, body }) => confirmUpload(services, userId, body),
   )
 }

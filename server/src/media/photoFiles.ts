@@ -1,5 +1,6 @@
 import { AppError } from '@memory-companion/domain/appError'
 import type { Memory } from '@memory-companion/domain/memory'
+import { hasThumbnailOnly, isVariantConfirmed } from '@memory-companion/domain/photo'
 import type { Database } from '../db/connectDatabase'
 import { findMemory, updateMemory } from '../memories/memoryRows'
 import { requestPhotoText } from '../photoText/photoTextQueue'
@@ -23,7 +24,7 @@ export async function storePhotoFile(
   const { userId, memoryId, variant } = file
   const memory = await getPhotoMemory(db, userId, memoryId)
   // Devices cache a photo by its key, so a confirmed file never changes.
-  if (memory.photoKey) return
+  if (isVariantConfirmed(memory, variant)) return
   await media.writeFile(getPhotoKey(file), await sanitizeJpeg(bytes, variant))
 
   // A purge that ran during the write has missed this file.
@@ -43,36 +44,41 @@ export async function readPhotoFile(
   { db, media }: MediaServices,
   file: PhotoFile,
 ): Promise<Uint8Array> {
-  await getPhotoMemory(db, file.userId, file.memoryId)
-  const bytes = await media.readFile(getPhotoKey(file))
+  const memory = await getPhotoMemory(db, file.userId, file.memoryId)
+  const variant = hasThumbnailOnly(memory) ? 'thumb' : file.variant
+  const bytes = await media.readFile(getPhotoKey({ ...file, variant }))
   if (!bytes) throw new AppError('not_found', `Memory ${file.memoryId} has no ${file.variant} file`)
   return bytes
 }
 
-/** Stores the keys of both uploaded files on the memory and starts processing it. Idempotent. */
+/**
+ * Stores the keys of both uploaded files on the memory and starts processing it. Idempotent.
+ * With `isThumbnailOnly`, the thumbnail replaces a missing full file until a later upload has one.
+ */
 export async function confirmUpload(
   services: MediaServices,
   userId: string,
-  memoryId: string,
+  { memoryId, isThumbnailOnly }: { memoryId: string; isThumbnailOnly?: boolean },
 ): Promise<{ photoKey: string; thumbKey: string }> {
-  const { media } = services
-  const keys = {
-    photoKey: getPhotoKey({ userId, memoryId, variant: 'full' }),
-    thumbKey: getPhotoKey({ userId, memoryId, variant: 'thumb' }),
-  }
-  const hasBothFiles = (await media.hasFile(keys.photoKey)) && (await media.hasFile(keys.thumbKey))
+  const fullKey = getPhotoKey({ userId, memoryId, variant: 'full' })
+  const thumbKey = getPhotoKey({ userId, memoryId, variant: 'thumb' })
+  const hasFull = await services.media.hasFile(fullKey)
+  const hasThumb = await services.media.hasFile(thumbKey)
+  const keys = { photoKey: hasFull ? fullKey : thumbKey, thumbKey }
 
-  await withUserWrite(services, userId, async (write) => {
+  return withUserWrite(services, userId, async (write) => {
     const previous = await getPhotoMemory(write.tx, userId, memoryId)
-    if (previous.photoKey) return
-    if (!hasBothFiles) {
+    if (isVariantConfirmed(previous, 'full')) return { photoKey: fullKey, thumbKey }
+    if (!hasThumb || !(hasFull || isThumbnailOnly)) {
       throw new AppError('upload_incomplete', `Memory ${memoryId} lacks its full or thumb file`)
     }
+    if (previous.photoKey === keys.photoKey) return keys
+
     const memory: Memory = { ...previous, ...keys, aiState: 'processing', updatedAt: write.now }
     await updateMemory(write, previous, memory)
     await requestPhotoText(write, memoryId)
+    return keys
   })
-  return keys
 }
 
 async function getPhotoMemory(db: Database, userId: string, memoryId: string): Promise<Memory> {

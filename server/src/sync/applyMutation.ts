@@ -20,6 +20,12 @@ import {
   handleMemoryRetry,
 } from '../memories/memoryMutations'
 import {
+  handleCollectionRecover,
+  handleMemoryRecover,
+  handleReminderRecover,
+} from '../recovery/recoveryMutations'
+import { recordRowChange } from '../recovery/rowChanges'
+import {
   handleReminderComplete,
   handleReminderCreate,
   handleReminderDelete,
@@ -42,15 +48,18 @@ const MUTATION_HANDLERS: {
   'memory.restore': handleMemoryRestore,
   'memory.retry': handleMemoryRetry,
   'memory.dismissConflict': handleConflictDismissal,
+  'memory.recover': handleMemoryRecover,
   'collection.create': handleCollectionCreate,
   'collection.rename': handleCollectionRename,
   'collection.delete': handleCollectionDelete,
+  'collection.recover': handleCollectionRecover,
   'reminder.create': handleReminderCreate,
   'reminder.edit': handleReminderEdit,
   'reminder.complete': handleReminderComplete,
   'reminder.reopen': handleReminderReopen,
   'reminder.snooze': handleReminderSnooze,
   'reminder.delete': handleReminderDelete,
+  'reminder.recover': handleReminderRecover,
   'question.report': handleAnswerReport,
   'account.update': updateAccount,
 }
@@ -74,12 +83,13 @@ function isMutationType(type: unknown): type is MutationType {
   return typeof type === 'string' && Object.hasOwn(MUTATION_HANDLERS, type)
 }
 
-function runHandler<Type extends MutationType>(
+async function runHandler<Type extends MutationType>(
   write: UserWrite,
   type: Type,
   args: unknown,
 ): Promise<void> {
   const parsedArgs = MUTATION_ARGS_SCHEMAS[type].safeParse(args)
   if (!parsedArgs.success) throw new AppError('invalid_input')
-  return MUTATION_HANDLERS[type](write, parsedArgs.data as MutationArgs<Type>)
+  await MUTATION_HANDLERS[type](write, parsedArgs.data as MutationArgs<Type>)
+  await recordRowChange(write, { type, args: parsedArgs.data })
 }

@@ -37,6 +37,15 @@ export async function pullChanges(
     })
 }
 
+/** Throws as `readSyncState` does. */
+export async function assertCursorIsValid(
+  services: PullServices,
+  userId: string,
+  cursor: Cursor,
+): Promise<void> {
+  await readSyncState(services, userId, cursor)
+}
+
 /** Throws `invalid_cursor` if `cursor` is not a position in the user's current history. */
 async function readSyncState(
   { db, clock, config, ai }: PullServices,

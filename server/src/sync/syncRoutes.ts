@@ -14,7 +14,7 @@ import { storeDeviceReport } from '../push/storeDeviceReport'
 import type { Services } from '../services'
 import { createChangeListener } from './changeListener'
 import { decodeCursor } from './cursor'
-import { pullChanges } from './pullChanges'
+import { assertCursorIsValid, pullChanges } from './pullChanges'
 import { pushMutations } from './pushMutations'
 import type { UserWriteServices } from './userWrite'
 import { waitForChanges } from './waitForChanges'
@@ -49,6 +49,7 @@ function registerPushRoute(api: SignedInApi, services: SyncServices): void {
       config: { swaggerTransform: createOpenApiTransform({ body: documentedPushRequestSchema }) },
     },
     async ({ userId, sessionId, body }) => {
+      if (body.cursor) await assertCursorIsValid(services, userId, decodeCursor(body.cursor))
       // The report is stored first, so an overdue reminder is not pushed to the device that fired it.
       if (body.device) await storeDeviceReport(services.db, { userId, sessionId }, body.device)
       return { results: await pushMutations(services, userId, body.mutations) }

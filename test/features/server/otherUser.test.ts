@@ -133,6 +133,7 @@ const ROUTE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
 /** Ids are scoped to a user, so the creates succeed with rows of `otherUser`. They come last. */
 function buildMutationChecks({ reminderId, memoryId, collectionId, owner, ownerPage }: Scenario) {
   const error = 'not_found'
+  const tombstone = { createdAt: TIMESTAMP, deletedAt: TIMESTAMP, snapshotVersion: 1000 }
   const checks: Record<MutationType, { args: object; error?: string }> = {
     'memory.edit': { args: { id: memoryId, changes: { text: 'Changed' } }, error },
     'memory.delete': { args: { id: memoryId }, error },
@@ -151,6 +152,11 @@ function buildMutationChecks({ reminderId, memoryId, collectionId, owner, ownerP
     'memory.create': { args: buildCapture({ id: memoryId, collectionId }) },
     'reminder.create': { args: buildCapture({ id: reminderId, title: 'Changed', memoryId }) },
     'collection.create': { args: buildCapture({ id: collectionId, name: 'Changed' }) },
+    'memory.recover': {
+      args: { ...tombstone, id: memoryId, removedTags: [], conflicts: [], isPurged: true },
+    },
+    'collection.recover': { args: { ...tombstone, id: collectionId, name: '' } },
+    'reminder.recover': { args: { ...ownerPage.reminders[0], ...tombstone, title: '' } },
   }
   return checks
 }
