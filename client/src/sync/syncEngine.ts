@@ -59,6 +59,7 @@ export async function createSyncEngine(
   const localLoops = [cleanupLoop, alertLoop]
   const networkLoops = [pushLoop, uploadLoop, pullLoop, prefetchLoop]
   let isBackgroundSyncEnabled = false
+  let networkEventCount = 0
 
   async function pushChanges(signal: AbortSignal): Promise<void> {
     if (!statusStore.hasNetwork())
@@ -119,6 +120,7 @@ export async function createSyncEngine(
   }
 
   function handleNetworkChange(hasNetwork: boolean): void {
+    networkEventCount += 1
     if (hasNetwork === statusStore.hasNetwork()) return
     statusStore.updateInputs({ hasNetwork })
     if (!hasNetwork) abortNetworkLoops()
@@ -126,8 +128,15 @@ export async function createSyncEngine(
   }
 
   /** A suspended app may have missed the monitor's events. */
-  function refreshNetworkState(): Promise<void> {
-    return network.isOnline().then(handleNetworkChange).catch(handleError)
+  async function refreshNetworkState(): Promise<void> {
+    const previousEventCount = networkEventCount
+    try {
+      const hasNetwork = await network.isOnline()
+      // An event during the query is newer than its result.
+      if (networkEventCount === previousEventCount) handleNetworkChange(hasNetwork)
+    } catch (error) {
+      handleError(error)
+    }
   }
 
   function startNetworkLoops(): void {

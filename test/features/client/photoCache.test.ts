@@ -13,10 +13,10 @@ const HOUR_MS = 3_600_000
 async function createUploadedPhotos(harness: Harness, photoCount = 1) {
   const user = await harness.createUser({ plan: 'paid' })
   const [phone, tablet] = [await user.createDevice(), await user.createDevice()]
-  const photo = await harness.createPhoto()
-  const { id } = await phone.memories.saveMemory({ photo })
+  const savePhoto = async () => phone.memories.saveMemory({ photo: await harness.createPhoto() })
+  const { id } = await savePhoto()
   const ids = [id]
-  while (ids.length < photoCount) ids.push((await phone.memories.saveMemory({ photo })).id)
+  while (ids.length < photoCount) ids.push((await savePhoto()).id)
   await phone.sync.syncNow()
   return { phone, tablet, id, ids }
 }
