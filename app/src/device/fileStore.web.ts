@@ -6,7 +6,6 @@ import { downloadJpeg, runTransfer } from './transfers'
 
 const blobStore = createStore('memory-companion', 'files')
 const objectUrlByPath = new Map<string, string>()
-let persistenceRequest: Promise<boolean> | undefined
 
 export const fileStore: FileStore = {
   async importFile(sourceUri, path) {
