@@ -78,6 +78,8 @@ const FILLED_LIBRARY_STATES: ScreenState[] = [
   { path: '/settings', expectedText: 'Noch nicht erlaubt' },
   { button: 'Sprache', expectedText: 'Français' },
   { button: 'Schließen', expectedText: 'Berechtigungen' },
+  { button: 'Tastenkürzel', expectedText: 'Kürzel ausschalten' },
+  { button: 'Schließen', expectedText: 'Berechtigungen' },
   { button: 'Abmelden', expectedText: 'Trotzdem abmelden' },
 ]
 

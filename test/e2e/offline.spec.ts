@@ -147,6 +147,16 @@ test('a page that stays open downloads the new release and offers it', async ({
   await expect(getVisibleText(page, 'Nothing saved yet')).toBeVisible()
 })
 
+test('a signed-in page requests persistent storage', async ({ page }) => {
+  let requestCount = 0
+  await page.exposeFunction('recordRequest', () => (requestCount += 1))
+  await page.addInitScript('navigator.storage.persist = () => recordRequest()')
+
+  await page.reload()
+
+  await expect.poll(() => requestCount).toBe(1)
+})
+
 test('Chromium finds the app installable', async ({ playwright, launchOptions, harness }) => {
   // The default context is incognito, where no app is installable.
   const context = await playwright.chromium.launchPersistentContext('', launchOptions)
