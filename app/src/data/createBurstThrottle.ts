@@ -1,6 +1,6 @@
 import type { Clock } from '@memory-companion/domain/clock'
 
-const WINDOW_MS = 1000
+const WINDOW_MS = 1500
 /** More calls than a few ordinary actions and their sync cause. */
 const MAX_IMMEDIATE_CALL_COUNT = 30
 

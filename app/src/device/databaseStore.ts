@@ -1,10 +1,11 @@
 import type { DatabaseStore } from '@memory-companion/client/platform'
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+import { deleteDatabaseAsync } from 'expo-sqlite'
+import { openSqliteDatabase } from './openSqliteDatabase'
 
 // Only the async API is used: in a browser the sync API requires cross-origin isolation.
 export const databaseStore: DatabaseStore = {
   async openDatabase(name) {
-    const database = await openDatabaseAsync(name)
+    const database = await openSqliteDatabase(name)
     return {
       executeScript: (sql) => database.execAsync(sql),
       executeQuery: (sql, parameters) => database.getAllAsync(sql, parameters),
@@ -14,7 +15,7 @@ export const databaseStore: DatabaseStore = {
 
   async deleteDatabase(name) {
     // expo-sqlite throws for a missing database, so opening it first makes deletion idempotent.
-    const database = await openDatabaseAsync(name)
+    const database = await openSqliteDatabase(name)
     await database.closeAsync()
     await deleteDatabaseAsync(name)
   },

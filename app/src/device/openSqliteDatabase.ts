@@ -1,0 +1,1 @@
+export { openDatabaseAsync as openSqliteDatabase } from 'expo-sqlite'
