@@ -111,7 +111,7 @@ function createStores(
   }
 }
 
-function createMemorySecretStore(): SecretStore {
+export function createMemorySecretStore(): SecretStore {
   const secrets = new Map<string, string>()
   return {
     getSecret: async (key) => secrets.get(key) ?? null,
