@@ -8,7 +8,7 @@ import {
 import { z } from 'zod'
 import type { SignedInApi } from '../http/api'
 import { createOpenApiTransform } from '../http/openApi'
-import { createSharedRateLimiter } from '../http/rateLimiter'
+import { createRateLimiter } from '../http/rateLimiter'
 import type { MediaServices } from '../media/photoFiles'
 import type { Services } from '../services'
 import {
@@ -30,7 +30,7 @@ const statusResponse = { 200: importStatusSchema }
 type RouteServices = MediaServices & Pick<Services, 'pool'>
 
 export function registerImportRoutes(api: SignedInApi, services: RouteServices): void {
-  const rateLimiter = createSharedRateLimiter(services, 'importsPerUser')
+  const rateLimiter = createRateLimiter(services, 'importsPerUser')
 
   api.post(
     '/imports',

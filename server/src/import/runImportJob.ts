@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { createEmptySummary, IMPORT_LIMITS } from '@memory-companion/domain/import'
 import { getAccount } from '../account/getAccount'
 import { scheduleTask } from '../jobs/scheduleTask'
@@ -120,6 +121,8 @@ async function* groupIntoBatches(
   const batch: ImportItem[] = []
   let index = 0
   for await (const item of items) {
+    // Parsing a cached chunk involves no I/O, and would otherwise block the API's requests.
+    await setImmediate()
     if (index++ < startIndex) continue
     batch.push(item)
     if (batch.length === maxSize || (item.type === 'memory' && item.picture)) yield batch.splice(0)

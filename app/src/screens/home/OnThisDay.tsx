@@ -14,6 +14,7 @@ import { Touchable } from '../../ui/Touchable'
 
 /** Leaves the edge of the next card visible on the narrowest phone. */
 const CARD_WIDTH = 264
+const MAX_CARD_WIDTH = 420
 
 /** The memories of today's date in earlier years. Renders nothing if there are none. */
 export function OnThisDay(): ReactElement | null {
@@ -66,9 +67,11 @@ function AnniversaryCard({ memory, yearCount }: Anniversary): ReactElement {
 const useStyles = createStyleHook(({ colors }) => ({
   section: { gap: spacing.sm, marginTop: spacing.xs },
   heading: { marginHorizontal: spacing.lg },
-  cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  cards: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   card: {
     width: CARD_WIDTH,
+    maxWidth: MAX_CARD_WIDTH,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

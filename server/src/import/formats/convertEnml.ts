@@ -1,7 +1,33 @@
 import { compile, type FormatCallback } from 'html-to-text'
+import { Parser } from 'htmlparser2'
+import { SkipError } from '../importErrors'
 import { formatChecklistItem } from './note'
 
+const MAX_DEPTH = 256
+/** An HTML parser ignores the slash of `<en-todo/>`, and would nest all that follows inside it. */
+const SELF_CLOSING_PATTERN = /<(en-todo|en-media|div|span|a)(\s[^<>]*)?\/>/g
 const LINE_BREAKS = { leadingLineBreaks: 1, trailingLineBreaks: 1 }
+
+/** Converts ENML, the XHTML content of an Evernote note, to plain text. */
+export function convertEnml(enml: string): string {
+  const html = enml.replace(SELF_CLOSING_PATTERN, '<$1$2></$1>')
+  assertDepthWithinLimit(html)
+  return convertHtml(html)
+}
+
+/** The conversion is recursive, and its parsing time is quadratic in the depth. */
+function assertDepthWithinLimit(html: string): void {
+  let depth = 0
+  const parser = new Parser({
+    onopentagname() {
+      if (++depth > MAX_DEPTH) throw new SkipError('corrupt')
+    },
+    onclosetag() {
+      depth--
+    },
+  })
+  parser.end(html)
+}
 
 function createBlockFormatter(blockTransform: (text: string) => string): FormatCallback {
   return (element, walk, builder) => {
@@ -11,16 +37,11 @@ function createBlockFormatter(blockTransform: (text: string) => string): FormatC
   }
 }
 
-/** An HTML parser ignores the slash of `<en-todo/>`, so the item's text is among its children. */
 function createCheckboxFormatter(isDone: boolean): FormatCallback {
-  return (element, walk, builder) => {
-    builder.addInline(formatChecklistItem('', isDone))
-    walk(element.children, builder)
-  }
+  return (_element, _walk, builder) => builder.addInline(formatChecklistItem('', isDone))
 }
 
-/** Converts ENML, the XHTML content of an Evernote note, to plain text. */
-export const convertEnml: (enml: string) => string = compile({
+const convertHtml = compile({
   wordwrap: false,
   formatters: {
     checkedBox: createCheckboxFormatter(true),

@@ -41,7 +41,11 @@ export function* convertNote(note: Note, { now, timeZone }: DateContext): Genera
 }
 
 export function normalizeText(text: string): string {
-  return removeUnstorableCharacters(text).replace(/\r\n?/g, '\n').normalize('NFC').trim()
+  const lines = removeUnstorableCharacters(text)
+    .normalize('NFC')
+    .trim()
+    .split(/\r\n?|\n/)
+  return lines.map((line) => line.trimEnd()).join('\n')
 }
 
 /** A memory has one photo and a limited text, so the n-th memory gets the n-th of each. */
@@ -50,10 +54,7 @@ function buildMemoryItems(note: Note, now: string): MemoryItem[] {
   const textParts = splitText(text, MAX_LENGTH.text)
   const pictures = note.attachments.filter((attachment) => attachment.type === 'picture')
   const partCount = Math.max(textParts.length, pictures.length)
-  const noteId = createNameBasedUuid(
-    JSON.stringify([note.identity, text, fields.note]),
-    NOTE_ID_NAMESPACE,
-  )
+  const noteId = deriveNoteId([note.identity, text, fields.note])
   const createdAtMs = Date.parse(note.createdAt ?? note.updatedAt ?? now)
 
   return Array.from({ length: partCount }, (_, index) => {
@@ -75,6 +76,12 @@ function buildMemoryItems(note: Note, now: string): MemoryItem[] {
     const name = `${truncateName(note.name)}${partSuffix}`
     return { type: 'memory', name, record: { ...memory, updatedAt }, picture }
   })
+}
+
+/** Ignores differences in whitespace, which an editor can change when it saves a file. */
+function deriveNoteId(texts: string[]): string {
+  const name = JSON.stringify(texts.map((text) => text.replace(/\s+/g, ' ')))
+  return createNameBasedUuid(name, NOTE_ID_NAMESPACE)
 }
 
 interface NoteContent {

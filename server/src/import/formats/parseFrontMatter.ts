@@ -4,7 +4,8 @@ import { SkipError } from '../importErrors'
 
 const FRONT_MATTER_PATTERN = /^---[ \t]*\n(?:([\s\S]*?)\n)??(?:---|\.\.\.)[ \t]*(?:\n|$)/
 const FIRST_PROPERTY_PATTERN = /^[\p{L}_][\p{L}\p{N}_ -]*:\s/u
-const MAX_FRONT_MATTER_LENGTH = 64_000
+/** The parser's check for duplicate keys takes quadratic time. */
+const MAX_FRONT_MATTER_LENGTH = 16_000
 
 const KEY_PATTERNS = {
   title: /^title$/,

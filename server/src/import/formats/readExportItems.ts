@@ -10,7 +10,6 @@ import {
   getExportPhotoPath,
   type ExportSection,
 } from '@memory-companion/domain/exportFormat'
-import { IMPORT_LIMITS } from '@memory-companion/domain/import'
 import { z } from 'zod'
 import { getSkipReason, SkipError } from '../importErrors'
 import { createSkippedItem, type ImportItem, type MemoryItem } from '../importItem'

@@ -1,0 +1,173 @@
+import { readdir } from 'node:fs/promises'
+import { IMPORT_CHUNK_BYTES } from '@memory-companion/domain/import'
+import { expect, vi } from 'vitest'
+import type { Harness } from '../../harness/createHarness'
+import { createPicture, createZip } from './importFixtures'
+import { test } from './importTest'
+
+const LEASE_DURATION_MS = 60_000
+const NOTE = { 'a.txt': 'Spare key is in the shed' }
+const TWO_PHOTO_NOTES = {
+  'a.md': '![](a.png)',
+  'a.png': await createPicture('png'),
+  'b.md': '![](b.jpg)',
+  'b.jpg': await createPicture(),
+}
+/** The note is in the first chunk, and the central directory in the third. */
+const MULTI_CHUNK_FILES = {
+  'notes.zip': await createZip({ ...NOTE, '.DS_Store': new Uint8Array(2 * IMPORT_CHUNK_BYTES) }),
+}
+
+async function listMediaFiles({ mediaDirectory }: Harness) {
+  const entries = await readdir(mediaDirectory, { recursive: true, withFileTypes: true })
+  return entries
+    .filter((entry) => entry.isFile())
+    .map(({ name }) => name)
+    .sort()
+}
+
+/** Runs `action` before the first file of the second picture is written. */
+function interceptSecondPicture({ services: { media } }: Harness, action: () => Promise<unknown>) {
+  const writeFile = media.writeFile.bind(media)
+  let writeCount = 0
+  vi.spyOn(media, 'writeFile').mockImplementation(async (key, bytes) => {
+    if (key.endsWith('full.jpg') && ++writeCount === 2) await action()
+    await writeFile(key, bytes)
+  })
+}
+
+test('a chunk whose response is lost is sent again', async ({ importer }) => {
+  const removeInterceptor = importer.device.network.intercept(async (request, forward) => {
+    const response = await forward()
+    if (!request.url.endsWith('/chunks/1')) return response
+    removeInterceptor()
+    throw new TypeError('Network request failed')
+  })
+
+  const { memories } = await importer.importFiles(MULTI_CHUNK_FILES)
+
+  expect(memories).toMatchObject([{ text: NOTE['a.txt'] }])
+})
+
+test('an incomplete upload has no preview', async ({ importer: { user } }) => {
+  const { body: status } = await user.request('POST', '/v1/imports', {
+    files: [{ name: 'a.txt', size: 4 }],
+  })
+
+  const { body } = await user.request('POST', `/v1/imports/${status.id}/preview`)
+
+  expect(body.code).toBe('upload_incomplete')
+})
+
+test('an interrupted import resumes after its last commit', async ({ harness, importer }) => {
+  interceptSecondPicture(harness, () => Promise.reject(new Error('Media store outage')))
+  const interrupted = await importer.importFiles(TWO_PHOTO_NOTES)
+  expect(interrupted).toMatchObject({ state: 'importing', processedItemCount: 1, itemCount: 2 })
+  expect(harness.takeErrors()).not.toEqual([])
+
+  await harness.advanceTime(LEASE_DURATION_MS)
+
+  expect(await importer.runJobs()).toMatchObject({
+    state: 'done',
+    summary: { photoCount: 2, duplicateCount: 0, skipped: [] },
+  })
+})
+
+test('a media store outage is retried, not reported as a corrupt file', async ({
+  harness,
+  importer,
+}) => {
+  const { media } = harness.services
+  const readFile = media.readFile.bind(media)
+  const outage = vi
+    .spyOn(media, 'readFile')
+    .mockImplementation((key) =>
+      key.endsWith('/0.bin') ? Promise.reject(new Error('Outage')) : readFile(key),
+    )
+  await importer.previewFiles(MULTI_CHUNK_FILES)
+  expect(harness.takeErrors()).not.toEqual([])
+
+  outage.mockRestore()
+  await harness.advanceTime(LEASE_DURATION_MS)
+
+  expect((await importer.runJobs()).summary).toMatchObject({ memoryCount: 1, skipped: [] })
+})
+
+test('an import fails after ten attempts without progress', async ({ harness, importer }) => {
+  vi.spyOn(harness.services.media, 'readFile').mockRejectedValue(new Error('Outage'))
+  await importer.uploadFiles(NOTE)
+
+  for (let attempt = 1; attempt <= 10; attempt++) {
+    await importer.runJobs()
+    await harness.advanceTime(LEASE_DURATION_MS)
+  }
+
+  expect(await importer.runJobs()).toMatchObject({ state: 'failed', failure: 'server_error' })
+  expect(harness.takeErrors()).not.toEqual([])
+})
+
+test('stopping an import keeps its committed memories and no other file', async ({
+  harness,
+  importer,
+}) => {
+  const { imports, memories } = importer.device
+  const { id } = await importer.previewFiles(TWO_PHOTO_NOTES)
+  interceptSecondPicture(harness, () => imports.discardImport(id))
+
+  await imports.startImport(id)
+  await harness.runUntilIdle()
+
+  expect(await memories.countMemories()).toBe(1)
+  expect(await listMediaFiles(harness)).toEqual(['full.jpg', 'thumb.jpg'])
+})
+
+test('deleting the account during an import leaves no file', async ({ harness, importer }) => {
+  const { id } = await importer.previewFiles(TWO_PHOTO_NOTES)
+  interceptSecondPicture(harness, () => importer.user.request('DELETE', '/v1/account'))
+
+  await importer.device.imports.startImport(id)
+  await harness.runUntilIdle()
+
+  expect(await listMediaFiles(harness)).toEqual([])
+})
+
+test('the upload is deleted when the import is done', async ({ harness, importer }) => {
+  await importer.importFiles(NOTE)
+
+  expect(await listMediaFiles(harness)).toEqual([])
+})
+
+test('an import that is never started is deleted after 24 hours', async ({ harness, importer }) => {
+  await importer.previewFiles(NOTE)
+  expect(await listMediaFiles(harness)).toEqual(['0.bin'])
+
+  await harness.advanceTime(24 * 3_600_000)
+  await harness.runUntilIdle()
+
+  expect(await listMediaFiles(harness)).toEqual([])
+  expect(await importer.device.imports.getCurrentImport()).toBeNull()
+})
+
+test('a memory that the user deleted is not imported again', async ({ importer }) => {
+  const first = await importer.importFiles(NOTE)
+  await importer.device.memories.deleteMemory(first.memories[0]!.id)
+
+  const { memories, summary } = await importer.importFiles(NOTE)
+
+  expect(memories).toEqual([])
+  expect(summary.skipped).toMatchObject([{ reason: 'deleted', names: ['a.txt'] }])
+})
+
+test('a note that occurs twice in one upload counts once', async ({ importer }) => {
+  const { summary } = await importer.previewFiles({ ...NOTE, 'copy.zip': await createZip(NOTE) })
+
+  expect(summary).toMatchObject({ memoryCount: 1, duplicateCount: 1 })
+})
+
+test('imported memories are queued as bulk work', async ({ harness, importer }) => {
+  await importer.importFiles(NOTE)
+
+  expect(await harness.services.db.selectFrom('memories').select('isBulk').execute()).toEqual([
+    { isBulk: true },
+  ])
+})
