@@ -10,6 +10,7 @@ export interface ModelRequest {
 
 export interface ModelResponse {
   status?: number
+  headers?: Record<string, string>
   /** A string is sent as it is. */
   body: unknown
 }
@@ -29,7 +30,10 @@ export async function startModelServer() {
     requests.push({ headers, body, data })
 
     const reply = await createResponse({ headers, body, data })
-    response.writeHead(reply.status ?? 200, { 'content-type': 'application/json' })
+    response.writeHead(reply.status ?? 200, {
+      'content-type': 'application/json',
+      ...reply.headers,
+    })
     return response.end(typeof reply.body === 'string' ? reply.body : JSON.stringify(reply.body))
   })
 

@@ -1,4 +1,4 @@
-import OpenAI, { APIConnectionError, APIError, APIUserAbortError } from 'openai'
+import OpenAI from 'openai'
 
 export interface EndpointOptions {
   /** The URL before `/chat/completions` and `/embeddings`. */
@@ -17,10 +17,4 @@ export function createClient({ baseUrl, apiKey }: EndpointOptions): OpenAI {
     // The client's log contains request bodies.
     logLevel: 'off',
   })
-}
-
-export function getErrorCode(error: unknown): string {
-  if (error instanceof APIUserAbortError) return 'aborted'
-  if (error instanceof APIConnectionError) return 'connection_failed'
-  return error instanceof APIError ? `http_${String(error.status)}` : 'invalid_response'
 }

@@ -1,7 +1,8 @@
+import { AiProviderError } from '@memory-companion/server/interfaces/aiProviderError'
 import type { EmbeddingProvider } from '@memory-companion/server/interfaces/embeddingProvider'
 import { z } from 'zod'
-import { AiProviderError } from './aiProviderError'
-import { createClient, getErrorCode, type EndpointOptions } from './openAiClient'
+import { convertClientError } from './convertClientError'
+import { createClient, type EndpointOptions } from './openAiClient'
 
 const responseSchema = z.object({
   data: z.array(
@@ -26,7 +27,7 @@ export function createOpenAiCompatibleEmbeddings(
       const response = await client.embeddings
         .create({ model, input: texts, encoding_format: 'float' }, { signal })
         .catch((error: unknown) => {
-          throw new AiProviderError(getErrorCode(error))
+          throw convertClientError(error)
         })
       return parseVectors(response, texts.length)
     },

@@ -1,8 +1,8 @@
 import type { AiProvider } from '@memory-companion/server/interfaces/aiProvider'
 import type OpenAI from 'openai'
 import { zodResponseFormat } from 'openai/helpers/zod'
-import { AiProviderError } from './aiProviderError'
-import { createClient, getErrorCode, type EndpointOptions } from './openAiClient'
+import { convertClientError } from './convertClientError'
+import { createClient, type EndpointOptions } from './openAiClient'
 import { parseCompletion } from './parseCompletion'
 import { createAskPrompt, createOrganizePrompt, type Prompt } from './prompts'
 
@@ -40,7 +40,7 @@ export function createOpenAiCompatibleProvider(options: OpenAiCompatibleOptions)
     const completion = await client.chat.completions
       .create(body, { signal })
       .catch((error: unknown) => {
-        throw new AiProviderError(getErrorCode(error))
+        throw convertClientError(error)
       })
     return parseCompletion(completion)
   }

@@ -1,5 +1,5 @@
+import { AiProviderError } from '@memory-companion/server/interfaces/aiProviderError'
 import { z } from 'zod'
-import { AiProviderError } from './aiProviderError'
 
 // Some chat templates put the opening tag in the prompt, so the reply has only the closing one.
 const REASONING_PATTERN = /^.*?<\/think>/s

@@ -49,7 +49,7 @@ async function prepareAnswer(
   const recallResult = await recallForQuestion(services, account, text)
   const { candidates } = recallResult
   try {
-    const question = { text, ...getUserLocale(account, now.toISOString()) }
+    const question = { text, ...getUserLocale(account, now) }
     const answer = canUseAi(account)
       ? await generateAnswer(services, question, recallResult)
       : quoteAnswer(recallResult, text)

@@ -1,5 +1,7 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds'
 import { sql } from 'kysely'
+import { getRetryAfterMs } from '../ai/getRetryAfterMs'
+import { isProviderRateLimitError } from '../interfaces/aiProviderError'
 import type { EmbeddingProvider } from '../interfaces/embeddingProvider'
 import { describeError } from '../logging/describeError'
 import type { Services } from '../services'
@@ -66,9 +68,13 @@ async function embedNextBatch(
   } catch (error) {
     const details = { userId, textCount: texts.length, error: describeError(error) }
     logger.warn(details, 'Embedding of memories failed')
-    const isEndpointDown = !(await probeEndpoint(services, provider))
-    if (isEndpointDown) await releaseLease(db, batch.lease, { dueAt: getRetryTime(services) })
-    else await isolateFailingInput(services, batch)
+    // A token rate limit can admit the short probe, which would blame the batch's inputs.
+    const isEndpointDown =
+      isProviderRateLimitError(error) || !(await probeEndpoint(services, provider))
+    const retryDelayMs = Math.max(EMBEDDING_RETRY_DELAY_MS, getRetryAfterMs(error))
+    const retryAt = addMilliseconds(clock.now(), retryDelayMs).toISOString()
+    if (isEndpointDown) await releaseLease(db, batch.lease, { dueAt: retryAt })
+    else await isolateFailingInput(services, batch, retryAt)
     return { isEndpointDown }
   }
   await completeBatch(services, batch, embeddings)
@@ -84,7 +90,11 @@ function probeEndpoint({ clock }: SweepServices, provider: EmbeddingProvider): P
 }
 
 /** Halves a failed batch. A single text is retried and then skipped, so that it blocks no other. */
-async function isolateFailingInput(services: SweepServices, batch: EmbeddingBatch): Promise<void> {
+async function isolateFailingInput(
+  services: SweepServices,
+  batch: EmbeddingBatch,
+  retryAt: string,
+): Promise<void> {
   const { db, clock, logger } = services
   const { lease, inputs } = batch
   const attemptCount = lease.attemptCount + 1
@@ -92,13 +102,9 @@ async function isolateFailingInput(services: SweepServices, batch: EmbeddingBatc
     const batchSize = Math.floor(inputs.length / 2)
     await releaseLease(db, lease, { batchSize, dueAt: clock.now().toISOString() })
   } else if (attemptCount < MAX_EMBEDDING_ATTEMPT_COUNT) {
-    await releaseLease(db, lease, { attemptCount, dueAt: getRetryTime(services) })
+    await releaseLease(db, lease, { attemptCount, dueAt: retryAt })
   } else {
     logger.warn({ memoryId: inputs[0]?.memoryId, attemptCount }, 'Embedding of a memory skipped')
     await completeBatch(services, batch, [])
   }
-}
-
-function getRetryTime({ clock }: SweepServices): string {
-  return addMilliseconds(clock.now(), EMBEDDING_RETRY_DELAY_MS).toISOString()
 }

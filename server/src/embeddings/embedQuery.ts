@@ -1,5 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds'
-import { AiTimeoutError } from '../ai/callWithTimeout'
+import { TimeoutError } from '../ai/callWithTimeout'
+import { getRetryAfterMs } from '../ai/getRetryAfterMs'
 import type { EmbeddingProvider } from '../interfaces/embeddingProvider'
 import { describeError } from '../logging/describeError'
 import type { Services } from '../services'
@@ -14,10 +15,10 @@ interface QueryEmbedding extends Embedding {
   similarityThreshold: number
 }
 
-/** A circuit breaker: after a timeout, later requests do not wait for the endpoint. */
+/** A circuit breaker: after a timeout or a `Retry-After`, requests skip the endpoint. */
 const backoffEndTimes = new WeakMap<EmbeddingProvider, Date>()
 
-/** Returns null if the provider fails, exceeds `QUERY_TIMEOUT_MS`, or exceeded it recently. */
+/** Returns null if the provider fails, exceeds `QUERY_TIMEOUT_MS`, or is in a backoff. */
 export async function embedQuery(
   { clock, logger }: Pick<Services, 'clock' | 'logger'>,
   provider: EmbeddingProvider,
@@ -35,9 +36,8 @@ export async function embedQuery(
     )
     return { ...embedding, similarityThreshold: getSimilarityThreshold(similarities) }
   } catch (error) {
-    if (error instanceof AiTimeoutError) {
-      backoffEndTimes.set(provider, addMilliseconds(clock.now(), QUERY_BACKOFF_MS))
-    }
+    const backoffMs = error instanceof TimeoutError ? QUERY_BACKOFF_MS : getRetryAfterMs(error)
+    if (backoffMs > 0) backoffEndTimes.set(provider, addMilliseconds(clock.now(), backoffMs))
     logger.warn({ error: describeError(error) }, 'Embedding of a query failed; using keywords only')
     return null
   }

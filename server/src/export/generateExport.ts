@@ -14,6 +14,7 @@ import {
 } from '@memory-companion/domain/exportFormat'
 import type { Memory } from '@memory-companion/domain/memory'
 import { convertToWallClock } from '@memory-companion/domain/wallClock'
+import { getLocalDate } from '@memory-companion/recall/dates/timeZone'
 import { getAccount } from '../account/getAccount'
 import type { Services } from '../services'
 import { generateMemoryCsv } from './generateMemoryCsv'
@@ -35,8 +36,7 @@ export function generateExport(
 }
 
 export function getExportFileName({ timeZone }: Account, now: Date): string {
-  const localDate = convertToWallClock(now, timeZone).toISOString().slice(0, 10)
-  return `memory-companion-${localDate}.zip`
+  return `memory-companion-${getLocalDate(now, timeZone)}.zip`
 }
 
 async function* generateEntries(

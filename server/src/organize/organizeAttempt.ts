@@ -83,13 +83,17 @@ export async function completeAttempt(
 }
 
 /** Schedules the next retry or sets `failed`, unless the attempt has lost its lease. */
-export async function failAttempt(write: UserWrite, attempt: OrganizeAttempt): Promise<void> {
+export async function failAttempt(
+  write: UserWrite,
+  attempt: OrganizeAttempt,
+  minDelayMs: number,
+): Promise<void> {
   const memory = await findLeasedMemory(write, attempt)
   if (!memory) return
   const retryDelayMs = RETRY_DELAYS_MS[attempt.index]
   if (retryDelayMs === undefined) return markFailed(write, memory)
 
-  const retryAt = addMilliseconds(write.now, retryDelayMs).toISOString()
+  const retryAt = addMilliseconds(write.now, Math.max(retryDelayMs, minDelayMs)).toISOString()
   await updateMemory(write, memory, memory, { organizeLeaseId: null, organizeDueAt: retryAt })
   await enqueueOrganizeJob(write.tx, { userId: write.userId, memoryId: memory.id }, retryAt)
 }

@@ -3,6 +3,7 @@ import type { Memory } from '@memory-companion/domain/memory'
 import { applyOrganizeResult, organizeResultSchema } from '@memory-companion/domain/organizeMemory'
 import { isAccountDeletedError } from '../account/isAccountDeletedError'
 import { callWithTimeout } from '../ai/callWithTimeout'
+import { getRetryAfterMs } from '../ai/getRetryAfterMs'
 import { getUserLocale } from '../ai/getUserLocale'
 import type { OrganizeContext } from '../interfaces/aiProvider'
 import type { MediaStore } from '../interfaces/mediaStore'
@@ -24,7 +25,7 @@ import {
 
 const MAX_PROMPT_TAG_COUNT = 50
 
-type OrganizeServices = UserWriteServices & Pick<Services, 'ai' | 'media'>
+type OrganizeServices = UserWriteServices & Pick<Services, 'media'>
 
 /** Runs one attempt. The provider call holds neither the user's lock nor a database connection. */
 export async function runOrganizeJob(
@@ -53,7 +54,9 @@ export async function runOrganizeJob(
       },
       'Organize attempt failed',
     )
-    await withUserWrite(services, userId, (write) => failAttempt(write, attempt))
+    await withUserWrite(services, userId, (write) =>
+      failAttempt(write, attempt, getRetryAfterMs(error)),
+    )
   } finally {
     await leaseRenewal.stop()
   }
@@ -69,7 +72,7 @@ async function requestResult(
   const image = memory.photoKey ? await readPhoto(media, memory.photoKey) : null
   const libraryTags = await listLibraryTags(db, account.id)
   const context: OrganizeContext = {
-    ...getUserLocale(account, clock.now().toISOString()),
+    ...getUserLocale(account, clock.now()),
     text: memory.text,
     note: memory.note,
     placeName: memory.placeName,

@@ -2,6 +2,7 @@ import type { Language } from '@memory-companion/domain/account'
 import { removeUnstorableCharacters } from '@memory-companion/domain/fieldSchemas'
 import { needsOrganizing } from '@memory-companion/domain/organizeMemory'
 import { addMilliseconds } from 'date-fns/addMilliseconds'
+import { callWithTimeout } from '../ai/callWithTimeout'
 import type { MemoryJob } from '../jobs/memoryJobs'
 import { describeError } from '../logging/describeError'
 import { getMemory, updateMemory } from '../memories/memoryRows'
@@ -68,15 +69,15 @@ async function readPhotoLines(
   const image = photoKey && (await media.readFile(photoKey))
   if (!image) return []
 
-  const controller = new AbortController()
-  const cancelTimer = clock.setTimer(() => controller.abort(), READ_TIMEOUT_MS)
   try {
-    return await photoTextReader.readLines(image, language, controller.signal)
+    return await callWithTimeout(
+      clock,
+      (signal) => photoTextReader.readLines(image, language, signal),
+      READ_TIMEOUT_MS,
+    )
   } catch (error) {
     logger.warn({ memoryId, error: describeError(error) }, 'Reading photo text failed')
     return []
-  } finally {
-    cancelTimer()
   }
 }
 

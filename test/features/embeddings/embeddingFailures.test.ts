@@ -4,12 +4,14 @@ import {
   MAX_EMBEDDING_ATTEMPT_COUNT,
 } from '@memory-companion/server/embeddings/embedPendingMemories'
 import { QUERY_BACKOFF_MS, QUERY_TIMEOUT_MS } from '@memory-companion/server/embeddings/embedQuery'
+import { AiProviderError } from '@memory-companion/server/interfaces/aiProviderError'
 import { expect } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
 import { test } from '../../harness/test'
 import { createScenario, createScriptedVectors, TEXT, UNRELATED_TEXT } from './createScenario'
 
 const ENDPOINT_ERROR = Object.assign(new Error(`Cannot embed ${TEXT}`), { code: 'http_503' })
+const RETRY_AFTER_MS = 120_000
 
 /** Never resolves, like a request to an unresponsive endpoint. */
 async function exceedQueryTimeout(harness: Harness) {
@@ -106,6 +108,50 @@ test('a text that the endpoint rejects does not block later memories', async ({
   await runRetries(harness, MAX_EMBEDDING_ATTEMPT_COUNT)
 
   expect(await listVectors()).toMatchObject([{ memoryId }])
+})
+
+test('a text that exceeds the remaining token rate limit is not skipped', async ({
+  createHarness,
+}) => {
+  const { harness, saveMemory, listVectors, embedTexts } = await createScenario(createHarness)
+  embedTexts.mockImplementation(async (texts) => {
+    if (texts.join().includes(TEXT)) throw new AiProviderError('http_429')
+    return createScriptedVectors(texts)
+  })
+  const memoryId = await saveMemory()
+  await runRetries(harness, MAX_EMBEDDING_ATTEMPT_COUNT)
+
+  embedTexts.mockReset()
+  await runRetries(harness, 1)
+
+  expect(await listVectors()).toMatchObject([{ memoryId }])
+})
+
+test('a batch is not retried before Retry-After ends', async ({ createHarness }) => {
+  const { harness, saveMemory, listVectors, embedTexts } = await createScenario(createHarness)
+  embedTexts.mockRejectedValue(new AiProviderError('http_429', RETRY_AFTER_MS))
+  const memoryId = await saveMemory()
+  embedTexts.mockReset()
+
+  await harness.advanceTime(RETRY_AFTER_MS - 1)
+  await harness.runUntilIdle()
+  expect(await listVectors()).toEqual([])
+
+  await harness.advanceTime(1)
+  await harness.runUntilIdle()
+  expect(await listVectors()).toMatchObject([{ memoryId }])
+})
+
+test('queries use keywords only until Retry-After ends', async ({ createHarness }) => {
+  const { harness, saveMemory, searchIds, embedTexts } = await createScenario(createHarness)
+  const id = await saveMemory()
+  embedTexts.mockRejectedValueOnce(new AiProviderError('http_429', RETRY_AFTER_MS))
+  await searchIds('torch')
+
+  await harness.advanceTime(RETRY_AFTER_MS - 1)
+  expect(await searchIds('torch')).toEqual([])
+  await harness.advanceTime(1)
+  expect(await searchIds('torch')).toEqual([id])
 })
 
 test('a query vector of another dimension falls back to keywords', async ({ createHarness }) => {

@@ -4,6 +4,7 @@ import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { runPhotoTextJob } from '@memory-companion/server/photoText/runPhotoTextJob'
 import { expect, vi } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
+import { createManualClock } from '../../harness/manualClock'
 import { test } from '../../harness/test'
 import { pullMemory } from '../server/support/syncRequests'
 
@@ -18,11 +19,17 @@ async function savePhoto(harness: Harness, fields = {}) {
   const user = await harness.createUser()
   const id = await user.saveMemory({ photo: {}, ...fields })
 
-  /** Starts the job and leaves it in the reader. Returns a function that lets it finish. */
-  async function startBlockedJob() {
+  /**
+   * Starts the job, blocks it in the reader, and returns a function that unblocks it. With the
+   * default clock its timeout never fires, as in a killed worker.
+   */
+  async function startBlockedJob(clock = createManualClock(harness.clock.now())) {
     let resolveLines: ((lines: string[]) => void) | undefined
     readLines.mockImplementationOnce(() => new Promise((resolve) => (resolveLines = resolve)))
-    const completion = runPhotoTextJob(harness.services, { userId: user.id, memoryId: id })
+    const completion = runPhotoTextJob(
+      { ...harness.services, clock },
+      { userId: user.id, memoryId: id },
+    )
     await vi.waitUntil(() => resolveLines, POLL_OPTIONS)
     return () => {
       resolveLines?.(LINES)
@@ -91,7 +98,7 @@ test('a manual retry reads a photo that has no text yet', async ({ harness }) =>
 
 test('the reader is aborted after 50 s', async ({ harness }) => {
   const { readLines, startBlockedJob } = await savePhoto(harness)
-  const finishJob = await startBlockedJob()
+  const finishJob = await startBlockedJob(harness.clock)
 
   await harness.advanceTime(50_000)
 
