@@ -10,10 +10,10 @@ import {
 } from './reminderLifecycle'
 import { getCurrentOccurrence, getNextOccurrence } from './reminderOccurrences'
 
-const toIso = (utcTime: string) => new Date(`${utcTime}Z`).toISOString()
+const formatUtcTime = (utcTime: string) => new Date(`${utcTime}Z`).toISOString()
 
-const CREATED_AT = toIso('2027-01-07T12:00')
-const DUE_AT = toIso('2027-01-08T08:00')
+const CREATED_AT = formatUtcTime('2027-01-07T12:00')
+const DUE_AT = formatUtcTime('2027-01-08T08:00')
 const INPUT = { id: '0c1f8a52-6f1e-4d0b-8a57-3b1c9d2e7f01', createdAt: CREATED_AT, title: 'Vet' }
 
 const buildReminder = (fields: Partial<NewReminder> = {}) =>
@@ -50,7 +50,7 @@ describe('validation', () => {
   })
 
   test('an overdue reminder can be renamed', () => {
-    const edit = { id: INPUT.id, editedAt: toIso('2027-02-01T00:00'), title: 'Dentist' }
+    const edit = { id: INPUT.id, editedAt: formatUtcTime('2027-02-01T00:00'), title: 'Dentist' }
 
     expect(editReminder(buildReminder(), edit)).toMatchObject({ title: 'Dentist', dueAt: DUE_AT })
   })
@@ -108,22 +108,24 @@ describe('repeats', () => {
       ['2028-02-29T09:00', '2029-02-28T09:00', '2030-02-28T09:00'],
     ],
   ] as const)('%s', (_name, repeat, timeZone, utcTimes) => {
-    const reminder = buildReminder({ dueAt: toIso(utcTimes[0]), repeat, timeZone })
+    const reminder = buildReminder({ dueAt: formatUtcTime(utcTimes[0]), repeat, timeZone })
 
-    expect(listOccurrences(reminder, 3)).toEqual(utcTimes.map(toIso))
+    expect(listOccurrences(reminder, 3)).toEqual(utcTimes.map(formatUtcTime))
   })
 
   test('return to 29 February in a leap year', () => {
-    const reminder = buildReminder({ dueAt: toIso('2028-02-29T09:00'), repeat: 'yearly' })
+    const reminder = buildReminder({ dueAt: formatUtcTime('2028-02-29T09:00'), repeat: 'yearly' })
 
-    expect(getNextOccurrence(reminder, toIso('2131-06-01T00:00'))).toBe(toIso('2132-02-29T09:00'))
+    expect(getNextOccurrence(reminder, formatUtcTime('2131-06-01T00:00'))).toBe(
+      formatUtcTime('2132-02-29T09:00'),
+    )
   })
 
   test('continue although no occurrence was completed', () => {
     const reminder = buildReminder({ repeat: 'daily' })
 
-    expect(getCurrentOccurrence(reminder, toIso('2031-05-20T07:59'))).toBe(
-      toIso('2031-05-19T08:00'),
+    expect(getCurrentOccurrence(reminder, formatUtcTime('2031-05-20T07:59'))).toBe(
+      formatUtcTime('2031-05-19T08:00'),
     )
   })
 })
@@ -138,7 +140,7 @@ describe('completion', () => {
 
     expect(completeReminder(completed, DUE_AT, DUE_AT)).toMatchObject({
       done: false,
-      dueAt: toIso('2027-01-09T08:00'),
+      dueAt: formatUtcTime('2027-01-09T08:00'),
     })
   })
 
@@ -149,19 +151,38 @@ describe('completion', () => {
   })
 
   test('is reversed by a new due time', () => {
-    const edit = { id: INPUT.id, editedAt: DUE_AT, schedule: { dueAt: toIso('2027-02-01T08:00') } }
+    const edit = {
+      id: INPUT.id,
+      editedAt: DUE_AT,
+      schedule: { dueAt: formatUtcTime('2027-02-01T08:00') },
+    }
 
     expect(editReminder(completeReminder(buildReminder(), DUE_AT), edit).done).toBe(false)
   })
 })
 
 describe('a snooze', () => {
-  const UNTIL = toIso('2027-01-08T08:10')
+  const UNTIL = formatUtcTime('2027-01-08T08:10')
 
   test('moves one occurrence and no later one', () => {
     const snoozed = snoozeReminder(buildReminder({ repeat: 'daily' }), UNTIL)
 
-    expect(listOccurrences(snoozed, 2)).toEqual([UNTIL, toIso('2027-01-09T08:00')])
+    expect(listOccurrences(snoozed, 2)).toEqual([UNTIL, formatUtcTime('2027-01-09T08:00')])
+  })
+
+  test('ends when another device completes the original occurrence', () => {
+    const snoozed = snoozeReminder(buildReminder({ repeat: 'daily' }), UNTIL)
+
+    expect(completeReminder(snoozed, DUE_AT, DUE_AT).dueAt).toBe(formatUtcTime('2027-01-09T08:00'))
+  })
+
+  test('is kept when an earlier occurrence is completed', () => {
+    const snoozed = snoozeReminder(
+      buildReminder({ repeat: 'daily' }),
+      formatUtcTime('2027-01-09T08:10'),
+    )
+
+    expect(completeReminder(snoozed, DUE_AT, DUE_AT)).toEqual(snoozed)
   })
 
   test.each([null, 'daily'] as const)('does not reverse a completion, with repeat %s', (repeat) => {

@@ -1,6 +1,6 @@
 import { AppError } from './appError'
 import type { NewReminder, Reminder, ReminderEdit, ReminderSchedule } from './reminder'
-import { getCurrentOccurrence, getNextOccurrence } from './reminderOccurrences'
+import { getCurrentOccurrence, getNextRepeat } from './reminderOccurrences'
 
 type ScheduleFields = Pick<Reminder, 'dueAt' | 'firstDueAt' | 'repeat' | 'timeZone'>
 
@@ -31,14 +31,15 @@ export function editReminder(reminder: Reminder, edit: ReminderEdit): Reminder {
 }
 
 /**
- * A repeating reminder stays open and advances past the occurrence at `dueAt`. Naming the occurrence
- * makes the completion idempotent when two devices send it.
+ * A repeating reminder stays open and advances past the occurrence at `dueAt` and any snooze of it.
+ * Naming the occurrence makes the completion idempotent when two devices send it.
  */
 export function completeReminder(reminder: Reminder, now: string, dueAt?: string | null): Reminder {
   assertNotDeleted(reminder)
   if (!reminder.repeat) return { ...reminder, done: true, doneAt: reminder.doneAt ?? now }
   const completedDueAt = dueAt ?? getCurrentOccurrence(reminder, now)
-  return { ...reminder, dueAt: getNextOccurrence(reminder, completedDueAt) }
+  const nextRepeat = completedDueAt && getNextRepeat(reminder, completedDueAt)
+  return nextRepeat ? postponeDueTime(reminder, nextRepeat) : reminder
 }
 
 /** Reverses `completeReminder`. A repeating reminder returns to the occurrence at `dueAt`. */
@@ -52,8 +53,7 @@ export function reopenReminder(reminder: Reminder, dueAt?: string | null): Remin
 /** Only ever postpones `dueAt`, so it cannot reverse another device's completion or snooze. */
 export function snoozeReminder(reminder: Reminder, until: string): Reminder {
   assertNotDeleted(reminder)
-  if (reminder.done || !reminder.dueAt || until <= reminder.dueAt) return reminder
-  return { ...reminder, dueAt: until }
+  return postponeDueTime(reminder, until)
 }
 
 /** Returns the tombstone: the id and timestamps, and no content. */
@@ -68,6 +68,11 @@ function buildScheduleFields(schedule: ReminderSchedule, setAt: string): Schedul
     throw new AppError('due_time_in_past', `dueAt ${dueAt} must be later than ${setAt}`)
   }
   return { dueAt, repeat: dueAt ? repeat : null, firstDueAt: dueAt, timeZone }
+}
+
+function postponeDueTime(reminder: Reminder, until: string): Reminder {
+  if (reminder.done || !reminder.dueAt || until <= reminder.dueAt) return reminder
+  return { ...reminder, dueAt: until }
 }
 
 function assertNotDeleted({ id, deletedAt }: Reminder): void {

@@ -17,7 +17,11 @@ interface Series {
 export function getNextOccurrence(reminder: Reminder, after: string | null): string | null {
   const { dueAt, done } = reminder
   if (!dueAt || done) return null
-  if (!after || dueAt > after) return dueAt
+  return !after || dueAt > after ? dueAt : getNextRepeat(reminder, after)
+}
+
+/** Returns the first repeat later than `after`, regardless of any snooze or completion. */
+export function getNextRepeat(reminder: Reminder, after: string): string | null {
   const series = getSeries(reminder)
   return series && getRepeatTime(series, findNextRepeatIndex(series, after))
 }
