@@ -1,67 +1,23 @@
 import { randomUUID } from 'node:crypto'
-import { createSentryLogStream } from '@memory-companion/adapters/monitoring/sentryLogStream'
 import { PURGE_DELAY_MS, RETRY_DELAYS_MS } from '@memory-companion/domain/limits'
-import { TEXT_FIELDS } from '@memory-companion/domain/memory'
 import { runDueJobs } from '@memory-companion/server/jobs/runDueJobs'
 import { startWorker } from '@memory-companion/server/jobs/startWorker'
-import { expect, onTestFinished, vi } from 'vitest'
-import type { Harness } from '../../harness/createHarness'
+import { expect, vi } from 'vitest'
 import { test } from '../../harness/test'
-import { startSentryServer } from '../../loopback/startSentryServer'
 import { listRoutes } from '../server/support/openApiRequests'
-
-const MARKER = 'zqxmarker'
-const EMAIL = `${MARKER}@example.com`
-const TEXT_VALUES = Object.fromEntries(TEXT_FIELDS.map((field) => [field, MARKER]))
+import {
+  buildMarkedMutations,
+  createMarkedUser,
+  EMAIL,
+  expectReportsWithoutContent,
+  MARKER,
+  reportLog,
+} from './markerScenario'
 
 /** Has the marker in its message, in a line that resembles a stack frame, a property and a cause. */
 function createMarkedError() {
   const error = new Error(`${MARKER}\n    at ${MARKER} (${MARKER}.js:1:1)`, { cause: MARKER })
   return Object.assign(error, { detail: MARKER })
-}
-
-function buildMarkedMutations({ clock }: Harness) {
-  const row = { id: randomUUID(), createdAt: clock.now() }
-  const dueAt = new Date(clock.now().getTime() + 60_000)
-  return [
-    { type: 'memory.create', args: { ...row, ...TEXT_VALUES, tags: [MARKER] } },
-    { type: 'collection.create', args: { ...row, name: MARKER } },
-    { type: 'reminder.create', args: { ...row, title: MARKER, dueAt } },
-  ]
-}
-
-/** Returns a user who has the marker in every field, and jobs that have not run yet. */
-async function createMarkedUser(harness: Harness) {
-  harness.services.photoTextReader = { readLines: async () => [MARKER] }
-  const user = await harness.createUser({ email: EMAIL })
-  const results = await user.pushMutations(buildMarkedMutations(harness))
-  expect(results.filter(({ error }) => error)).toEqual([])
-  const photoId = await user.saveMemory({ ...TEXT_VALUES, photo: {} })
-  return { ...user, photoId, askQuestion: () => user.request('POST', '/v1/ask', { text: MARKER }) }
-}
-
-/** Sends the server's log to a loopback Sentry, as production does. */
-async function reportLog(harness: Harness) {
-  harness.takeErrors()
-  const sentry = await startSentryServer()
-  onTestFinished(sentry.close)
-  const stream = createSentryLogStream(sentry.dsn)
-  for (const line of harness.logLines) {
-    stream.write(line)
-    await stream.flushReports()
-  }
-  return sentry
-}
-
-async function expectReportsWithoutContent(harness: Harness, expectedMessages: string[]) {
-  const sentry = await reportLog(harness)
-  expect(sentry.listEvents().map(({ message }) => message)).toEqual(
-    expect.arrayContaining(expectedMessages),
-  )
-  const contentPattern = new RegExp(`${MARKER}|signature=|Bearer`, 'i')
-  expect(
-    [...harness.logLines, ...sentry.envelopes].filter((text) => contentPattern.test(text)),
-  ).toEqual([])
 }
 
 test.for([
@@ -119,8 +75,7 @@ test('errors of the media store are reported without content', async ({ harness 
 
 test('an error of the push service is reported without content', async ({ harness }) => {
   const user = await createMarkedUser(harness)
-  const device = { token: MARKER, platform: 'ios', localAlerts: [] }
-  await user.request('POST', '/v1/sync/push', { mutations: [], device })
+  await user.registerDevice()
   vi.spyOn(harness.push, 'sendMessages').mockRejectedValue(createMarkedError())
 
   await harness.advanceTime(60_000)
