@@ -70,7 +70,9 @@ export async function startBackend(
     logger,
     ai: options.overrides?.ai ?? ai,
     embeddings: options.overrides?.embeddings ?? null,
-    mailer: options.overrides?.mailer ?? createSmtpMailer({ url: mail.smtpUrl, from: MAIL_SENDER }),
+    mailer:
+      options.overrides?.mailer ??
+      createSmtpMailer({ url: mail.smtpUrl, from: MAIL_SENDER, requireTls: false }),
     media: options.overrides?.media ?? createDiskMediaStore(options.mediaDirectory),
     photoTextReader: options.overrides?.photoTextReader ?? tesseractReader,
     push: options.overrides?.push === undefined ? push : options.overrides.push,

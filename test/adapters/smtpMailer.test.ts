@@ -35,7 +35,10 @@ test('accents, a long link and an unusual address arrive unchanged', async () =>
     text: `Öffne:\n\nhttps://example.com/sign-in/link#secret=${'a'.repeat(100)}`,
   }
 
-  await createSmtpMailer({ url: catcher.smtpUrl, from }).sendMail({ ...mail, ...expected })
+  await createSmtpMailer({ url: catcher.smtpUrl, from, requireTls: false }).sendMail({
+    ...mail,
+    ...expected,
+  })
 
   expect(catcher.listMail()).toEqual([expected])
 })
@@ -50,16 +53,18 @@ test('the mailer authenticates with the credentials in the URL', async () => {
     },
   })
 
-  await createSmtpMailer({ url: `smtp://sender:p%40ss@${host}`, from }).sendMail(mail)
+  await createSmtpMailer({ url: `smtp://sender:p%40ss@${host}`, from, requireTls: false }).sendMail(
+    mail,
+  )
 
   expect(logins).toMatchObject([{ username: 'sender', password: 'p@ss' }])
 })
 
 test.for(['', '?requireTLS=false', '?ignoreTLS=true'])(
-  'requireTls sends nothing to a server without TLS (URL query "%s")',
+  'by default nothing is sent to a server without TLS (URL query "%s")',
   async (query) => {
     const catcher = await startCatcher()
-    const mailer = createSmtpMailer({ url: catcher.smtpUrl + query, from, requireTls: true })
+    const mailer = createSmtpMailer({ url: catcher.smtpUrl + query, from })
 
     await expect(mailer.sendMail(mail)).rejects.toThrow('code=ETLS')
     expect(catcher.listMail()).toEqual([])
@@ -71,7 +76,7 @@ test('the error for a rejected recipient does not contain the address', async ()
     authOptional: true,
     onRcptTo: ({ address }, _session, callback) => callback(new Error(`Unknown user ${address}`)),
   })
-  const mailer = createSmtpMailer({ url: `smtp://${host}`, from })
+  const mailer = createSmtpMailer({ url: `smtp://${host}`, from, requireTls: false })
 
   const error = await mailer.sendMail(mail).catch((error: unknown) => error)
 

@@ -3,6 +3,7 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
+import { EXPO_OFFLINE_ENVIRONMENT } from '@memory-companion/production/build/expoOfflineEnvironment'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
 const EXPORT_TIMEOUT_MS = 15 * 60_000
@@ -15,13 +16,7 @@ beforeAll(async () => {
   const options = ['--source-maps', '--no-bytecode', '--output-dir', outputDirectory]
   await promisify(execFile)('npx', ['expo', 'export', ...options], {
     cwd: new URL('../../app', import.meta.url),
-    env: {
-      ...process.env,
-      NODE_ENV: 'production',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-    },
+    env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT, NODE_ENV: 'production' },
   })
 }, EXPORT_TIMEOUT_MS)
 

@@ -4,7 +4,6 @@ import { z } from 'zod'
 
 // Below the app's request timeout, so that it receives `mail_unavailable` from a stalled server.
 const SMTP_TIMEOUT_MS = 10_000
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]']
 
 const smtpErrorSchema = z.object({
   code: z.string().optional(),
@@ -15,14 +14,14 @@ interface SmtpMailerOptions {
   /** `smtp://user:password@host:587` for STARTTLS, or `smtps://…:465` for implicit TLS. */
   url: string
   from: string
-  /** Fail rather than send unencrypted. Default: true, except for a loopback host. */
+  /** Fail rather than send unencrypted. Default: true. */
   requireTls?: boolean
 }
 
-export function createSmtpMailer({ url, from, requireTls }: SmtpMailerOptions): Mailer {
+export function createSmtpMailer({ url, from, requireTls = true }: SmtpMailerOptions): Mailer {
   const transport = createTransport({
     url,
-    requireTLS: requireTls ?? !LOOPBACK_HOSTNAMES.includes(new URL(url).hostname),
+    requireTLS: requireTls,
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,

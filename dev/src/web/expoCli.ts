@@ -7,19 +7,13 @@ import type { Readable } from 'node:stream'
 import { text } from 'node:stream/consumers'
 import { stripVTControlCharacters } from 'node:util'
 import { addPwaFiles } from '@memory-companion/production/build/addPwaFiles'
+import { EXPO_OFFLINE_ENVIRONMENT } from '@memory-companion/production/build/expoOfflineEnvironment'
 import { ROOT_DIRECTORY } from '../startup/settings'
 import { SetupError } from '../startup/setupError'
 
 const PROJECT_DIRECTORY = join(ROOT_DIRECTORY, 'dev/app')
 const READY_LINE_PATTERN = /^Waiting on (http\S+)/
 const STOP_TIMEOUT_MS = 5000
-
-// Without these, Expo validates versions online and downloads its DevTools at start-up.
-const OFFLINE_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-}
 
 interface Metro {
   /** Resolves to Metro's URL. Rejects if Expo exits first. */
@@ -85,7 +79,7 @@ function spawnExpo(
   const cliPath = createRequire(join(PROJECT_DIRECTORY, 'package.json')).resolve('expo/bin/cli')
   return spawn(process.execPath, [cliPath, ...args], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...OFFLINE_ENVIRONMENT, ...process.env, ...environment },
+    env: { ...EXPO_OFFLINE_ENVIRONMENT, ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   })
 }

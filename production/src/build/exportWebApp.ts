@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process'
 import { createRequire } from 'node:module'
+import { EXPO_OFFLINE_ENVIRONMENT } from './expoOfflineEnvironment'
 
 const APP_DIRECTORY_URL = new URL('../../../app/', import.meta.url)
 
@@ -9,12 +10,6 @@ export function exportWebApp(outputDirectory: string): void {
   execFileSync(process.execPath, args, {
     cwd: APP_DIRECTORY_URL,
     stdio: 'inherit',
-    env: {
-      ...process.env,
-      NODE_ENV: 'production',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-    },
+    env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT, NODE_ENV: 'production' },
   })
 }

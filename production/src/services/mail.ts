@@ -12,5 +12,5 @@ export const mailSettingsSchema = z.object({
 })
 
 export function createMailer({ SMTP_URL, MAIL_FROM }: z.infer<typeof mailSettingsSchema>): Mailer {
-  return createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM, requireTls: true })
+  return createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM })
 }

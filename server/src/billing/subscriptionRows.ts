@@ -1,4 +1,4 @@
-import { AppError } from '@memory-companion/domain/appError'
+import { isAccountDeletedError } from '../account/isAccountDeletedError'
 import type { Database } from '../db/connectDatabase'
 import { withUserWrite, type UserWriteServices } from '../sync/userWrite'
 import type { PurchaseKey, SubscriptionRow } from './tables'
@@ -70,7 +70,7 @@ export async function isActiveUser(db: Database, userId: string): Promise<boolea
   return user !== undefined
 }
 
-/** Updates only the timestamps, which wakes no device. Returns false if `row` may change the plan. */
+/** Updates only the timestamps, without a new version. Returns false if `row` may change the plan. */
 async function touchUnchangedRow(db: Database, row: SubscriptionRow): Promise<boolean> {
   const { fetchedAt, refreshDueAt, ...state } = row
   const { numUpdatedRows } = await db
@@ -95,8 +95,6 @@ async function writeAndUpdatePlan(
       await updatePlan(write)
     })
   } catch (error) {
-    const isAccountDeleted =
-      error instanceof AppError && ['account_deleted', 'unauthorized'].includes(error.code)
-    if (!isAccountDeleted) throw error
+    if (!isAccountDeletedError(error)) throw error
   }
 }

@@ -5,7 +5,7 @@ import { isAccountDeletedError } from '../account/isAccountDeletedError'
 import { describeError } from '../logging/describeError'
 import { MEMORY_COLUMNS } from '../memories/memoryRows'
 import { withUserWrite, type UserWrite, type UserWriteServices } from '../sync/userWrite'
-import { updateAndReorganizeMemory } from './organizeQueue'
+import { ORGANIZE_QUEUE, updateAndReorganizeMemory } from './organizeQueue'
 
 export const BACKFILL_BATCH_SIZE = 25
 
@@ -15,13 +15,10 @@ export const BACKFILL_BATCH_SIZE = 25
  * during a provider outage.
  */
 export async function backfillSkippedMemories(services: UserWriteServices): Promise<void> {
-  // The subquery's conditions match the `memories_to_organize` index.
   const { rows: users } = await sql<{ userId: string }>`
     select id as user_id from users
     where is_backfill_pending and not exists (
-      select from memories
-      where user_id = users.id and ai_state in ('pending', 'processing') and deleted_at is null
-        and (not has_photo or photo_key is not null) and photo_text_due_at is null
+      select from memories where user_id = users.id and ${ORGANIZE_QUEUE.isPending}
     )`.execute(services.db)
 
   for (const { userId } of users) {

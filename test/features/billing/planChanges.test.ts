@@ -31,7 +31,7 @@ async function createLapsedAccount(startHarness: typeof createHarness) {
   return { harness, user, device, memoryId }
 }
 
-test('an upgrade reaches an open device while the clock stands still', async ({ harness }) => {
+test('an upgrade reaches an open device without a clock advance', async ({ harness }) => {
   const user = await harness.createUser()
   const device = await user.createDevice()
   const longPollStart = new Promise<void>((resolve) => {

@@ -86,7 +86,7 @@ describe('without a notification', () => {
     expect(await getPlan(user)).toBe('free')
   })
 
-  test('a refresh that meets an outage is retried', async ({ harness }) => {
+  test('a refresh that fails during an outage is retried', async ({ harness }) => {
     const user = await harness.createUser()
     await redeemPurchase(harness, user)
     vi.spyOn(harness.store, 'fetchSubscription').mockRejectedValueOnce(

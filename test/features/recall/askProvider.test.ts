@@ -56,7 +56,9 @@ test('a reply with a code that no source has is replaced by a quote', async ({ h
   expect(await askQuestion()).toMatchObject(QUOTED)
 })
 
-test('a reply from a replaced memory gives way to the replacement', async ({ harness }) => {
+test('a reply that cites a replaced memory becomes a quote of the replacement', async ({
+  harness,
+}) => {
   const { user, memoryId, askQuestion, askSpy } = await createPadlockAccount(harness)
   await user.saveMemory({ text: 'Now 9026', replacesId: memoryId })
   askSpy.mockResolvedValue({ answer: 'It is 4417.', citedIds: [memoryId] })
