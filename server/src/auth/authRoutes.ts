@@ -12,11 +12,7 @@ import {
 import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import type { Api } from '../http/api'
-import {
-  createLocalRateLimiter,
-  createSharedRateLimiter,
-  type RateLimiter,
-} from '../http/rateLimiter'
+import { createRateLimiter, type RateLimiter } from '../http/rateLimiter'
 import type { Services } from '../services'
 import { getClientNetwork } from './getClientNetwork'
 import { refreshSession, revokeSession } from './sessions'
@@ -29,11 +25,9 @@ export function registerAuthRoutes(
   api: Api,
   services: IdentityServices & Pick<Services, 'pool' | 'config' | 'mailer'>,
 ): void {
-  const limitMails = createIpLimitHook(createSharedRateLimiter(services, 'signInMailsPerIp'))
-  const limitAttempts = createIpLimitHook(createSharedRateLimiter(services, 'signInAttemptsPerIp'))
-  const limitTokenRequests = createIpLimitHook(
-    createLocalRateLimiter(services, 'tokenRequestsPerIp'),
-  )
+  const limitMails = createIpLimitHook(createRateLimiter(services, 'signInMailsPerIp'))
+  const limitAttempts = createIpLimitHook(createRateLimiter(services, 'signInAttemptsPerIp'))
+  const limitTokenRequests = createIpLimitHook(createRateLimiter(services, 'tokenRequestsPerIp'))
 
   api.post(
     '/auth/email/start',

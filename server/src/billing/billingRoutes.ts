@@ -2,7 +2,7 @@ import { receiptSubmissionSchema, storeNameSchema } from '@memory-companion/doma
 import { z } from 'zod'
 import { getClientNetwork } from '../auth/getClientNetwork'
 import type { Api, SignedInApi } from '../http/api'
-import { createLocalRateLimiter, createSharedRateLimiter } from '../http/rateLimiter'
+import { createRateLimiter } from '../http/rateLimiter'
 import type { Services } from '../services'
 import { redeemReceipt } from './redeemReceipt'
 import { getStore, syncSubscription, type BillingServices } from './syncSubscription'
@@ -11,7 +11,7 @@ export function registerReceiptRoute(
   api: SignedInApi,
   services: BillingServices & Pick<Services, 'pool'>,
 ): void {
-  const rateLimiter = createSharedRateLimiter(services, 'receiptsPerUser')
+  const rateLimiter = createRateLimiter(services, 'receiptsPerUser')
   const schema = {
     summary: 'Verify a store receipt, and set the plan',
     body: receiptSubmissionSchema,
@@ -26,7 +26,7 @@ export function registerReceiptRoute(
 
 /** The stores redeliver a notification after any error status. */
 export function registerStoreNotificationRoute(api: Api, services: BillingServices): void {
-  const rateLimiter = createLocalRateLimiter(services, 'storeNotificationsPerIp')
+  const rateLimiter = createRateLimiter(services, 'storeNotificationsPerIp')
   const schema = {
     summary: "Receive a store's signed notification that a subscription changed",
     params: z.object({ store: storeNameSchema }),

@@ -9,7 +9,7 @@ import { authenticateToken } from '../auth/authenticateRequest'
 import { signToken } from '../auth/tokens'
 import type { Api, SignedInApi } from '../http/api'
 import { createOpenApiTransform } from '../http/openApi'
-import { createSharedRateLimiter } from '../http/rateLimiter'
+import { createRateLimiter } from '../http/rateLimiter'
 import { describeError } from '../logging/describeError'
 import type { Services } from '../services'
 import { generateExport, getExportFileName, type ExportServices } from './generateExport'
@@ -31,7 +31,7 @@ const zipRouteConfig = {
 
 export function registerExportRoutes(api: SignedInApi, services: RouteServices): void {
   const { clock, config } = services
-  const rateLimiter = createSharedRateLimiter(services, 'exportsPerUser')
+  const rateLimiter = createRateLimiter(services, 'exportsPerUser')
 
   api.get(
     '/account/export',
@@ -70,7 +70,7 @@ export function registerExportRoutes(api: SignedInApi, services: RouteServices):
 
 /** The target of an export link. */
 export function registerExportFileRoute(api: Api, services: RouteServices): void {
-  const rateLimiter = createSharedRateLimiter(services, 'exportsPerUser')
+  const rateLimiter = createRateLimiter(services, 'exportsPerUser')
 
   api.get(
     FILE_PATH,

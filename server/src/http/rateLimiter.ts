@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto'
 import { AppError } from '@memory-companion/domain/appError'
-import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
 import type { Services } from '../services'
 import type { RateLimits } from './rateLimits'
 
@@ -19,7 +19,7 @@ export class RateLimitError extends AppError {
 }
 
 /** Counts in PostgreSQL, so the limit holds across processes. Keys are stored as HMACs. */
-export function createSharedRateLimiter(
+export function createRateLimiter(
   services: Pick<Services, 'pool' | 'clock' | 'config'>,
   limitName: keyof RateLimits,
 ): RateLimiter {
@@ -32,6 +32,8 @@ export function createSharedRateLimiter(
     keyPrefix: limitName,
     points: maxRequests,
     duration: windowSeconds,
+    // Requests above the limit are rejected from memory, so they cause no database write.
+    inMemoryBlockOnConsumed: maxRequests,
   })
   return {
     countRequest(key) {
@@ -43,19 +45,9 @@ export function createSharedRateLimiter(
   }
 }
 
-/** Counts in this process's memory, at no database cost. */
-export function createLocalRateLimiter(
-  services: Pick<Services, 'clock' | 'config'>,
-  limitName: keyof RateLimits,
-): RateLimiter {
-  const { maxRequests, windowSeconds } = services.config.rateLimits[limitName]
-  const store = new RateLimiterMemory({ points: maxRequests, duration: windowSeconds })
-  return { countRequest: (key) => consumePoint(services, store, limitName, key) }
-}
-
 async function consumePoint(
   { clock, config }: Pick<Services, 'clock' | 'config'>,
-  store: RateLimiterMemory | RateLimiterPostgres,
+  store: RateLimiterPostgres,
   limitName: keyof RateLimits,
   key: string,
 ): Promise<void> {

@@ -1,11 +1,11 @@
 import { authenticateRequest } from '../auth/authenticateRequest'
 import type { Services } from '../services'
 import type { Api } from './api'
-import { createLocalRateLimiter } from './rateLimiter'
+import { createRateLimiter } from './rateLimiter'
 
 /** Makes `api` a `SignedInApi`. The token is checked before the request body is read. */
 export function requireSignIn(api: Api, services: Services): void {
-  const rateLimiter = createLocalRateLimiter(services, 'requestsPerUser')
+  const rateLimiter = createRateLimiter(services, 'requestsPerUser')
   api.decorateRequest('userId', '')
   api.decorateRequest('sessionId', '')
 

@@ -2,7 +2,7 @@ import { MAX_UPLOAD_BYTES } from '@memory-companion/domain/photo'
 import { z } from 'zod'
 import type { Api } from '../http/api'
 import { createOpenApiTransform } from '../http/openApi'
-import { createLocalRateLimiter } from '../http/rateLimiter'
+import { createRateLimiter } from '../http/rateLimiter'
 import { linkParamsSchema, linkQuerySchema, verifyMediaLink } from './mediaLinks'
 import { readPhotoFile, storePhotoFile, type MediaServices } from './photoFiles'
 
@@ -14,7 +14,7 @@ const binarySchema = z.string().meta({ format: 'binary' })
 
 /** The targets of signed links. `api` must be a scope of its own, as its body parsers are replaced. */
 export function registerMediaFileRoutes(api: Api, services: MediaServices): void {
-  const rateLimiter = createLocalRateLimiter(services, 'uploadsPerUser')
+  const rateLimiter = createRateLimiter(services, 'uploadsPerUser')
   api.removeAllContentTypeParsers()
   api.addContentTypeParser(JPEG_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),

@@ -19,7 +19,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
 
     -- rate-limiter-flexible defines these columns and deletes the expired rows.
-    create table rate_limits (
+    -- Every request writes here, so the table has no WAL. A crash only resets the counts.
+    create unlogged table rate_limits (
       key varchar(255) primary key,
       points integer not null default 0,
       expire bigint
