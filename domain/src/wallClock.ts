@@ -26,7 +26,9 @@ export function convertToInstant(wallClock: Date, timeZone: string): Date {
 
 function getOffsetMs(instantMs: number, timeZone: string): number {
   const fields = getFormatter(timeZone).format(instantMs).match(/\d+/g) ?? []
-  const [month = NaN, day, year = NaN, hour, minute, second] = fields.map(Number)
+  const [month = NaN, day, year = NaN, formattedHour = NaN, minute, second] = fields.map(Number)
+  // For `h23`, Hermes on Android passes ICU the symbol for hours from 1 to 24.
+  const hour = formattedHour % 24
   const millisecond = new Date(instantMs).getUTCMilliseconds()
   return Date.UTC(year, month - 1, day, hour, minute, second, millisecond) - instantMs
 }
