@@ -6,6 +6,8 @@ import { enqueueBulkJob, sweepBulkJobs } from './bulkJobs'
 import type { MemoryQueue } from './memoryQueue'
 
 const SWEEP_BATCH_SIZE = 1000
+/** Below a worker's concurrency, so that one user cannot occupy all of its job slots. */
+const MAX_ORDINARY_JOBS_PER_USER = 3
 
 export const memoryJobSchema = z.object({ userId: z.uuid(), memoryId: z.uuid() })
 export type MemoryJob = z.infer<typeof memoryJobSchema>
@@ -17,6 +19,7 @@ export async function enqueueMemoryJob(
   { userId, memoryId }: MemoryJob,
   runAt: string | null = null,
 ): Promise<void> {
+  await markExcessAsBulk(db, queue, { userId, memoryId })
   // The queue never retries: the attempt count and the retry time are stored on the memory.
   const { rows } = await sql`
     select graphile_worker.add_job(
@@ -31,6 +34,22 @@ export async function enqueueMemoryJob(
   const isBulk = rows.length === 0
   // The sweep starts the delayed retry of a bulk memory.
   if (isBulk && runAt === null) await enqueueBulkJob(db, queue, userId)
+}
+
+/** Makes the memory bulk if its user already has the maximum of ordinary memories in the queue. */
+async function markExcessAsBulk(
+  db: Database,
+  { isPending, dueAt }: MemoryQueue,
+  { userId, memoryId }: MemoryJob,
+): Promise<void> {
+  // The `order by` makes the planner use the queue's partial index.
+  await sql`
+    update memories set is_bulk = true
+    where user_id = ${userId} and id = ${memoryId} and not is_bulk and (
+      select id from memories
+      where not is_bulk and user_id = ${userId} and id <> ${memoryId} and ${isPending}
+      order by ${dueAt} limit 1 offset ${MAX_ORDINARY_JOBS_PER_USER - 1}
+    ) is not null`.execute(db)
 }
 
 /**
