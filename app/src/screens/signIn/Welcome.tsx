@@ -1,8 +1,8 @@
-import Sparkles from 'lucide-react-native/icons/sparkles'
+import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Icon } from '../../ui/Icon'
+import logo from '../../../assets/logo.png'
 import { Text } from '../../ui/Text'
 import { spacing } from '../../ui/theme'
 import { WelcomeIllustration } from './WelcomeIllustration'
@@ -17,7 +17,7 @@ export function Welcome({ reservedHeight }: { reservedHeight: number }): ReactEl
   return (
     <View style={styles.welcome}>
       <View style={styles.brand}>
-        <Icon icon={Sparkles} color="accent" />
+        <Image source={logo} accessibilityLabel="" style={styles.logo} />
         <Text variant="title">{t('common.appName')}</Text>
       </View>
       {(height - reservedHeight) / fontScale >= ILLUSTRATION_MIN_WINDOW_HEIGHT && (
@@ -38,6 +38,7 @@ export function Welcome({ reservedHeight }: { reservedHeight: number }): ReactEl
 const styles = StyleSheet.create({
   welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.lg },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  logo: { width: 32, height: 32 },
   message: { maxWidth: 320, width: '100%', gap: spacing.sm },
   centered: { textAlign: 'center' },
 })
