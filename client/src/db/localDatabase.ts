@@ -3,6 +3,9 @@ import { Mutex } from 'async-mutex'
 import type { ChangeListener, ChangeTopic } from '../changeTopic'
 import type { SqliteConnection, SqlValue } from '../platform'
 
+// SQLite reports some failed writes to a full disk as SQLITE_IOERR, such as a short write on the web.
+const STORAGE_FULL_MESSAGE = /database or disk is full|disk I\/O error/
+
 export interface SqlReader {
   queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>
 }
@@ -85,8 +88,10 @@ export async function runAtomically<Result>(
 }
 
 function rethrowSqliteError(error: unknown): never {
-  if (error instanceof Error && error.message.includes('database or disk is full')) {
-    throw new AppError('storage_full', 'SQLite returned SQLITE_FULL', { cause: error })
+  if (error instanceof Error && STORAGE_FULL_MESSAGE.test(error.message)) {
+    throw new AppError('storage_full', 'SQLite returned SQLITE_FULL or SQLITE_IOERR', {
+      cause: error,
+    })
   }
   throw error
 }
