@@ -13,9 +13,9 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react'
-import { AppState } from 'react-native'
 import { useDevice, useLibrary } from '../data/contexts'
 import { useFeatures } from '../data/useFeatures'
+import { subscribeToForeground } from '../device/subscribeToForeground'
 
 /** A store that both this device and the server support. */
 export interface Storefront {
@@ -49,13 +49,11 @@ export function StorefrontProvider({ children }: PropsWithChildren): ReactElemen
 function watchUnfinishedPurchases({ purchases, manager }: Storefront): () => void {
   const unsubscribeFromPurchases = purchases.subscribe(manager.startRecovery)
   // Google Play sends no event for a payment that completes while the app is in the background.
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') manager.startRecovery()
-  })
+  const unsubscribeFromForeground = subscribeToForeground(manager.startRecovery)
   manager.startRecovery()
   return () => {
     unsubscribeFromPurchases()
-    appStateSubscription.remove()
+    unsubscribeFromForeground()
     manager.stopRecovery()
   }
 }

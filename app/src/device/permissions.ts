@@ -1,7 +1,8 @@
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location'
-import { AppState, Linking } from 'react-native'
+import { Linking } from 'react-native'
 import { mapPermissionResponse, type Permission } from './permissionState'
+import { subscribeToForeground } from './subscribeToForeground'
 
 export const cameraPermission: Permission = {
   getState: () => getCameraPermissionsAsync().then(mapPermissionResponse),
@@ -18,8 +19,5 @@ export const openSystemSettings: (() => Promise<void>) | null = () => Linking.op
 
 /** Calls `listener` whenever a permission may have changed. Returns a function that removes it. */
 export function subscribeToPermissionChanges(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') listener()
-  })
-  return () => subscription.remove()
+  return subscribeToForeground(listener)
 }

@@ -4,13 +4,11 @@ import { router } from 'expo-router'
 import AlarmClock from 'lucide-react-native/icons/alarm-clock'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Trash from 'lucide-react-native/icons/trash-2'
-import { useState, type ComponentProps, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLibrary } from '../data/contexts'
-import { ActionSheet } from '../ui/ActionSheet'
-import { ConfirmDialog } from '../ui/ConfirmDialog'
-import { IconButton } from '../ui/IconButton'
+import type { SheetAction } from '../ui/ActionSheet'
+import { OptionsMenu } from '../ui/OptionsMenu'
 import { showToast } from '../ui/toast'
 import { getQuickChoices } from './getQuickChoices'
 import { useReminderActions } from './useReminderActions'
@@ -21,17 +19,12 @@ export function ReminderOptions({ reminder }: { reminder: Reminder }): ReactElem
   const { reminders } = useLibrary()
   const { snoozeReminder } = useReminderActions()
   const { id, title, kind, dueAt, done } = reminder
-  const [overlay, setOverlay] = useState<'actions' | 'delete' | null>(null)
   const deletion = useMutation({
     mutationFn: () => reminders.deleteReminder(id),
     onSuccess: () => showToast(t('reminder.deleted')),
   })
 
-  function closeOverlay(): void {
-    setOverlay(null)
-  }
-
-  function buildActions(): ComponentProps<typeof ActionSheet>['actions'] {
+  function buildActions(): SheetAction[] {
     const snoozeChoices = getQuickChoices(new Date()).filter(
       (choice) => !done && dueAt !== null && choice.dueAt > new Date(dueAt),
     )
@@ -42,39 +35,22 @@ export function ReminderOptions({ reminder }: { reminder: Reminder }): ReactElem
         icon: AlarmClock,
         onPress: () => snoozeReminder({ id, until: choice.dueAt }),
       })),
-      {
-        label: t('common.delete'),
-        icon: Trash,
-        isDestructive: true,
-        onPress: () => setOverlay('delete'),
-      },
     ]
   }
 
   return (
-    <>
-      <IconButton
-        icon={EllipsisVertical}
-        label={t('reminder.optionsFor', { title })}
-        variant="plain"
-        color="muted"
-        onPress={() => setOverlay('actions')}
-      />
-      {overlay === 'actions' && (
-        <ActionSheet title={title} actions={buildActions()} onClose={closeOverlay} />
-      )}
-      {overlay === 'delete' && (
-        <ConfirmDialog
-          title={t(`reminder.deleteTitle.${kind}`)}
-          message={t('reminder.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => {
-            closeOverlay()
-            deletion.mutate()
-          }}
-          onClose={closeOverlay}
-        />
-      )}
-    </>
+    <OptionsMenu
+      title={title}
+      actions={buildActions()}
+      deleteTitle={t(`reminder.deleteTitle.${kind}`)}
+      deleteMessage={t('reminder.deleteMessage')}
+      buttonProps={{
+        icon: EllipsisVertical,
+        label: t('reminder.optionsFor', { title }),
+        variant: 'plain',
+        color: 'muted',
+      }}
+      onDelete={() => deletion.mutate()}
+    />
   )
 }

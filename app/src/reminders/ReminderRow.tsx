@@ -1,12 +1,11 @@
 import type { Reminder } from '@memory-companion/domain/reminder'
 import { getCurrentOccurrence } from '@memory-companion/domain/reminderOccurrences'
-import Circle from 'lucide-react-native/icons/circle'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Repeat from 'lucide-react-native/icons/repeat'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { formatDueTime } from '../locales/formatDate'
+import { CheckIndicator } from '../ui/CheckIndicator'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { spacing } from '../ui/theme'
@@ -41,7 +40,7 @@ export function ReminderRow({ reminder, now, children }: ReminderRowProps): Reac
         style={styles.checkbox}
         onPress={() => toggleDone({ id, dueAt })}
       >
-        <Icon icon={done ? CircleCheck : Circle} color={done ? 'accent' : 'muted'} size={24} />
+        <CheckIndicator isChecked={done} />
         <View style={styles.labels}>
           <Text color={done ? 'muted' : 'ink'} style={done && styles.doneTitle}>
             {title}

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { AppState } from 'react-native'
+import { subscribeToForeground } from '../device/subscribeToForeground'
 
 const UPDATE_INTERVAL_MS = 15_000
 
@@ -9,10 +9,10 @@ export function useNow(): Date {
   useEffect(() => {
     const updateNow = (): void => setNow(new Date())
     const interval = setInterval(updateNow, UPDATE_INTERVAL_MS)
-    const subscription = AppState.addEventListener('change', updateNow)
+    const unsubscribe = subscribeToForeground(updateNow)
     return () => {
       clearInterval(interval)
-      subscription.remove()
+      unsubscribe()
     }
   }, [])
   return now

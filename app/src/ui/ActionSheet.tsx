@@ -3,9 +3,16 @@ import type { ReactElement } from 'react'
 import { ListRow } from './ListRow'
 import { Sheet } from './Sheet'
 
+export interface SheetAction {
+  label: string
+  icon: LucideIcon
+  isDestructive?: boolean
+  onPress: () => void
+}
+
 interface ActionSheetProps {
   title: string
-  actions: { label: string; icon: LucideIcon; isDestructive?: boolean; onPress: () => void }[]
+  actions: SheetAction[]
   onClose: () => void
 }
 

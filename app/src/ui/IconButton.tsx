@@ -4,7 +4,7 @@ import { Icon } from './Icon'
 import { createStyleHook, MIN_TOUCH_SIZE, radii, type ColorName } from './theme'
 import { Touchable, type TouchableProps } from './Touchable'
 
-interface IconButtonProps extends TouchableProps {
+export interface IconButtonProps extends TouchableProps {
   icon: LucideIcon
   label: string
   color?: ColorName

@@ -6,7 +6,7 @@ import { Text } from './Text'
 import { spacing } from './theme'
 import { Touchable, type TouchableProps } from './Touchable'
 
-interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   label: string
   description?: string
   icon?: LucideIcon

@@ -1,15 +1,22 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { createStyleHook, radii, spacing } from './theme'
+import { createStyleHook, radii, spacing, useTheme, type ColorName } from './theme'
 
 interface ProgressBarProps {
   label: string
   value: number
   max: number
+  color?: ColorName
 }
 
-export function ProgressBar({ label, value, max }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  label,
+  value,
+  max,
+  color = 'accent',
+}: ProgressBarProps): ReactElement {
   const styles = useStyles()
+  const { colors } = useTheme()
   const percentage = max > 0 ? (100 * value) / max : 0
   return (
     <View
@@ -21,12 +28,12 @@ export function ProgressBar({ label, value, max }: ProgressBarProps): ReactEleme
       aria-valuenow={value}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percentage}%` }]} />
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
     </View>
   )
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   track: { borderRadius: radii.pill, backgroundColor: colors.line, overflow: 'hidden' },
-  bar: { height: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.accent },
+  bar: { height: spacing.xs, borderRadius: radii.pill },
 }))

@@ -1,13 +1,9 @@
 import { collectionNameSchema, type Collection } from '@memory-companion/domain/collection'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
-import Trash from 'lucide-react-native/icons/trash-2'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLibrary } from '../../data/contexts'
-import { ActionSheet } from '../../ui/ActionSheet'
-import { ConfirmDialog } from '../../ui/ConfirmDialog'
-import { IconButton } from '../../ui/IconButton'
+import { OptionsMenu } from '../../ui/OptionsMenu'
 import { PromptDialog } from '../../ui/PromptDialog'
 
 interface CollectionActionsProps {
@@ -20,33 +16,22 @@ interface CollectionActionsProps {
 export function CollectionActions({ collection, onDelete }: CollectionActionsProps): ReactElement {
   const { t } = useTranslation()
   const { collections } = useLibrary()
-  const [overlay, setOverlay] = useState<'actions' | 'rename' | 'delete' | null>(null)
-
-  function closeOverlay(): void {
-    setOverlay(null)
-  }
+  const [isRenaming, setIsRenaming] = useState(false)
 
   const actions = [
-    { label: t('collections.rename'), icon: Pencil, onPress: () => setOverlay('rename') },
-    {
-      label: t('common.delete'),
-      icon: Trash,
-      isDestructive: true,
-      onPress: () => setOverlay('delete'),
-    },
+    { label: t('collections.rename'), icon: Pencil, onPress: () => setIsRenaming(true) },
   ]
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.options')}
-        onPress={() => setOverlay('actions')}
+      <OptionsMenu
+        title={collection.name}
+        actions={actions}
+        deleteTitle={t('collections.deleteTitle')}
+        deleteMessage={t('collections.deleteMessage')}
+        onDelete={onDelete}
       />
-      {overlay === 'actions' && (
-        <ActionSheet title={collection.name} actions={actions} onClose={closeOverlay} />
-      )}
-      {overlay === 'rename' && (
+      {isRenaming && (
         <PromptDialog
           title={t('collections.rename')}
           label={t('memoryLabel.collectionName')}
@@ -54,19 +39,7 @@ export function CollectionActions({ collection, onDelete }: CollectionActionsPro
           initialValue={collection.name}
           schema={collectionNameSchema}
           onSubmit={(name) => collections.renameCollection(collection.id, name)}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlay === 'delete' && (
-        <ConfirmDialog
-          title={t('collections.deleteTitle')}
-          message={t('collections.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => {
-            closeOverlay()
-            onDelete()
-          }}
-          onClose={closeOverlay}
+          onClose={() => setIsRenaming(false)}
         />
       )}
     </>

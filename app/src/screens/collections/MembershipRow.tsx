@@ -1,13 +1,11 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { useMutation } from '@tanstack/react-query'
-import Circle from 'lucide-react-native/icons/circle'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
 import { useLibrary } from '../../data/contexts'
 import { formatDay } from '../../locales/formatDate'
 import { MemoryRow } from '../../memories/MemoryRow'
 import { useCollectionName } from '../../memories/useCollectionName'
-import { Icon } from '../../ui/Icon'
+import { CheckIndicator } from '../../ui/CheckIndicator'
 import { Touchable } from '../../ui/Touchable'
 
 interface MembershipRowProps {
@@ -34,11 +32,7 @@ export function MembershipRow({ memory, collectionId }: MembershipRowProps): Rea
         memory={memory}
         caption={currentCollectionName ? `${day} · ${currentCollectionName}` : day}
       >
-        <Icon
-          icon={isMember ? CircleCheck : Circle}
-          color={isMember ? 'accent' : 'muted'}
-          size={24}
-        />
+        <CheckIndicator isChecked={isMember} />
       </MemoryRow>
     </Touchable>
   )

@@ -1,20 +1,16 @@
 import type { MemoryFields } from '@memory-companion/domain/createMemory'
 import type { Memory } from '@memory-companion/domain/memory'
 import { useMutation } from '@tanstack/react-query'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import MoveRight from 'lucide-react-native/icons/move-right'
 import Pencil from 'lucide-react-native/icons/pencil'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import Trash from 'lucide-react-native/icons/trash-2'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLibrary } from '../../data/contexts'
 import { CollectionSheet } from '../../memories/CollectionSheet'
 import { FIELD_ICONS } from '../../memories/fieldIcons'
-import { ActionSheet } from '../../ui/ActionSheet'
-import { ConfirmDialog } from '../../ui/ConfirmDialog'
-import { IconButton } from '../../ui/IconButton'
+import { OptionsMenu } from '../../ui/OptionsMenu'
 import { useDeletionMessage } from './useDeletionMessage'
 
 interface MemoryActionsProps {
@@ -37,14 +33,10 @@ export function MemoryActions({
   const { t } = useTranslation()
   const { memories } = useLibrary()
   const deletionMessage = useDeletionMessage(memory.id)
-  const [overlay, setOverlay] = useState<'actions' | 'collection' | 'delete' | null>(null)
+  const [isCollectionSheetOpen, setIsCollectionSheetOpen] = useState(false)
   const fieldChange = useMutation({
     mutationFn: (changes: MemoryFields) => memories.editMemory({ id: memory.id, changes }),
   })
-
-  function closeOverlay(): void {
-    setOverlay(null)
-  }
 
   function toggleKeepFromAi(): void {
     fieldChange.mutate({ keepFromAi: !memory.keepFromAi })
@@ -62,46 +54,27 @@ export function MemoryActions({
     {
       label: t('memory.moveToCollection'),
       icon: FIELD_ICONS.collection,
-      onPress: () => setOverlay('collection'),
+      onPress: () => setIsCollectionSheetOpen(true),
     },
     ...aiActions,
-    {
-      label: t('common.delete'),
-      icon: Trash,
-      isDestructive: true,
-      onPress: () => setOverlay('delete'),
-    },
   ]
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.options')}
-        onPress={() => setOverlay('actions')}
+      <OptionsMenu
+        title={t('memory.title')}
+        actions={actions}
+        deleteTitle={t('memory.deleteTitle')}
+        deleteMessage={deletionMessage}
+        onDelete={onDelete}
       />
-      {overlay === 'actions' && (
-        <ActionSheet title={t('memory.title')} actions={actions} onClose={closeOverlay} />
-      )}
-      {overlay === 'collection' && (
+      {isCollectionSheetOpen && (
         <CollectionSheet
           canCreate
           selectedValue={memory.collectionId}
           nullLabel={t('memoryLabel.noCollection')}
           onSelect={(collectionId) => fieldChange.mutate({ collectionId })}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlay === 'delete' && (
-        <ConfirmDialog
-          title={t('memory.deleteTitle')}
-          message={deletionMessage}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => {
-            closeOverlay()
-            onDelete()
-          }}
-          onClose={closeOverlay}
+          onClose={() => setIsCollectionSheetOpen(false)}
         />
       )}
     </>

@@ -1,11 +1,9 @@
 import type { Offer } from '@memory-companion/client/billing/purchases'
-import Circle from 'lucide-react-native/icons/circle'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Icon } from '../../ui/Icon'
+import { CheckIndicator } from '../../ui/CheckIndicator'
 import { LoadingState } from '../../ui/LoadingState'
 import { Notice } from '../../ui/Notice'
 import { Text } from '../../ui/Text'
@@ -58,7 +56,7 @@ function OfferRow({ offer: { period, price }, isSelected, onPress }: OfferRowPro
       style={[styles.row, isSelected && styles.selectedRow]}
       onPress={onPress}
     >
-      <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'muted'} />
+      <CheckIndicator isChecked={isSelected} />
       <Text style={styles.period}>{t(`plan.period.${period.unit}`, { count: period.count })}</Text>
       <Text variant="title">{price}</Text>
     </Touchable>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { ProgressBar } from '../../ui/ProgressBar'
 import { Text } from '../../ui/Text'
-import { createStyleHook, radii, spacing } from '../../ui/theme'
+import { spacing } from '../../ui/theme'
 
 interface UsageMeterProps {
   label: string
@@ -13,7 +14,6 @@ interface UsageMeterProps {
 
 export function UsageMeter({ label, usedCount, limit }: UsageMeterProps): ReactElement {
   const { t } = useTranslation()
-  const styles = useStyles()
   const isFull = limit !== null && usedCount >= limit
   return (
     <View accessible style={styles.meter}>
@@ -26,20 +26,18 @@ export function UsageMeter({ label, usedCount, limit }: UsageMeterProps): ReactE
         </Text>
       </View>
       {limit !== null && (
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.bar,
-              isFull ? styles.fullBar : { width: `${(100 * usedCount) / limit}%` },
-            ]}
-          />
-        </View>
+        <ProgressBar
+          label={label}
+          value={Math.min(usedCount, limit)}
+          max={limit}
+          color={isFull ? 'danger' : 'accent'}
+        />
       )}
     </View>
   )
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   meter: { gap: spacing.sm },
   labels: {
     flexDirection: 'row',
@@ -47,7 +45,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  track: { borderRadius: radii.pill, backgroundColor: colors.line, overflow: 'hidden' },
-  bar: { height: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.accent },
-  fullBar: { backgroundColor: colors.danger },
-}))
+})

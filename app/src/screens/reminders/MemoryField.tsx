@@ -1,7 +1,6 @@
 import type { Library } from '@memory-companion/client/library'
 import type { Memory } from '@memory-companion/domain/memory'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Link from 'lucide-react-native/icons/link'
 import Unlink from 'lucide-react-native/icons/unlink'
 import { useState, type ReactElement } from 'react'
@@ -10,8 +9,7 @@ import { useLibrary } from '../../data/contexts'
 import { getMemoryTitle } from '../../memories/getMemoryTitle'
 import { KIND_ICONS } from '../../memories/kindIcons'
 import { getDefaultTitle } from '../../reminders/getDefaultTitle'
-import { Icon } from '../../ui/Icon'
-import { ListRow } from '../../ui/ListRow'
+import { DisclosureRow } from '../../ui/DisclosureRow'
 import { OptionSheet } from '../../ui/OptionSheet'
 import { Text } from '../../ui/Text'
 
@@ -44,11 +42,10 @@ export function MemoryField({ value, onChange }: MemoryFieldProps): ReactElement
 
   return (
     <>
-      <ListRow
+      <DisclosureRow
         icon={Link}
         label={t('reminder.field.memory')}
         description={options.find((option) => option.value === value)?.label}
-        trailing={<Icon icon={ChevronRight} color="muted" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

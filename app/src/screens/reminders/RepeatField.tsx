@@ -1,10 +1,8 @@
 import { REPEAT_INTERVALS, type RepeatInterval } from '@memory-companion/domain/reminder'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Repeat from 'lucide-react-native/icons/repeat'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Icon } from '../../ui/Icon'
-import { ListRow } from '../../ui/ListRow'
+import { DisclosureRow } from '../../ui/DisclosureRow'
 import { OptionSheet } from '../../ui/OptionSheet'
 
 interface RepeatFieldProps {
@@ -22,11 +20,10 @@ export function RepeatField({ value, onChange }: RepeatFieldProps): ReactElement
 
   return (
     <>
-      <ListRow
+      <DisclosureRow
         icon={Repeat}
         label={t('reminder.field.repeat')}
         description={getLabel(value)}
-        trailing={<Icon icon={ChevronRight} color="muted" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

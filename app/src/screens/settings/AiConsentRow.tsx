@@ -1,11 +1,10 @@
 import type { Account } from '@memory-companion/domain/account'
 import { canUseAi } from '@memory-companion/domain/aiConsent'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AiConsentDialog } from '../../aiConsent/AiConsentDialog'
-import { Icon } from '../../ui/Icon'
+import { DisclosureRow } from '../../ui/DisclosureRow'
 import { ListRow } from '../../ui/ListRow'
 
 export function AiConsentRow({ account }: { account: Account }): ReactElement {
@@ -16,10 +15,9 @@ export function AiConsentRow({ account }: { account: Account }): ReactElement {
   if (providerName === null) return <ListRow {...rowProps} description={t('aiConsent.ownServer')} />
   return (
     <>
-      <ListRow
+      <DisclosureRow
         {...rowProps}
         description={t(canUseAi(account) ? 'aiConsent.on' : 'aiConsent.off', { providerName })}
-        trailing={<Icon icon={ChevronRight} color="muted" />}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (

@@ -1,12 +1,11 @@
 import { router } from 'expo-router'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Keyboard from 'lucide-react-native/icons/keyboard'
 import Trash from 'lucide-react-native/icons/trash-2'
-import type { ReactElement } from 'react'
+import { useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAccount } from '../../data/libraryQueries'
-import { ShortcutsRow } from '../../shortcuts/ShortcutsRow'
-import { Icon } from '../../ui/Icon'
-import { ListRow } from '../../ui/ListRow'
+import { OpenShortcutsContext } from '../../shortcuts/OpenShortcutsContext'
+import { DisclosureRow } from '../../ui/DisclosureRow'
 import { AiConsentRow } from './AiConsentRow'
 import { LanguageRow } from './LanguageRow'
 import { SettingsSection } from './SettingsSection'
@@ -14,17 +13,19 @@ import { SettingsSection } from './SettingsSection'
 export function GeneralSection(): ReactElement {
   const { t } = useTranslation()
   const account = useAccount().data
+  const openShortcuts = useContext(OpenShortcutsContext)
   return (
     <SettingsSection title={t('settings.general')}>
       <LanguageRow />
       {account && <AiConsentRow account={account} />}
-      <ListRow
+      <DisclosureRow
         icon={Trash}
         label={t('recentlyDeleted.title')}
-        trailing={<Icon icon={ChevronRight} color="muted" />}
         onPress={() => router.navigate('/recently-deleted')}
       />
-      <ShortcutsRow />
+      {openShortcuts && (
+        <DisclosureRow icon={Keyboard} label={t('web.shortcutsTitle')} onPress={openShortcuts} />
+      )}
     </SettingsSection>
   )
 }

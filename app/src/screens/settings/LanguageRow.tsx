@@ -1,12 +1,10 @@
 import { LANGUAGES, languageSchema, type Language } from '@memory-companion/domain/account'
 import { useMutation } from '@tanstack/react-query'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Languages from 'lucide-react-native/icons/languages'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLibrary } from '../../data/contexts'
-import { Icon } from '../../ui/Icon'
-import { ListRow } from '../../ui/ListRow'
+import { DisclosureRow } from '../../ui/DisclosureRow'
 import { OptionSheet } from '../../ui/OptionSheet'
 
 // Not translated, so that users can find their language from any other.
@@ -31,11 +29,10 @@ export function LanguageRow(): ReactElement {
   })
   return (
     <>
-      <ListRow
+      <DisclosureRow
         icon={Languages}
         label={t('settings.language')}
         description={LANGUAGE_NAMES[currentLanguage]}
-        trailing={<Icon icon={ChevronRight} color="muted" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
