@@ -25,7 +25,7 @@ export function AiConsentDialog({ providerName, onClose }: AiConsentDialogProps)
       message={t('aiConsent.message', { providerName })}
       onClose={onClose}
     >
-      <Button label={t('settings.allow')} onPress={() => answer.mutate(true)} />
+      <Button label={t('common.allow')} onPress={() => answer.mutate(true)} />
       <Button
         variant="secondary"
         label={t('aiConsent.decline')}

@@ -29,6 +29,7 @@ export const captureMessages = defineMessages({
     keepFromAi: 'Keep from AI',
     save: 'Save Memory',
     saved: 'Memory saved',
+    savedOffline: 'Memory saved. It will sync when you’re back online.',
     invalidForm: 'Please correct the marked field first.',
     draftSaved: 'Draft saved',
     draftStatus: {
@@ -41,7 +42,6 @@ export const captureMessages = defineMessages({
     discardDraft: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'What you added here will be gone.',
-    discard: 'Discard',
     movedTitle: 'Where is it now?',
     movedMessage: 'The old memory stays in its history.',
     limitTitle: 'Your plan is full',
@@ -79,6 +79,7 @@ export const captureMessages = defineMessages({
     keepFromAi: 'No enviar a la IA',
     save: 'Guardar recuerdo',
     saved: 'Recuerdo guardado',
+    savedOffline: 'Recuerdo guardado. Se sincronizará cuando tengas conexión.',
     invalidForm: 'Corrige primero el campo marcado.',
     draftSaved: 'Borrador guardado',
     draftStatus: {
@@ -91,7 +92,6 @@ export const captureMessages = defineMessages({
     discardDraft: 'Descartar borrador',
     discardTitle: '¿Descartar este borrador?',
     discardMessage: 'Se perderá lo que has añadido aquí.',
-    discard: 'Descartar',
     movedTitle: '¿Dónde está ahora?',
     movedMessage: 'El recuerdo anterior queda en su historial.',
     limitTitle: 'Tu plan está lleno',
@@ -129,6 +129,7 @@ export const captureMessages = defineMessages({
     keepFromAi: 'Nicht an KI senden',
     save: 'Eintrag speichern',
     saved: 'Eintrag gespeichert',
+    savedOffline: 'Eintrag gespeichert. Er wird synchronisiert, sobald du online bist.',
     invalidForm: 'Bitte korrigiere zuerst das markierte Feld.',
     draftSaved: 'Entwurf gesichert',
     draftStatus: {
@@ -141,7 +142,6 @@ export const captureMessages = defineMessages({
     discardDraft: 'Entwurf verwerfen',
     discardTitle: 'Entwurf verwerfen?',
     discardMessage: 'Was du hier hinzugefügt hast, geht verloren.',
-    discard: 'Verwerfen',
     movedTitle: 'Wo ist es jetzt?',
     movedMessage: 'Der alte Eintrag bleibt im Verlauf.',
     limitTitle: 'Dein Tarif ist voll',
@@ -179,6 +179,7 @@ export const captureMessages = defineMessages({
     keepFromAi: 'Ne pas envoyer à l’IA',
     save: 'Enregistrer le souvenir',
     saved: 'Souvenir enregistré',
+    savedOffline: 'Souvenir enregistré. Il sera synchronisé au retour de la connexion.',
     invalidForm: 'Corrigez d’abord le champ signalé.',
     draftSaved: 'Brouillon gardé',
     draftStatus: {
@@ -191,7 +192,6 @@ export const captureMessages = defineMessages({
     discardDraft: 'Abandonner le brouillon',
     discardTitle: 'Abandonner ce brouillon ?',
     discardMessage: 'Ce que vous avez ajouté ici sera perdu.',
-    discard: 'Abandonner',
     movedTitle: 'Où est-ce maintenant ?',
     movedMessage: 'L’ancien souvenir reste dans l’historique.',
     limitTitle: 'Votre offre est pleine',

@@ -15,7 +15,7 @@ export const collectionMessages = defineMessages({
     deleteMessage: 'Its memories are kept. You’ll still find them on Home and in Search.',
     deleted: 'Collection deleted',
     missingTitle: 'This collection isn’t here',
-    missingMessage: 'It was deleted, or hasn’t reached this device yet.',
+    missingMessage: 'It was deleted, or it hasn’t reached this device yet.',
   },
   es: {
     emptyListTitle: 'Aún no hay álbumes',

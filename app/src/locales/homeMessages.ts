@@ -3,7 +3,6 @@ import { defineMessages } from './defineMessages'
 export const homeMessages = defineMessages({
   en: {
     title: 'Memories',
-    ask: 'Ask anything you saved…',
     settings: 'Settings',
     filter: {
       all: 'All',
@@ -26,7 +25,6 @@ export const homeMessages = defineMessages({
   },
   es: {
     title: 'Recuerdos',
-    ask: 'Pregunta por lo que guardaste…',
     settings: 'Ajustes',
     filter: {
       all: 'Todo',
@@ -49,7 +47,6 @@ export const homeMessages = defineMessages({
   },
   de: {
     title: 'Einträge',
-    ask: 'Frag nach Gespeichertem…',
     settings: 'Einstellungen',
     filter: {
       all: 'Alle',
@@ -72,7 +69,6 @@ export const homeMessages = defineMessages({
   },
   fr: {
     title: 'Souvenirs',
-    ask: 'Interrogez vos souvenirs…',
     settings: 'Réglages',
     filter: {
       all: 'Tout',

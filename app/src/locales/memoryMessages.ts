@@ -22,7 +22,6 @@ export const memoryMessages = defineMessages({
     searchTag: 'Search for {{tag}}',
     removeTag: 'Remove tag {{tag}}',
     removeTags: 'Remove tags',
-    done: 'Done',
     position: 'Location',
     takenAt: 'Taken',
     copyText: 'Copy text',
@@ -38,7 +37,6 @@ export const memoryMessages = defineMessages({
     deleteTitle: 'Delete this memory?',
     deleteMessage: 'It will be removed from all your devices, along with the answers that used it.',
     deleted: 'Memory deleted',
-    undo: 'Undo',
     restored: 'Memory restored',
     editTitle: 'Edit memory',
     saveChanges: 'Save changes',
@@ -47,8 +45,6 @@ export const memoryMessages = defineMessages({
       keptAsDraft:
         'This memory was deleted on another device. Your text is kept as a draft on Home.',
     },
-    discardChangesTitle: 'Discard your changes?',
-    discardChangesMessage: 'They haven’t been saved yet.',
   },
   es: {
     title: 'Recuerdo',
@@ -71,7 +67,6 @@ export const memoryMessages = defineMessages({
     searchTag: 'Buscar {{tag}}',
     removeTag: 'Quitar la etiqueta {{tag}}',
     removeTags: 'Quitar etiquetas',
-    done: 'Listo',
     position: 'Ubicación',
     takenAt: 'Tomada',
     copyText: 'Copiar texto',
@@ -87,7 +82,6 @@ export const memoryMessages = defineMessages({
     deleteTitle: '¿Eliminar este recuerdo?',
     deleteMessage: 'Se quitará de todos tus dispositivos, junto con las respuestas que lo usaron.',
     deleted: 'Recuerdo eliminado',
-    undo: 'Deshacer',
     restored: 'Recuerdo restaurado',
     editTitle: 'Editar recuerdo',
     saveChanges: 'Guardar cambios',
@@ -96,8 +90,6 @@ export const memoryMessages = defineMessages({
       keptAsDraft:
         'Este recuerdo se eliminó en otro dispositivo. Tu texto queda como borrador en Inicio.',
     },
-    discardChangesTitle: '¿Descartar los cambios?',
-    discardChangesMessage: 'Aún no se han guardado.',
   },
   de: {
     title: 'Eintrag',
@@ -120,7 +112,6 @@ export const memoryMessages = defineMessages({
     searchTag: 'Nach {{tag}} suchen',
     removeTag: 'Tag {{tag}} entfernen',
     removeTags: 'Tags entfernen',
-    done: 'Fertig',
     position: 'Standort',
     takenAt: 'Aufgenommen',
     copyText: 'Text kopieren',
@@ -137,7 +128,6 @@ export const memoryMessages = defineMessages({
     deleteMessage:
       'Er wird von allen deinen Geräten entfernt, ebenso die Antworten, die ihn verwendet haben.',
     deleted: 'Eintrag gelöscht',
-    undo: 'Rückgängig',
     restored: 'Eintrag wiederhergestellt',
     editTitle: 'Eintrag bearbeiten',
     saveChanges: 'Änderungen speichern',
@@ -146,8 +136,6 @@ export const memoryMessages = defineMessages({
       keptAsDraft:
         'Der Eintrag wurde auf einem anderen Gerät gelöscht. Dein Text bleibt als Entwurf auf der Startseite.',
     },
-    discardChangesTitle: 'Änderungen verwerfen?',
-    discardChangesMessage: 'Sie sind noch nicht gespeichert.',
   },
   fr: {
     title: 'Souvenir',
@@ -170,7 +158,6 @@ export const memoryMessages = defineMessages({
     searchTag: 'Rechercher {{tag}}',
     removeTag: 'Retirer le tag {{tag}}',
     removeTags: 'Retirer des tags',
-    done: 'Terminé',
     position: 'Position',
     takenAt: 'Prise',
     copyText: 'Copier le texte',
@@ -187,7 +174,6 @@ export const memoryMessages = defineMessages({
     deleteMessage:
       'Il sera retiré de tous vos appareils, ainsi que les réponses qui l’ont utilisé.',
     deleted: 'Souvenir supprimé',
-    undo: 'Annuler',
     restored: 'Souvenir restauré',
     editTitle: 'Modifier le souvenir',
     saveChanges: 'Enregistrer',
@@ -196,7 +182,5 @@ export const memoryMessages = defineMessages({
       keptAsDraft:
         'Ce souvenir a été supprimé sur un autre appareil. Votre texte reste en brouillon sur l’accueil.',
     },
-    discardChangesTitle: 'Abandonner les modifications ?',
-    discardChangesMessage: 'Elles ne sont pas encore enregistrées.',
   },
 })

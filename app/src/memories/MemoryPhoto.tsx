@@ -15,6 +15,8 @@ interface MemoryPhotoProps {
   memoryId: string
   variant: PhotoVariant
   contentFit?: 'cover' | 'contain'
+  /** Set to false for zoom. By default, a phone decodes only as many pixels as the view has. */
+  allowDownscaling?: boolean
   /** Omit inside a control that has its own label. */
   label?: string
   style?: StyleProp<ViewStyle>
@@ -25,6 +27,7 @@ export function MemoryPhoto({
   memoryId,
   variant,
   contentFit = 'cover',
+  allowDownscaling = true,
   label = '',
   style,
 }: MemoryPhotoProps): ReactElement {
@@ -42,6 +45,7 @@ export function MemoryPhoto({
           // The file is already local, and a disk cache would keep a copy after its deletion.
           cachePolicy="memory"
           contentFit={contentFit}
+          allowDownscaling={allowDownscaling}
           accessible={label !== ''}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}

@@ -32,7 +32,7 @@ export function useReminderActions(): ReminderActions {
         reminder?.repeat && reminder.dueAt
           ? t('reminder.markedDoneUntil', { time: formatDueTime(reminder.dueAt) })
           : t('reminder.markedDone')
-      showToast(message, { label: t('memory.undo'), onPress: () => reopening.mutate(occurrence) })
+      showToast(message, { label: t('common.undo'), onPress: () => reopening.mutate(occurrence) })
     },
   })
 

@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react'
-import { Modal, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { ScreenModal } from './ScreenModal'
 import { Text } from './Text'
 import { createStyleHook, radii, spacing } from './theme'
 
@@ -14,34 +16,31 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ScreenModal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.viewport} keyboardShouldPersistTaps="handled">
-          <View style={styles.dialog}>
-            <Text role="heading" variant="quote">
-              {title}
-            </Text>
-            {message !== undefined && (
-              <Text color="muted" style={styles.message}>
-                {message}
+        <SafeAreaView style={styles.safeArea}>
+          <ScrollView contentContainerStyle={styles.viewport} keyboardShouldPersistTaps="handled">
+            <View style={styles.dialog}>
+              <Text role="heading" variant="quote">
+                {title}
               </Text>
-            )}
-            {children}
-          </View>
-        </ScrollView>
+              {message !== undefined && (
+                <Text color="muted" style={styles.message}>
+                  {message}
+                </Text>
+              )}
+              {children}
+            </View>
+          </ScrollView>
+        </SafeAreaView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   )
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  safeArea: { flex: 1 },
   viewport: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   dialog: {
     width: '100%',

@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
+import { useIsFocused } from 'expo-router'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -28,12 +29,18 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { width } = useWindowDimensions()
+  const isFocused = useIsFocused()
   const sheetRef = useRef<BottomSheetModal>(null)
 
   useEffect(() => {
     Keyboard.dismiss()
     sheetRef.current?.present()
   }, [])
+
+  // Sheets render above the navigator, so this one would cover a screen that a link opens.
+  useEffect(() => {
+    if (!isFocused) onClose()
+  }, [isFocused, onClose])
 
   function handleDismiss(): void {
     // The library also calls this after an unmount, when another sheet may already be open.

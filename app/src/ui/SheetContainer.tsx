@@ -1,19 +1,17 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet'
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react'
-import { BackHandler, StyleSheet, View } from 'react-native'
+import type { PropsWithChildren, ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useBackButton } from './useBackButton'
 
 /** Confines VoiceOver to the sheet, and closes the sheet on Android's back button. */
 export function SheetContainer({ children }: PropsWithChildren): ReactElement {
   const { dismiss } = useBottomSheetModal()
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => dismiss())
-    return () => subscription.remove()
-  }, [dismiss])
+  useBackButton(() => dismiss())
 
   return (
     <View
-      aria-modal
+      // React Native's `View` ignores `aria-modal`.
+      accessibilityViewIsModal
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
       onAccessibilityEscape={() => dismiss()}

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto'
 import { AppError } from '@memory-companion/domain/appError'
 import { NO_FEATURES } from '@memory-companion/domain/features'
 import { File, Paths } from 'expo-file-system'
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
+import { act, screen, waitFor } from 'expo-router/testing-library'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 import { listIdentitySheets } from '../../src/device/identitySheets'
@@ -12,6 +12,7 @@ import { signInAsync } from '../support/fakes/expoAppleAuthentication'
 import { launchImageLibraryAsync } from '../support/fakes/expoImagePicker'
 import { GoogleSignin } from '../support/fakes/googleSignIn'
 import { pickPhoto } from '../support/pickPhoto'
+import { pressButton } from '../support/pressButton'
 import { renderApp } from '../support/renderApp'
 
 const FEATURES = { ...NO_FEATURES, appleSignIn: true, googleSignIn: { webClientId: 'web-client' } }
@@ -47,10 +48,6 @@ beforeEach(() => {
   GoogleSignin.hasPlayServices.mockResolvedValue(true)
   GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'identity-token' } })
 })
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
 
 async function renderSignIn() {
   const handleSignIn = jest.fn().mockResolvedValue(SESSION)

@@ -3,7 +3,8 @@ import { AppError } from '@memory-companion/domain/appError'
 import { createMemory } from '@memory-companion/domain/createMemory'
 import { newQuestionSchema } from '@memory-companion/domain/question'
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
-import { AppState, BackHandler } from 'react-native'
+import { AppState } from 'react-native'
+import { mockBackButton } from '../support/mockBackButton'
 import { renderApp } from '../support/renderApp'
 
 const REMOTE_ID = '0c1f8a52-6f1e-4d0b-8a57-3b1c9d2e7f01'
@@ -155,14 +156,3 @@ describe('system events', () => {
     expect(pushMutations).toHaveBeenCalledTimes(1)
   })
 })
-
-/** Returns a function that calls the back handlers as Android does: newest first, until one returns true. */
-function mockBackButton() {
-  const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>()
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-    handlers.add(handler)
-    return { remove: () => handlers.delete(handler) }
-  })
-  const event = { type: 'hardwareBackPress', timeStamp: 0 }
-  return () => void [...handlers].reverse().some((handler) => handler(event))
-}

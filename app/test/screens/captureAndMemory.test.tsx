@@ -13,6 +13,7 @@ import { createPickerResult } from '../support/createPickerResult'
 import * as imagePicker from '../support/fakes/expoImagePicker'
 import * as location from '../support/fakes/expoLocation'
 import { pickPhoto } from '../support/pickPhoto'
+import { pressButton } from '../support/pressButton'
 import { renderApp } from '../support/renderApp'
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }))
@@ -20,14 +21,11 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue
 const MEMORY_ID = '0c1f8a52-6f1e-4d0b-8a57-3b1c9d2e7f01'
 const MEMORY_URL = `/memory/${MEMORY_ID}`
 const NOTE = 'Garage remote in blue drawer'
+const OFFLINE_TOAST = 'Memory saved. It will sync when you’re back online.'
 
 const seedNote = ({ memories }: Library) => memories.saveMemory({ id: MEMORY_ID, text: NOTE })
 const listMemories = ({ memories }: Library) => memories.listMemories()
 const listDrafts = ({ drafts }: Library) => drafts.listDrafts()
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
-}
 
 async function typeText(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Text'), text)
@@ -35,7 +33,7 @@ async function typeText(text: string) {
 
 async function saveCapture() {
   await pressButton('Save Memory')
-  await screen.findByText('Memory saved')
+  await screen.findByText(OFFLINE_TOAST)
 }
 
 describe('Capture', () => {
@@ -50,6 +48,15 @@ describe('Capture', () => {
     })
   })
 
+  test('online, the toast does not mention syncing', async () => {
+    await renderApp({ initialUrl: '/capture', api: {} })
+    await typeText(NOTE)
+
+    await pressButton('Save Memory')
+
+    expect(await screen.findByText('Memory saved')).toBeOnTheScreen()
+  })
+
   test('pressing Save twice stores one memory', async () => {
     const app = await renderApp({ initialUrl: '/capture' })
     await typeText(NOTE)
@@ -57,7 +64,7 @@ describe('Capture', () => {
     const saveButton = screen.getByRole('button', { name: 'Save Memory' })
     fireEvent.press(saveButton)
     fireEvent.press(saveButton)
-    await screen.findByText('Memory saved')
+    await screen.findByText(OFFLINE_TOAST)
 
     expect(await app.readLibrary(listMemories)).toHaveLength(1)
   })
@@ -180,6 +187,19 @@ describe('Memory', () => {
     expect(await screen.findByText('Discard your changes?')).toBeVisible()
   })
 
+  test('saving a capture that covers an unsaved edit asks about that edit', async () => {
+    await renderApp({ initialUrl: MEMORY_URL, seed: seedNote })
+    await pressButton('Edit')
+    await typeText('Garage remote in the car')
+    act(() => router.navigate('/capture'))
+    await typeText('Tent pegs in the loft')
+
+    await saveCapture()
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible()
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Garage remote in the car')
+  })
+
   test('"Moved it" inherits "Keep from AI"', async () => {
     await renderApp({
       initialUrl: MEMORY_URL,
@@ -211,22 +231,24 @@ describe('Memory', () => {
 })
 
 describe('Browse', () => {
-  test('the caption leads to the memory and its full photo', async () => {
-    await renderApp({
-      initialUrl: '/browse',
-      async seed({ memories }) {
-        imagePicker.launchImageLibraryAsync.mockResolvedValue(createPickerResult())
-        await memories.saveMemory({
-          text: 'Lake',
-          photo: (await pickPhoto('gallery')) ?? undefined,
-        })
-      },
-    })
+  async function seedPhoto({ memories }: Library) {
+    imagePicker.launchImageLibraryAsync.mockResolvedValue(createPickerResult())
+    await memories.saveMemory({ text: 'Lake', photo: (await pickPhoto('gallery')) ?? undefined })
+  }
 
+  async function openPhotoViewer() {
+    await renderApp({ initialUrl: '/browse', seed: seedPhoto })
     await pressButton('Lake')
     await pressButton('View full photo')
+    return screen.findByLabelText('Lake')
+  }
 
-    expect(await screen.findByLabelText('Lake')).toBeOnTheScreen()
+  test('the caption leads to the memory and its full photo', async () => {
+    expect(await openPhotoViewer()).toBeOnTheScreen()
+  })
+
+  test('the zoomable photo is decoded at full resolution', async () => {
+    expect(await openPhotoViewer()).toHaveProp('allowDownscaling', false)
   })
 })
 

@@ -86,6 +86,20 @@ async function saveNote() {
   await pressButton('Save Memory')
 }
 
+test.each([
+  { period: 'before', resetDelayMs: 3_600_000, expected: '7 of 20' },
+  { period: 'after', resetDelayMs: -3_600_000, expected: '0 of 20' },
+])(
+  '$period the daily reset, the question usage is $expected',
+  async ({ resetDelayMs, expected }) => {
+    const questionsResetAt = new Date(Date.now() + resetDelayMs).toISOString()
+
+    await renderWithBilling({ account: { questionsToday: 7, questionsResetAt } })
+
+    expect(await screen.findByText(expected)).toBeVisible()
+  },
+)
+
 describe('prices', () => {
   test("the only offer is the store's regular price", async () => {
     await renderWithBilling()

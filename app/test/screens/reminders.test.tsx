@@ -3,6 +3,7 @@ import { startActivityAsync } from 'expo-intent-launcher'
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
 import { Linking, Platform } from 'react-native'
 import * as notifications from '../support/fakes/expoNotifications'
+import { pressButton } from '../support/pressButton'
 import { renderApp } from '../support/renderApp'
 
 const MEMORY_ID = '0c1f8a52-6f1e-4d0b-8a57-3b1c9d2e7f01'
@@ -15,10 +16,6 @@ async function seedReminder({ memories, reminders }: Library) {
 }
 
 const listReminders = ({ reminders }: Library) => reminders.listReminders()
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
-}
 
 function waitForScheduledRequest() {
   return waitFor(() => {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor, type renderRouter } from 'expo-router/testing-library'
+import { act, screen, waitFor, type renderRouter } from 'expo-router/testing-library'
 import { AppState, Linking } from 'react-native'
 import * as imagePicker from '../support/fakes/expoImagePicker'
 import * as location from '../support/fakes/expoLocation'
 import * as notifications from '../support/fakes/expoNotifications'
+import { pressButton } from '../support/pressButton'
 import { renderApp } from '../support/renderApp'
 
 const GRANTED = { granted: true, canAskAgain: true }
@@ -26,10 +27,6 @@ const PERMISSIONS = [
     requestPermission: notifications.requestPermissionsAsync,
   },
 ]
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
 
 function waitUntilAllGranted() {
   return waitFor(() => expect(screen.getAllByText('On')).toHaveLength(PERMISSIONS.length))

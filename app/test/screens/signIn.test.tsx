@@ -2,7 +2,9 @@ import { AppError } from '@memory-companion/domain/appError'
 import * as Linking from 'expo-linking'
 import { router } from 'expo-router'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { AccessibilityInfo } from 'react-native'
 import { parseNextPath } from '../../src/screens/signIn/nextPath'
+import { mockBackButton } from '../support/mockBackButton'
 import { renderApp } from '../support/renderApp'
 
 const LINK_PATH = '/sign-in/link#secret=mailed-secret'
@@ -35,6 +37,16 @@ test('a malformed address shows an error beside the field', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/doesn’t look like an e-mail address/)
 })
 
+test('an inline error is announced to the screen reader', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear()
+  await renderApp({ signedIn: false, api: {} })
+
+  await submitEmail('noor@')
+  await screen.findByRole('alert')
+
+  expect(announce.mock.calls).toEqual([['That doesn’t look like an e-mail address.']])
+})
+
 test('a failed mail is sent again with the retry button', async () => {
   const startSignIn = jest.fn((body: unknown) => body)
   startSignIn.mockImplementationOnce(() => Promise.reject(new AppError('mail_unavailable')))
@@ -52,6 +64,16 @@ test('"Change address" returns to the typed address', async () => {
   await requestCode()
 
   fireEvent.press(screen.getByRole('button', { name: 'Change address' }))
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('noor@example.com')
+})
+
+test('the hardware back button returns from the code to the typed address', async () => {
+  const pressBackButton = mockBackButton()
+  await renderApp({ signedIn: false, api: {} })
+  await requestCode()
+
+  act(pressBackButton)
 
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('noor@example.com')
 })

@@ -6,6 +6,7 @@ import { darkTheme, lightTheme } from '../../src/ui/palette'
 import { homeScreenWidget } from '../../src/widgets/homeScreenWidget'
 import { WIDGET_NAME } from '../../src/widgets/widgetContent'
 import { androidWidgetModule } from '../support/fakes/androidWidgetModule'
+import { pressButton } from '../support/pressButton'
 import { renderApp } from '../support/renderApp'
 import { readAndroidTiles } from './readAndroidTiles'
 import { readIosTiles } from './readIosTiles'
@@ -91,6 +92,28 @@ describe('while the app is running', () => {
 
     expect(await findCaptureField()).toBeVisible()
   })
+
+  test.each([
+    { overlay: 'sheet', initialUrl: '/search', button: 'Date', content: 'Last 7 days' },
+    {
+      overlay: 'dialog',
+      initialUrl: '/delete-account',
+      button: 'Delete my account',
+      content: 'Delete for good',
+    },
+  ])(
+    'an open $overlay does not cover the Capture screen',
+    async ({ initialUrl, button, content }) => {
+      const app = await renderRunningApp(initialUrl)
+      await pressButton(button)
+      await screen.findByText(content)
+
+      await app.pressTile('Capture')
+      await findCaptureField()
+
+      expect(screen.queryByText(content, { includeHiddenElements: true })).not.toBeOnTheScreen()
+    },
+  )
 
   test('Capture keeps the text of a capture in progress', async () => {
     const app = await renderRunningApp('/capture')

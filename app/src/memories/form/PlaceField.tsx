@@ -10,6 +10,7 @@ import { ChipGroup } from '../../ui/ChipGroup'
 import { IconButton } from '../../ui/IconButton'
 import { Notice } from '../../ui/Notice'
 import { Text } from '../../ui/Text'
+import { useAnnouncement } from '../../ui/useAnnouncement'
 import { FIELD_ICONS } from '../fieldIcons'
 import { formatPosition } from '../formatPosition'
 import { ContextTextField } from './ContextTextField'
@@ -27,6 +28,7 @@ export function PlaceField({ form, photoPosition }: PlaceFieldProps): ReactEleme
   const lngField = useField({ form, name: 'lng' })
   const positionLabel = formatPosition({ lat: latField.state.value, lng: lngField.state.value })
   const lookup = useMutation({ mutationFn: (getPlace: () => Promise<Place | null>) => getPlace() })
+  useAnnouncement(lookup.data === null ? t('capture.locationUnavailable') : null)
 
   function setPosition(position: Position | null): void {
     latField.handleChange(position?.lat ?? null)

@@ -39,7 +39,7 @@ interface CaptureFormProps {
 
 export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): ReactElement {
   const { t } = useTranslation()
-  const { memories } = useLibrary()
+  const { memories, sync } = useLibrary()
   const queryClient = useQueryClient()
   const { draftId, replacesId, rejectionCode } = initialCapture
   const draft = useCaptureDraft(initialCapture)
@@ -56,7 +56,7 @@ export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): 
       if (status !== 'saved') return
       await refetchDraftList(queryClient)
       router.dismissTo('/')
-      showToast(t('capture.saved'))
+      showToast(t(sync.getStatus().isOnline ? 'capture.saved' : 'capture.savedOffline'))
     },
     meta: { showsErrorInline: true },
   })

@@ -35,7 +35,7 @@ export function DiscardDraftChip({
         <ConfirmDialog
           title={t('capture.discardTitle')}
           message={t('capture.discardMessage')}
-          confirmLabel={t('capture.discard')}
+          confirmLabel={t('common.discard')}
           onConfirm={() => {
             setIsConfirming(false)
             deletion.mutate()

@@ -45,7 +45,7 @@ export function AddMemoriesScreen(): ReactElement {
         onEndReachedThreshold={2}
       />
       <ScreenFooter>
-        <Button label={t('memory.done')} onPress={navigateBack} />
+        <Button label={t('common.done')} onPress={navigateBack} />
       </ScreenFooter>
     </Screen>
   )

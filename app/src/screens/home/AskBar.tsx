@@ -14,7 +14,7 @@ export function AskBar(): ReactElement {
     <Touchable style={styles.bar} onPress={() => router.navigate('/ask')}>
       <Icon icon={Sparkles} color="accent" />
       <Text color="muted" style={styles.label}>
-        {t('home.ask')}
+        {t('ask.placeholder')}
       </Text>
     </Touchable>
   )

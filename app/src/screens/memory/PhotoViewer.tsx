@@ -3,13 +3,14 @@ import { StatusBar } from 'expo-status-bar'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, useWindowDimensions } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
+import { SafeAreaView } from 'react-native-safe-area-context'
 import { ResumableZoom } from 'react-native-zoom-toolkit'
 import { getMemoryTitle } from '../../memories/getMemoryTitle'
 import { MemoryPhoto } from '../../memories/MemoryPhoto'
 import { IconButton } from '../../ui/IconButton'
+import { ScreenModal } from '../../ui/ScreenModal'
 import { createStyleHook, spacing } from '../../ui/theme'
 
 const MAX_ZOOM_SCALE = 4
@@ -25,33 +26,29 @@ export function PhotoViewer({ memory, onClose }: PhotoViewerProps): ReactElement
   const styles = useStyles()
   const { width, height } = useWindowDimensions()
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
+    <ScreenModal
       animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
       aria-label={t('memoryLabel.kind.photo')}
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      {/* A modal is a separate native root, with its own gesture handling and insets. */}
+      {/* A modal is a separate native root, with its own gesture handling. */}
       <GestureHandlerRootView style={styles.viewer}>
-        <SafeAreaProvider>
-          <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
-            <MemoryPhoto
-              memoryId={memory.id}
-              variant="full"
-              contentFit="contain"
-              label={getMemoryTitle(memory)}
-              style={[styles.photo, { width, height }]}
-            />
-          </ResumableZoom>
-          <SafeAreaView edges={['top', 'left']} style={styles.toolbar}>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </SafeAreaView>
-        </SafeAreaProvider>
+        <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
+          <MemoryPhoto
+            memoryId={memory.id}
+            variant="full"
+            contentFit="contain"
+            allowDownscaling={false}
+            label={getMemoryTitle(memory)}
+            style={[styles.photo, { width, height }]}
+          />
+        </ResumableZoom>
+        <SafeAreaView edges={['top', 'left']} style={styles.toolbar}>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </SafeAreaView>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   )
 }
 

@@ -52,7 +52,7 @@ export function TagList({ memory: { id, tags } }: { memory: Memory }): ReactElem
         <IconButton
           icon={isRemoving ? Check : Pencil}
           color={isRemoving ? 'accent' : 'ink'}
-          label={t(isRemoving ? 'memory.done' : 'memory.removeTags')}
+          label={t(isRemoving ? 'common.done' : 'memory.removeTags')}
           onPress={() => setMode(isRemoving ? 'search' : 'remove')}
         />
       )}

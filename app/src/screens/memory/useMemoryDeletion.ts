@@ -16,7 +16,7 @@ export function useMemoryDeletion(): UseMutationResult<void, Error, Memory> {
     onSuccess(_result, { id }) {
       navigateBack()
       showToast(t('memory.deleted'), {
-        label: t('memory.undo'),
+        label: t('common.undo'),
         onPress: () => restoreMemory(id),
       })
     },

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStorefront } from '../../billing/StorefrontProvider'
+import { useQuestionsToday } from '../../data/useQuestionsToday'
 import { Card } from '../../ui/Card'
 import { Notice } from '../../ui/Notice'
 import { Text } from '../../ui/Text'
@@ -17,8 +18,9 @@ import { useMemoryCount } from './useMemoryCount'
 export function CurrentPlan({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation()
   const memoryCount = useMemoryCount() ?? 0
+  const questionsToday = useQuestionsToday()
   const deviceStore = useStorefront()?.purchases.store
-  const { plan, limits, subscription, questionsToday } = account
+  const { plan, limits, subscription } = account
   const status = getPlanStatus(account)
   const hasPaymentFailed =
     subscription?.status === 'gracePeriod' || subscription?.status === 'billingRetry'

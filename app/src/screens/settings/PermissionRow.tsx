@@ -33,7 +33,7 @@ export function PermissionRow({
   if (permission === 'undetermined') {
     const allowLabel = (
       <Text variant="section" color="accent">
-        {t('settings.allow')}
+        {t('common.allow')}
       </Text>
     )
     return <ListRow {...rowProps} trailing={allowLabel} onPress={requestPermission} />

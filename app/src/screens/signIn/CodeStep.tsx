@@ -17,6 +17,8 @@ import { ScreenBody } from '../../ui/ScreenBody'
 import { Text } from '../../ui/Text'
 import { TextField } from '../../ui/TextField'
 import { spacing, typography } from '../../ui/theme'
+import { useAnnouncement } from '../../ui/useAnnouncement'
+import { useBackButton } from '../../ui/useBackButton'
 import { useSendSignInMail } from './useSendSignInMail'
 
 interface CodeStepProps {
@@ -28,6 +30,9 @@ interface CodeStepProps {
 export function CodeStep({ email, nextPath, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation()
   const mailRequest = useSendSignInMail(nextPath)
+  const resendStatus = mailRequest.isSuccess ? t('signIn.resent') : null
+  useAnnouncement(resendStatus)
+  useBackButton(onBack)
   return (
     <ScreenBody>
       <View style={styles.content}>
@@ -58,7 +63,7 @@ export function CodeStep({ email, nextPath, onBack }: CodeStepProps): ReactEleme
           color="accent"
           style={styles.centered}
         >
-          {mailRequest.isSuccess && t('signIn.resent')}
+          {resendStatus}
         </Text>
         <ErrorText message={mailRequest.error && getErrorMessage(mailRequest.error)} />
       </View>

@@ -1,0 +1,2 @@
+/** A browser's back button belongs to its history, which the router handles. */
+export function useBackButton(_onPress: () => void): void {}
