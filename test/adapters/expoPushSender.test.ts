@@ -1,5 +1,5 @@
 import { createExpoPushSender } from '@memory-companion/adapters/push/expoPushSender'
-import { expect } from 'vitest'
+import { expect, onTestFinished } from 'vitest'
 import {
   createPushScenario,
   DUE_AT,
@@ -7,7 +7,7 @@ import {
   runUntilTime,
 } from '../features/reminders/reminderScenario'
 import { test } from '../harness/test'
-import { startFakeExpoServer, type ExpoHandler } from './fakeExpoServer'
+import { startExpoServer, type ExpoHandler } from '../loopback/startExpoServer'
 
 const SEND_PATH = '/--/api/v2/push/send'
 const DATA = { reminderId: '0c1f8a52-6f1e-4d0b-8a57-3b1c9d2e7f01', dueAt: DUE_AT }
@@ -22,7 +22,8 @@ const buildMessage = (name: string) => ({
 const buildError = (error: string) => ({ status: 'error', message: 'Failed', details: { error } })
 
 async function startSender(handleRequest: ExpoHandler, timeoutMs?: number) {
-  const { origin, requests } = await startFakeExpoServer(handleRequest)
+  const { origin, requests, close } = await startExpoServer(handleRequest)
+  onTestFinished(close)
   return { requests, sender: createExpoPushSender({ origin, accessToken: 'secret', timeoutMs }) }
 }
 

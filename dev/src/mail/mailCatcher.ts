@@ -20,13 +20,16 @@ export interface MailCatcher {
 }
 
 /**
- * Starts an SMTP server on a free loopback port that keeps mail in memory and delivers none. It
- * offers STARTTLS only with a `certificate`.
+ * Starts an SMTP server on loopback that keeps mail in memory and delivers none. It
+ * offers STARTTLS only with a `certificate`. The default `listenPort` selects a free port.
  */
-export async function startMailCatcher(certificate?: {
-  cert: string
-  key: string
-}): Promise<MailCatcher> {
+export async function startMailCatcher(
+  certificate?: {
+    cert: string
+    key: string
+  },
+  listenPort = 0,
+): Promise<MailCatcher> {
   const mails: CaughtMail[] = []
   const smtpServer = new SMTPServer({
     ...certificate,
@@ -44,7 +47,7 @@ export async function startMailCatcher(certificate?: {
   // Without a listener, a client that resets its connection would terminate the process.
   smtpServer.on('error', (error) => console.error(`Mail catcher error: ${error.message}`))
 
-  const tcpServer = smtpServer.listen(0, HOST)
+  const tcpServer = smtpServer.listen(listenPort, HOST)
   await once(tcpServer, 'listening')
   const { port } = tcpServer.address() as AddressInfo
 

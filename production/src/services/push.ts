@@ -1,11 +1,12 @@
 import type { PushSender } from '@memory-companion/server/interfaces/pushSender'
 import { z } from 'zod'
-import { createOptionalGroupSchema } from '../settings/settingSchemas'
+import { createOptionalGroupSchema, secureUrlSchema } from '../settings/settingSchemas'
 
 export const pushSettingsSchema = createOptionalGroupSchema(
   z.object({
     PUSH_PROVIDER: z.enum(['expo']),
     EXPO_ACCESS_TOKEN: z.string().optional(),
+    EXPO_PUSH_ORIGIN: secureUrlSchema.transform((url) => new URL(url).origin).optional(),
   }),
 )
 
@@ -14,5 +15,8 @@ export async function createPushSender(
 ): Promise<PushSender | null> {
   if (!settings) return null
   const { createExpoPushSender } = await import('@memory-companion/adapters/push/expoPushSender')
-  return createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN })
+  return createExpoPushSender({
+    accessToken: settings.EXPO_ACCESS_TOKEN,
+    origin: settings.EXPO_PUSH_ORIGIN,
+  })
 }

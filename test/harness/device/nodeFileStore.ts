@@ -14,7 +14,13 @@ export function createNodeFileStore(directory: string, fetch: typeof globalThis.
     const targetPath = join(directory, path)
     const temporaryPath = `${targetPath}.${randomUUID()}.tmp`
     await mkdir(dirname(targetPath), { recursive: true })
-    await writeFile(temporaryPath, bytes)
+    try {
+      await writeFile(temporaryPath, bytes)
+    } catch (cause) {
+      await rm(temporaryPath, { force: true })
+      if ((cause as NodeJS.ErrnoException).code !== 'ENOSPC') throw cause
+      throw new AppError('storage_full', 'File write failed with ENOSPC', { cause })
+    }
     await rename(temporaryPath, targetPath)
   }
 

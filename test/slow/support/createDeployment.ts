@@ -13,6 +13,7 @@ import { signIn } from '../../harness/signIn'
 import { startHttpServer } from '../../loopback/startHttpServer'
 import { startModelServer } from '../../loopback/startModelServer'
 import { startSentryServer } from '../../loopback/startSentryServer'
+import { BUILD_DIRECTORY } from './buildProduction'
 import { getTestCertificate } from './getTestCertificate'
 import { startServerProcess } from './startServerProcess'
 
@@ -20,19 +21,22 @@ export type Deployment = Awaited<ReturnType<typeof startDependencies>>
 
 /**
  * Prepares what the production build needs: an empty database, a certificate, and loopback SMTP,
- * model and Sentry servers. It does not depend on Vitest. `buildProduction` must have run.
+ * model and Sentry servers. It does not depend on Vitest. `buildDirectory` must hold a build.
  */
-export async function createDeployment(): Promise<Deployment> {
+export async function createDeployment(buildDirectory = BUILD_DIRECTORY): Promise<Deployment> {
   const cleanups = createCleanupStack()
   try {
-    return await startDependencies(cleanups)
+    return await startDependencies(buildDirectory, cleanups)
   } catch (error) {
     await cleanups.runCleanups()
     throw error
   }
 }
 
-async function startDependencies({ addCleanup, runCleanups }: CleanupStack) {
+async function startDependencies(
+  buildDirectory: string,
+  { addCleanup, runCleanups }: CleanupStack,
+) {
   const directory = await mkdtemp(join(tmpdir(), 'memory-companion-'))
   addCleanup(() => rm(directory, { recursive: true, force: true }))
   const database = await createScratchDatabase(loadSettings().DATABASE_URL)
@@ -76,7 +80,10 @@ async function startDependencies({ addCleanup, runCleanups }: CleanupStack) {
     sentry,
     /** Starts a process at `url`. An additional API process needs `PORT: '0'`. */
     startProcess(overrides: Environment = {}) {
-      const startup = startServerProcess(directory, { ...environment, ...overrides })
+      const startup = startServerProcess(buildDirectory, directory, {
+        ...environment,
+        ...overrides,
+      })
       addCleanup(async () => (await startup.catch(() => null))?.stop('SIGKILL'))
       return startup
     },

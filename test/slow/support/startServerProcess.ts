@@ -3,7 +3,6 @@ import { once } from 'node:events'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import type { Environment } from '@memory-companion/production/settings/parseSettingGroups'
-import { BUILD_DIRECTORY } from './buildProduction'
 
 const STARTUP_TIMEOUT_MS = 60_000
 
@@ -19,10 +18,11 @@ export interface ServerProcess {
 
 /** Runs the production build with only `environment`. Rejects with its output if start-up fails. */
 export function startServerProcess(
+  buildDirectory: string,
   workingDirectory: string,
   environment: Environment,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [join(BUILD_DIRECTORY, 'main.js')], {
+  const child = spawn(process.execPath, [join(buildDirectory, 'main.js')], {
     cwd: workingDirectory,
     env: environment,
   })
