@@ -14,6 +14,7 @@ interface FuzzOptions extends Pick<fc.Parameters<[Step[]]>, 'path' | 'endOnFailu
   seed: number
   /** Changes the server's behaviour from outside. */
   plantFault?: (transport: Transport) => Transport
+  onProgress?: (historyCount: number) => void
 }
 
 const stepNames = Object.entries(STEP_DEFINITIONS).flatMap(([name, { weight }]) =>
@@ -40,7 +41,11 @@ const historyArbitrary = fc
   .map((parts) => parts.flat())
 
 /** Throws with the seed, the path and the steps of the first failing history. */
-export async function runFuzzer({ plantFault, ...parameters }: FuzzOptions): Promise<Counters> {
+export async function runFuzzer({
+  plantFault,
+  onProgress,
+  ...parameters
+}: FuzzOptions): Promise<Counters> {
   const server = await startFuzzServer()
   const counters: Counters = {}
   const transport = countRequests(plantFault?.(server.sendRequest) ?? server.sendRequest, counters)
@@ -49,6 +54,7 @@ export async function runFuzzer({ plantFault, ...parameters }: FuzzOptions): Pro
   const property = fc.asyncProperty(historyArbitrary, async (steps) => {
     await runHistory({ server, transport, counters }, steps)
     historyCount += 1
+    onProgress?.(historyCount)
     if (historyCount % VACUUM_INTERVAL === 0) await server.services.pool.query('VACUUM')
   })
   await fc

@@ -86,7 +86,12 @@ async function syncUntilIdle({ server, devices }: History) {
   }
   for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
     const versionBefore = (await server.findUser())?.version
-    for (const device of devices) await (await device.openLibrary()).sync.syncNow()
+    for (const device of devices) {
+      const { sync } = await device.openLibrary()
+      await sync.syncNow()
+      // A pull can make an upload due.
+      await sync.uploadPendingPhotos()
+    }
     const hasChanged = (await server.findUser())?.version !== versionBefore
     if (!hasChanged && devices.every((device) => device.isSignedIn())) return
     server.clock.advance(PASS_INTERVAL_MS)

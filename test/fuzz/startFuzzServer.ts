@@ -55,6 +55,8 @@ export async function startFuzzServer() {
   const api = await createServer(services)
 
   const sendRequest: Transport = async (request) => {
+    // Two writes never share a timestamp on a real server.
+    harness.clock.advance(1)
     const response = await api.inject({ ...request, url: request.url.replace(harness.url, '') })
     return { status: response.statusCode, body: response.rawPayload }
   }

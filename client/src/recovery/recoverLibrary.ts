@@ -40,6 +40,10 @@ export async function recoverLibrary(
     const otherSnapshots = snapshots.filter(({ args }) => !args.deletedAt)
     const withdrawals = await selectConsentWithdrawals(tx)
     await prependMutations(tx, context, [...withdrawals, ...deletions, ...otherSnapshots])
+    await clearServerCopies(
+      tx,
+      snapshots.map(({ args }) => args.id),
+    )
     for (const page of restored.pages) await storePage(tx, page)
     // A memory that the server lacks is in no page. This clears its keys, which queues its upload.
     const memorySnapshots = snapshots.filter(({ type }) => type === 'memory.recover')
@@ -86,6 +90,14 @@ async function prependMutations(
     )
     tx.markChanged(...entity.topics)
   }
+}
+
+/** The pages then set the copies of the rows that the server still has. */
+function clearServerCopies(tx: Transaction, rowIds: string[]): Promise<void> {
+  return tx.executeSql(
+    'UPDATE server_copies SET data = NULL WHERE row_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(rowIds)],
+  )
 }
 
 /** The backup may hold an earlier grant of AI consent. A lost grant exposes nothing. */

@@ -8,6 +8,8 @@ import type { SyncedRow } from '../sync/syncedEntity'
 
 type RecoverType = `${'collection' | 'memory' | 'reminder'}.recover`
 
+type PulledRow = SyncedRow & { updatedAt?: string }
+
 interface SnapshotMutation {
   type: RecoverType
   args: MutationArgs<RecoverType>
@@ -45,7 +47,7 @@ export interface RestoredLibrary {
   unchangedIds: string[]
 }
 
-/** Returns a snapshot of each pulled row that `restored` lacks or has with other user input. */
+/** Returns a snapshot of each pulled row that `restored` lacks or has in another state. */
 export async function selectSnapshots(
   reader: SqlReader,
   restored: RestoredLibrary,
@@ -53,7 +55,7 @@ export async function selectSnapshots(
 ): Promise<SnapshotMutation[]> {
   const snapshots: SnapshotMutation[] = []
   for (const { tableName, type, createSnapshot } of RECOVERABLE_TABLES) {
-    const restoredRows = restored.pages.flatMap<SyncedRow>((page) => page[tableName])
+    const restoredRows = restored.pages.flatMap<PulledRow>((page) => page[tableName])
     const restoredRowsById = new Map(restoredRows.map((row) => [row.id, row]))
     // A snapshot that is still pending from an earlier restore is newer than the pulled row.
     const pulledRows = await reader.queryRows<{ id: string; data: string }>(
@@ -63,10 +65,15 @@ export async function selectSnapshots(
       [JSON.stringify(restored.unchangedIds), type],
     )
     for (const { id, data } of pulledRows) {
-      const args = createSnapshot(JSON.parse(data) as SyncedRow, snapshotVersion)
+      const row = JSON.parse(data) as PulledRow
+      const args = createSnapshot(row, snapshotVersion)
       const restoredRow = restoredRowsById.get(id)
       const restoredArgs = restoredRow && createSnapshot(restoredRow, snapshotVersion)
-      if (JSON.stringify(args) !== JSON.stringify(restoredArgs)) snapshots.push({ type, args })
+      // A deletion that was undone changes only `updatedAt`, and another device may still send it.
+      const isEqual =
+        JSON.stringify(args) === JSON.stringify(restoredArgs) &&
+        row.updatedAt === restoredRow?.updatedAt
+      if (!isEqual) snapshots.push({ type, args })
     }
   }
   return snapshots

@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from 'node:util'
 import { AppError } from '@memory-companion/domain/appError'
 import type { Memory } from '@memory-companion/domain/memory'
 import { deleteMemory } from '@memory-companion/domain/memoryLifecycle'
 import { needsOrganizing } from '@memory-companion/domain/organizeMemory'
 import {
   addSnapshotConflicts,
+  createMemorySnapshot,
   recoverCollection,
   recoverMemory,
   recoverReminder,
@@ -29,6 +31,8 @@ export async function handleMemoryRecover(
   if (isStale) return
 
   const stored = (await findMemory(write.tx, write.userId, snapshot.id)) ?? null
+  const storedSnapshot = stored && createMemorySnapshot(stored, snapshot.snapshotVersion)
+  if (isDeepStrictEqual(storedSnapshot, snapshot)) return
   if (!stored || laterTypes.length === 0) {
     return storeRecoveredMemory(write, stored, recoverMemory(stored, snapshot, write.now))
   }

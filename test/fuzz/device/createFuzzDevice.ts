@@ -31,7 +31,8 @@ export async function createFuzzDevice(host: DeviceHost, index: number) {
 
   const platform: Platform = {
     apiUrl: server.url,
-    async fetch(url, { method, headers, body } = {}) {
+    async fetch(url, { method, headers, body, signal } = {}) {
+      signal?.throwIfAborted()
       const response = await network.sendRequest({ url, method, headers, body } as FuzzRequest)
       // The client reads nothing else, and a real `Response` would add a stream to each request.
       return { status: response.status, text: async () => response.body.toString() } as Response
