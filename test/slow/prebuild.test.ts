@@ -60,8 +60,12 @@ describe('with the default settings', () => {
     })
 
     test('the extension bundles its own privacy manifest and four string tables', () => {
-      const phases = readXcodeProject().match(/isa = PBXResourcesBuildPhase;[^}]+/g) ?? []
-      const [, extensionFileNames] = phases.map((phase) => phase.match(/\S+(?= in Resources)/g))
+      const target = /isa = PBXNativeTarget;[^}]+\bname = "?ExpoWidgetsTarget[^}]+/.exec(
+        readXcodeProject(),
+      )
+      const phaseId = /(\w+) \/\* Resources/.exec(target?.[0] ?? '')?.[1]
+      const phase = new RegExp(`${phaseId} /\\* Resources \\*/ = [^}]+`).exec(readXcodeProject())
+      const extensionFileNames = phase?.[0].match(/\S+(?= in Resources)/g)
 
       expect(extensionFileNames).toEqual([
         'PrivacyInfo.xcprivacy',
