@@ -25,7 +25,10 @@ export function registerReceiptRoute(
 }
 
 /** The stores redeliver a notification after any error status. */
-export function registerStoreNotificationRoute(api: Api, services: BillingServices): void {
+export function registerStoreNotificationRoute(
+  api: Api,
+  services: BillingServices & Pick<Services, 'pool'>,
+): void {
   const rateLimiter = createRateLimiter(services, 'storeNotificationsPerIp')
   const schema = {
     summary: "Receive a store's signed notification that a subscription changed",

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import type { Api } from '../http/api'
 import { createOpenApiTransform } from '../http/openApi'
 import { createRateLimiter } from '../http/rateLimiter'
+import type { Services } from '../services'
 import { linkParamsSchema, linkQuerySchema, verifyMediaLink } from './mediaLinks'
 import { readPhotoFile, storePhotoFile, type MediaServices } from './photoFiles'
 
@@ -13,7 +14,10 @@ const linkSchema = { params: linkParamsSchema, querystring: linkQuerySchema }
 const binarySchema = z.string().meta({ format: 'binary' })
 
 /** The targets of signed links. `api` must be a scope of its own, as its body parsers are replaced. */
-export function registerMediaFileRoutes(api: Api, services: MediaServices): void {
+export function registerMediaFileRoutes(
+  api: Api,
+  services: MediaServices & Pick<Services, 'pool'>,
+): void {
   const rateLimiter = createRateLimiter(services, 'uploadsPerUser')
   api.removeAllContentTypeParsers()
   api.addContentTypeParser(JPEG_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>
