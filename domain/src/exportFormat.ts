@@ -100,7 +100,6 @@ export const exportManifestSchema = z.object({
   }),
   sections: z.record(exportSectionSchema, sectionSummarySchema),
 })
-export type ExportManifest = z.infer<typeof exportManifestSchema>
 
 /** A part is a JSON array of the section's records. `partNumber` runs from 1 to `partCount`. */
 export function getExportPartPath(section: ExportSection, partNumber: number): string {

@@ -6,7 +6,7 @@ import type { Harness, HarnessOptions } from '../../harness/createHarness'
 
 export const TEXT = 'Flashlight in the hall cupboard'
 export const UNRELATED_TEXT = 'Dentist recommended floss'
-export const QUESTION = 'Where is the torch?'
+const QUESTION = 'Where is the torch?'
 export const PROVIDER_NAME = 'Example AI'
 
 const TOPIC_PATTERNS = [/flashlight|torch/i, /dentist/i, /seeded/i, /submarine/i]

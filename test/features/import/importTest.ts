@@ -4,7 +4,7 @@ import type { UserOptions } from '../../harness/createTestUser'
 import { test as baseTest } from '../../harness/test'
 import type { Files } from './importFixtures'
 
-export function createPickedFiles(files: Files): PickedFile[] {
+function createPickedFiles(files: Files): PickedFile[] {
   return Object.entries(files).map(([name, content]) => {
     const bytes = Buffer.from(content)
     return {
