@@ -9,7 +9,7 @@ import type { Step } from './steps/stepContext'
 // Autovacuum runs too seldom for tables that every history empties.
 const VACUUM_INTERVAL = 100
 
-interface FuzzOptions extends Pick<fc.Parameters<[Step[]]>, 'path' | 'endOnFailure'> {
+interface FuzzOptions extends Pick<fc.Parameters<[Step[]]>, 'path' | 'endOnFailure' | 'examples'> {
   numRuns: number
   seed: number
   /** Changes the server's behaviour from outside. */
@@ -70,8 +70,8 @@ function countRequests(transport: Transport, counters: Counters): Transport {
     if (request.url.endsWith('/sync/push') && response.status === 200) {
       const { mutations } = JSON.parse(String(request.body))
       const { results } = JSON.parse(String(response.body)) as PushResponse
-      for (const [index, { error = 'accepted' }] of results.entries()) {
-        incrementCounter(counters, `mutation ${mutations[index].type} ${error}`)
+      for (const [index, { type }] of mutations.entries()) {
+        incrementCounter(counters, `mutation ${type} ${results[index]?.error ?? 'accepted'}`)
       }
     }
     return response
