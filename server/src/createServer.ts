@@ -2,11 +2,7 @@ import cors from '@fastify/cors'
 import helmet from '@fastify/helmet'
 import { AppError } from '@memory-companion/domain/appError'
 import Fastify from 'fastify'
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod'
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod'
 import { registerAccountRoutes } from './account/accountRoutes'
 import { registerAskRoutes } from './ask/askRoutes'
 import { registerAuthRoutes } from './auth/authRoutes'
@@ -14,6 +10,7 @@ import { registerLinkAssociationRoutes } from './auth/linkAssociationRoutes'
 import { registerExportFileRoute, registerExportRoutes } from './export/exportRoutes'
 import { registerReceiptRoute, registerStoreNotificationRoute } from './billing/billingRoutes'
 import type { Api, SignedInApi } from './http/api'
+import { compileSerializer } from './http/compileSerializer'
 import { registerFeaturesRoute } from './http/featuresRoute'
 import { registerHealthRoute } from './http/healthRoute'
 import { limitJsonBodies } from './http/limitJsonBodies'
@@ -54,7 +51,7 @@ export async function createServer(
   }).withTypeProvider<ZodTypeProvider>()
 
   server.setValidatorCompiler(validatorCompiler)
-  server.setSerializerCompiler(serializerCompiler)
+  server.setSerializerCompiler(compileSerializer)
   server.removeContentTypeParser('text/plain')
   limitJsonBodies(server)
   server.setErrorHandler((error, _request, reply) => sendError(logger, reply, error))

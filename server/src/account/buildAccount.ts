@@ -3,10 +3,24 @@ import type { Selectable } from 'kysely'
 import type { Tables } from '../db/tables'
 import type { Services } from '../services'
 
+/** The columns of `users` that `buildAccount` reads. */
+export const ACCOUNT_COLUMNS = [
+  'id',
+  'email',
+  'plan',
+  'planExpiresAt',
+  'subscription',
+  'questionsToday',
+  'questionsResetAt',
+  'language',
+  'timeZone',
+  'aiConsent',
+] as const
+
 /** Returns the account as it is at `now`, with plan expiry and the question reset applied. */
 export function buildAccount(
   { config, ai }: Pick<Services, 'config' | 'ai'>,
-  user: Selectable<Tables['users']>,
+  user: Pick<Selectable<Tables['users']>, (typeof ACCOUNT_COLUMNS)[number]>,
   now: string,
 ): Account {
   const isPlanExpired = user.planExpiresAt !== null && user.planExpiresAt <= now

@@ -1,5 +1,5 @@
 import { AppError } from '@memory-companion/domain/appError'
-import { subHours } from 'date-fns'
+import { subHours } from 'date-fns/subHours'
 import { sql } from 'kysely'
 import type { Database } from '../db/connectDatabase'
 

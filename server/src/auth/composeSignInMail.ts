@@ -1,6 +1,6 @@
 import type { Language } from '@memory-companion/domain/account'
 import { SIGN_IN_LIFETIME_MS, SIGN_IN_LINK_PATH } from '@memory-companion/domain/auth'
-import { millisecondsToMinutes } from 'date-fns'
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes'
 import type { Mail } from '../interfaces/mailer'
 import { getServerText } from '../locales/getServerText'
 import type { SignInCredentials } from './signInCredentials'

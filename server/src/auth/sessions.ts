@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { AppError } from '@memory-companion/domain/appError'
 import type { Session } from '@memory-companion/domain/auth'
-import { addMilliseconds } from 'date-fns'
+import { addMilliseconds } from 'date-fns/addMilliseconds'
 import type { Database } from '../db/connectDatabase'
 import type { Services } from '../services'
 import { signToken, verifyToken, type TokenClaims } from './tokens'

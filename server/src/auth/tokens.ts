@@ -1,4 +1,6 @@
+import { getUnixTime } from 'date-fns/getUnixTime'
 import { errors, jwtVerify, SignJWT } from 'jose'
+import { LRUCache } from 'lru-cache'
 import { z } from 'zod'
 import type { Services } from '../services'
 
@@ -22,7 +24,12 @@ const payloadSchema = z.object({
   sid: z.uuid(),
   gen: z.int(),
   epoch: z.string().optional(),
+  exp: z.number(),
 })
+type Payload = z.infer<typeof payloadSchema>
+
+// A device sends one token many times, and WebCrypto checks each signature on another thread.
+const verifiedPayloads = new LRUCache<string, Payload>({ max: 5000 })
 
 export function signToken(
   { config }: Pick<Services, 'config'>,
@@ -40,25 +47,31 @@ export function signToken(
 
 /** Returns null if `token` is malformed, forged, expired or of another type. */
 export async function verifyToken(
-  { clock, config }: TokenServices,
+  services: TokenServices,
   type: TokenType,
   token: string,
 ): Promise<TokenClaims | null> {
+  const cacheKey = `${type}:${services.config.tokenSecret}:${token}`
+  const payload = verifiedPayloads.get(cacheKey) ?? (await verifyPayload(services, type, token))
+  if (!payload || payload.exp <= getUnixTime(services.clock.now())) return null
+
+  verifiedPayloads.set(cacheKey, payload)
+  const { sub: userId, sid: sessionId, gen: generation, epoch } = payload
+  return { userId, sessionId, generation, epoch }
+}
+
+async function verifyPayload(
+  { clock, config }: TokenServices,
+  type: TokenType,
+  token: string,
+): Promise<Payload | null> {
   try {
     const { payload } = await jwtVerify(token, Buffer.from(config.tokenSecret), {
       algorithms: [ALGORITHM],
       audience: type,
-      requiredClaims: ['exp'],
       currentDate: clock.now(),
     })
-    const claims = payloadSchema.safeParse(payload).data
-    if (!claims) return null
-    return {
-      userId: claims.sub,
-      sessionId: claims.sid,
-      generation: claims.gen,
-      epoch: claims.epoch,
-    }
+    return payloadSchema.safeParse(payload).data ?? null
   } catch (error) {
     if (error instanceof errors.JOSEError) return null
     throw error

@@ -6,7 +6,7 @@ import {
   type EmailVerifyRequest,
   type Session,
 } from '@memory-companion/domain/auth'
-import { subMilliseconds } from 'date-fns'
+import { subMilliseconds } from 'date-fns/subMilliseconds'
 import type { Database } from '../db/connectDatabase'
 import type { Services } from '../services'
 import { assertCodesAllowed, lockAddress } from './addressLimits'

@@ -1,5 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely'
 import pg from 'pg'
+import { parseTimestamp } from './parseTimestamp'
+import { createPreparingPool } from './preparedStatements'
 import type { Tables } from './tables'
 
 const CONNECTION_TIMEOUT_MS = 10_000
@@ -20,6 +22,9 @@ export function connectDatabase(url: string): DatabaseConnection {
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
+    // An overestimated cost triggers JIT compilation, which takes longer than any query here.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, though typed as void.
+    onConnect: (client) => client.query(`set jit = off; set time zone 'UTC'`),
   })
   // An `error` event without a listener ends the process. The pool discards the broken connection,
   // and any query on it rejects, so the event itself needs no handling.
@@ -27,7 +32,7 @@ export function connectDatabase(url: string): DatabaseConnection {
   pool.on('connect', (client) => client.on('error', () => {}))
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   })
   return { db, pool }
@@ -36,10 +41,9 @@ export function connectDatabase(url: string): DatabaseConnection {
 /** Parses `bigint` as a number, `timestamptz` as an ISO string and `date` as YYYY-MM-DD. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins
-  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (value: string) => Date
   const parsers = new pg.TypeOverrides()
   parsers.setTypeParser(INT8, Number)
   parsers.setTypeParser(DATE, (value) => value)
-  parsers.setTypeParser(TIMESTAMPTZ, (value) => parseTimestamp(value).toISOString())
+  parsers.setTypeParser(TIMESTAMPTZ, parseTimestamp)
   return parsers
 }

@@ -13,6 +13,7 @@ import { up as migrateEmbeddings } from './migrations/009_embeddings'
 import { up as migrateBulkIntake } from './migrations/010_bulk_intake'
 import { up as migrateImports } from './migrations/011_imports'
 import { up as migrateRecovery } from './migrations/012_recovery'
+import { up as migrateTermVectors } from './migrations/013_term_vectors'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   '010_bulk_intake': { up: migrateBulkIntake },
   '011_imports': { up: migrateImports },
   '012_recovery': { up: migrateRecovery },
+  '013_term_vectors': { up: migrateTermVectors },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

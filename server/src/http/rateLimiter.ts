@@ -9,6 +9,12 @@ export interface RateLimiter {
   countRequest(key: string): Promise<void>
 }
 
+/** The requests that this process has already counted in PostgreSQL for one key. */
+interface Reservation {
+  remainingCount: number
+  pendingRefill: Promise<void> | null
+}
+
 export class RateLimitError extends AppError {
   readonly retryAfterSeconds: number
 
@@ -23,7 +29,7 @@ export function createRateLimiter(
   services: Pick<Services, 'pool' | 'clock' | 'config'>,
   limitName: keyof RateLimits,
 ): RateLimiter {
-  const { maxRequests, windowSeconds } = services.config.rateLimits[limitName]
+  const { maxRequests, windowSeconds, reservationSize = 1 } = services.config.rateLimits[limitName]
   const store = new RateLimiterPostgres({
     storeClient: services.pool,
     storeType: 'pool',
@@ -35,30 +41,50 @@ export function createRateLimiter(
     // Requests above the limit are rejected from memory, so they cause no database write.
     inMemoryBlockOnConsumed: maxRequests,
   })
-  return {
-    countRequest(key) {
-      const keyHash = createHmac('sha256', services.config.tokenSecret)
-        .update(`${limitName}:${key}`)
-        .digest('base64url')
-      return consumePoint(services, store, limitName, keyHash)
-    },
-  }
-}
+  let window = { index: 0, reservationsByKey: new Map<string, Reservation>() }
 
-async function consumePoint(
-  { clock, config }: Pick<Services, 'clock' | 'config'>,
-  store: RateLimiterPostgres,
-  limitName: keyof RateLimits,
-  key: string,
-): Promise<void> {
-  const { windowSeconds } = config.rateLimits[limitName]
-  const nowSeconds = Math.floor(clock.now().getTime() / 1000)
-  // The library reads the system time. The window index makes the limit follow the injected clock.
-  const windowIndex = Math.floor(nowSeconds / windowSeconds)
-  try {
-    await store.consume(`${key}:${windowIndex}`)
-  } catch (error) {
-    if (!(error instanceof RateLimiterRes)) throw error
-    throw new RateLimitError(limitName, (windowIndex + 1) * windowSeconds - nowSeconds)
+  function getReservation(key: string, windowIndex: number): Reservation {
+    if (window.index !== windowIndex) window = { index: windowIndex, reservationsByKey: new Map() }
+    const reservation = window.reservationsByKey.get(key) ?? {
+      remainingCount: 0,
+      pendingRefill: null,
+    }
+    window.reservationsByKey.set(key, reservation)
+    return reservation
+  }
+
+  async function refillReservation(
+    reservation: Reservation,
+    key: string,
+    windowIndex: number,
+  ): Promise<void> {
+    const keyHash = createHmac('sha256', services.config.tokenSecret)
+      .update(`${limitName}:${key}`)
+      .digest('base64url')
+    try {
+      await store.consume(`${keyHash}:${windowIndex}`, reservationSize)
+      reservation.remainingCount += reservationSize
+    } finally {
+      reservation.pendingRefill = null
+    }
+  }
+
+  return {
+    async countRequest(key) {
+      const nowSeconds = Math.floor(services.clock.now().getTime() / 1000)
+      // The library reads the system time. The window index makes the limit follow the injected clock.
+      const windowIndex = Math.floor(nowSeconds / windowSeconds)
+      const reservation = getReservation(key, windowIndex)
+      try {
+        while (reservation.remainingCount === 0) {
+          reservation.pendingRefill ??= refillReservation(reservation, key, windowIndex)
+          await reservation.pendingRefill
+        }
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error
+        throw new RateLimitError(limitName, (windowIndex + 1) * windowSeconds - nowSeconds)
+      }
+      reservation.remainingCount--
+    },
   }
 }

@@ -1,10 +1,15 @@
 interface RateLimit {
   maxRequests: number
   windowSeconds: number
+  /**
+   * How many requests a process takes from the shared count in one write. Default: 1. What it does
+   * not use is lost to the other processes until the window ends.
+   */
+  reservationSize?: number
 }
 
 export const DEFAULT_RATE_LIMITS = {
-  requestsPerUser: { maxRequests: 3000, windowSeconds: 60 },
+  requestsPerUser: { maxRequests: 3000, windowSeconds: 60, reservationSize: 20 },
   uploadsPerUser: { maxRequests: 1200, windowSeconds: 60 },
   exportsPerUser: { maxRequests: 10, windowSeconds: 3600 },
   importsPerUser: { maxRequests: 30, windowSeconds: 3600 },

@@ -17,18 +17,25 @@ type BulkServices = Pick<Services, 'db' | 'clock'>
  */
 export async function enqueueBulkJob(
   db: Database,
-  { bulkTaskName }: MemoryQueue,
+  queue: MemoryQueue,
   userId: string,
 ): Promise<void> {
-  await sql`
-    select 1 from graphile_worker.add_job(
+  await sql`select 1 from ${buildAddBulkJobCall(queue, userId)}`.execute(db)
+}
+
+export function buildAddBulkJobCall(
+  { bulkTaskName }: MemoryQueue,
+  userId: string,
+): RawBuilder<unknown> {
+  return sql`
+    graphile_worker.add_job(
       ${bulkTaskName},
       ${JSON.stringify({ userId })},
       job_key => ${`${bulkTaskName}:${userId}`},
       job_key_mode => 'preserve_run_at',
       priority => ${BULK_PRIORITY},
       max_attempts => 1
-    )`.execute(db)
+    )`
 }
 
 /** If `processMemory` throws, the sweep enqueues the next batch. */

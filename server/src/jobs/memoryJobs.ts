@@ -1,8 +1,9 @@
 import { sql } from 'kysely'
 import { z } from 'zod'
 import type { Database } from '../db/connectDatabase'
+import { createOpaqueId, executePrepared } from '../db/preparedStatements'
 import type { Services } from '../services'
-import { enqueueBulkJob, sweepBulkJobs } from './bulkJobs'
+import { buildAddBulkJobCall, sweepBulkJobs } from './bulkJobs'
 import type { MemoryQueue } from './memoryQueue'
 
 const SWEEP_BATCH_SIZE = 1000
@@ -12,44 +13,43 @@ const MAX_ORDINARY_JOBS_PER_USER = 3
 export const memoryJobSchema = z.object({ userId: z.uuid(), memoryId: z.uuid() })
 export type MemoryJob = z.infer<typeof memoryJobSchema>
 
-/** Adds or replaces the job that processes the memory. A null `runAt` means immediately. */
+/**
+ * Adds or replaces the job that processes the memory. A null `runAt` means immediately. The memory
+ * becomes bulk if its user already has the maximum of ordinary memories in the queue.
+ */
 export async function enqueueMemoryJob(
   db: Database,
   queue: MemoryQueue,
   { userId, memoryId }: MemoryJob,
   runAt: string | null = null,
 ): Promise<void> {
-  await markExcessAsBulk(db, queue, { userId, memoryId })
-  // The queue never retries: the attempt count and the retry time are stored on the memory.
-  const { rows } = await sql`
-    select graphile_worker.add_job(
-      ${queue.taskName},
-      ${JSON.stringify({ userId, memoryId })},
-      job_key => ${`${queue.taskName}:${userId}:${memoryId}`},
-      run_at => ${runAt},
-      max_attempts => 1
-    )
-    from memories where user_id = ${userId} and id = ${memoryId} and not is_bulk`.execute(db)
-
-  const isBulk = rows.length === 0
-  // The sweep starts the delayed retry of a bulk memory.
-  if (isBulk && runAt === null) await enqueueBulkJob(db, queue, userId)
-}
-
-/** Makes the memory bulk if its user already has the maximum of ordinary memories in the queue. */
-async function markExcessAsBulk(
-  db: Database,
-  { isPending, dueAt }: MemoryQueue,
-  { userId, memoryId }: MemoryJob,
-): Promise<void> {
+  const isUser = sql`user_id = ${createOpaqueId(userId)}`
+  const isOrdinaryMemory = sql`${isUser} and id = ${memoryId} and not is_bulk`
   // The `order by` makes the planner use the queue's partial index.
-  await sql`
-    update memories set is_bulk = true
-    where user_id = ${userId} and id = ${memoryId} and not is_bulk and (
-      select id from memories
-      where not is_bulk and user_id = ${userId} and id <> ${memoryId} and ${isPending}
-      order by ${dueAt} limit 1 offset ${MAX_ORDINARY_JOBS_PER_USER - 1}
-    ) is not null`.execute(db)
+  const isQueueFull = sql`(
+    select id from memories
+    where not is_bulk and ${isUser} and id <> ${memoryId} and ${queue.isPending}
+    order by ${queue.dueAt} limit 1 offset ${sql.lit(MAX_ORDINARY_JOBS_PER_USER - 1)}
+  ) is not null`
+  // The queue never retries: the attempt count and the retry time are stored on the memory.
+  const addOrdinaryJob = sql`graphile_worker.add_job(
+    ${queue.taskName},
+    ${JSON.stringify({ userId, memoryId })},
+    job_key => ${`${queue.taskName}:${userId}:${memoryId}`},
+    run_at => ${runAt},
+    max_attempts => 1
+  )`
+  // The sweep starts the delayed retry of a bulk memory.
+  const query = sql`
+    with marked as (
+      update memories set is_bulk = true where ${isOrdinaryMemory} and ${isQueueFull} returning id
+    )
+    select case
+      when not exists (select from marked) and exists (select from memories where ${isOrdinaryMemory})
+        then (${addOrdinaryJob}).id
+      when ${runAt === null} then (${buildAddBulkJobCall(queue, userId)}).id
+    end`
+  await executePrepared(db, query)
 }
 
 /**

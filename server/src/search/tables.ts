@@ -5,7 +5,8 @@ export interface SearchTables {
     memoryId: string
     createdAt: string
     takenAt: string | null
-    terms: string[]
+    /** A `tsvector` of the memory's lexemes. */
+    terms: string
   }
   /** One row for each distinct term in a user's `memoryTerms`. */
   vocabulary: {

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events'
 import { sql } from 'kysely'
 import pg from 'pg'
+import { executePrepared } from '../db/preparedStatements'
 import { describeError } from '../logging/describeError'
 import type { Services } from '../services'
 
@@ -21,7 +22,7 @@ export async function notifyChange(
   userId: string,
 ): Promise<void> {
   try {
-    await sql`select pg_notify(${CHANNEL}, ${userId})`.execute(db)
+    await executePrepared(db, sql`select pg_notify(${CHANNEL}, ${userId})`)
   } catch (error) {
     logger.warn({ userId, error: describeError(error) }, 'Change notification failed')
   }

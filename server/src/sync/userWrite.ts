@@ -1,7 +1,8 @@
 import type { Account } from '@memory-companion/domain/account'
 import { AppError } from '@memory-companion/domain/appError'
 import type { Transaction } from 'kysely'
-import { buildAccount } from '../account/buildAccount'
+import { ACCOUNT_COLUMNS, buildAccount } from '../account/buildAccount'
+import { executePrepared } from '../db/preparedStatements'
 import type { Tables } from '../db/tables'
 import type { Services } from '../services'
 import { notifyChange } from './changeListener'
@@ -30,13 +31,13 @@ export async function withUserWrite<Result>(
   operation: (write: UserWrite) => Promise<Result>,
 ): Promise<Result> {
   const result = await services.db.transaction().execute(async (tx) => {
-    const user = await tx
+    const query = tx
       .updateTable('users')
       .set((eb) => ({ version: eb('version', '+', 1) }))
       .where('id', '=', userId)
       .where('deletionRequestedAt', 'is', null)
-      .returningAll()
-      .executeTakeFirst()
+      .returning([...ACCOUNT_COLUMNS, 'version'])
+    const [user] = await executePrepared(tx, query)
     if (!user) throw new AppError('account_deleted', `User ${userId} is deleted`)
 
     const now = services.clock.now().toISOString()

@@ -106,6 +106,19 @@ describe.each([
       ])
     })
 
+    test('matches nothing for an empty group', async () => {
+      const index = await createIndex(buildMemories('red box'))
+
+      expect(await findTexts(index, { termGroups: [['box'], []], estimatedMatchCount })).toEqual([])
+    })
+
+    test('treats query operators in a term as text', async () => {
+      const index = await createIndex(buildMemories('red box', 'tan bag'))
+      const termGroups = [['red', "x'|!'x", 'tan\\']]
+
+      expect(await findTexts(index, { termGroups, estimatedMatchCount })).toEqual(['red box'])
+    })
+
     test('applies the limit in date order', async () => {
       const index = await createIndex(buildMemories('box a', 'box b', 'box c', 'bag'))
       const lookup = { termGroups: [['box']], limit: 2, estimatedMatchCount }
@@ -195,4 +208,22 @@ test('the PostgreSQL term index sums the counts of memories that are indexed tog
 
   const index = createPostgresTermIndex(harness.services.db, user.id)
   expect(await findCounts(index, { terms: ['red', 'box'] })).toEqual({ red: 2, box: 1 })
+})
+
+test('the PostgreSQL term index separates users whose ids share a prefix', async () => {
+  const { db, clock } = harness.services
+  const user = await harness.createUser()
+  const otherUserId = user.id.slice(0, 8) + randomUUID().slice(8)
+  const createdAt = clock.now().toISOString()
+  await db
+    .insertInto('users')
+    .values({ id: otherUserId, email: 'x@example.com', createdAt })
+    .execute()
+  const [memory, newerMemory] = buildMemories('red box', 'tan box')
+  await withUserWrite(harness.services, user.id, (write) => insertMemory(write, memory!))
+  await withUserWrite(harness.services, otherUserId, (write) => insertMemory(write, newerMemory!))
+
+  const index = createPostgresTermIndex(db, user.id)
+
+  expect(await findTexts(index, { termGroups: [['box']], limit: 1 })).toEqual(['red box'])
 })
