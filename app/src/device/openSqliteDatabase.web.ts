@@ -1,13 +1,8 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite'
 
-/**
- * File access is slow in a browser, and a write-ahead log needs fewer writes and flushes for each
- * commit. Without shared memory it requires exclusive locking, which the instance lock permits.
- */
+/** Without shared memory, a write-ahead log requires exclusive locking. The instance lock permits it. */
 export async function openSqliteDatabase(name: string): Promise<SQLiteDatabase> {
   const database = await openDatabaseAsync(name)
-  await database.execAsync(
-    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
-  )
+  await database.execAsync('PRAGMA locking_mode = EXCLUSIVE')
   return database
 }

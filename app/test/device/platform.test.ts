@@ -166,6 +166,14 @@ describe('databases', () => {
     expect(rows).toEqual([{ text: "Noor's passport" }])
   })
 
+  test('a statement that failed can run again', async () => {
+    const connection = await databases.openDatabase('library.db')
+    const sql = 'SELECT json(?) AS value'
+    await expect(connection.executeQuery(sql, ['{'])).rejects.toThrow('malformed JSON')
+
+    expect(await connection.executeQuery(sql, ['{}'])).toEqual([{ value: '{}' }])
+  })
+
   test('a deleted database reopens empty', async () => {
     await databases.deleteDatabase('library.db')
 

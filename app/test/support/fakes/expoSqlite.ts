@@ -16,7 +16,16 @@ export async function openDatabaseAsync(name: string) {
 
   return {
     execAsync: async (sql: string) => getOpenDatabase().exec(sql),
-    getAllAsync: async (sql: string, values: BindValues) => getOpenDatabase().all(sql, values),
+    async prepareAsync(sql: string) {
+      const statement = getOpenDatabase().prepare(sql)
+      return {
+        async executeAsync(values: BindValues) {
+          const rows = statement.all(values)
+          return { getAllAsync: async () => rows }
+        },
+        finalizeAsync: async () => statement.finalize(),
+      }
+    },
     closeAsync: async () => void openNames.delete(name),
   }
 }
