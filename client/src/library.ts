@@ -52,14 +52,22 @@ export interface SaveResult {
   id: string
 }
 
-export interface MemoryListOptions {
+export interface MemoryFilter {
   kind?: MemoryKind
   collectionId?: string
   hasPhoto?: boolean
+}
+
+export interface MemoryListOptions extends MemoryFilter {
   /** The last memory of the previous page. */
   before?: Pick<Memory, 'createdAt' | 'id'>
   /** Default: no limit. */
   limit?: number
+}
+
+export interface MemoryList {
+  /** Returns the newest `count` memories. One that has not changed keeps its identity. */
+  readMemories(count: number): Promise<Memory[]>
 }
 
 export type DeletedMemory = Memory & { deletedAt: string }
@@ -71,6 +79,8 @@ export interface LibraryMemories {
   getMemory(id: string): Promise<Memory | null>
   /** Newest first, without deleted memories. */
   listMemories(options?: MemoryListOptions): Promise<Memory[]>
+  /** Gives the results of `listMemories`, but each read loads only new and changed rows. */
+  createMemoryList(filter?: MemoryFilter): MemoryList
   /** The memories that can still be restored, most recently deleted first. */
   listDeletedMemories(): Promise<DeletedMemory[]>
   /** The memories of today's local date in earlier years, newest first. */
@@ -106,8 +116,15 @@ export interface LibraryDrafts {
 }
 
 export interface LibraryPhotos {
-  /** Returns a local URI, downloading the file if necessary, or null if it is unavailable now. */
-  getPhotoUri(memoryOrDraftId: string, variant: PhotoVariant): Promise<string | null>
+  /**
+   * Returns a local URI, downloading the file if necessary, or null if it is unavailable now.
+   * `signal` cancels a download that has not started.
+   */
+  getPhotoUri(
+    memoryOrDraftId: string,
+    variant: PhotoVariant,
+    signal?: AbortSignal,
+  ): Promise<string | null>
 }
 
 export interface CollectionSummary extends Collection {
@@ -148,6 +165,8 @@ export interface SyncStatus {
   isSyncing: boolean
   /** True once a pull has completed on this device. */
   hasPulled: boolean
+  /** Counts memories. Null except between the pages of this device's first pull. */
+  firstPullProgress: { pulledCount: number; totalCount: number } | null
 }
 
 export interface LibrarySync {

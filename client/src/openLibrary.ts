@@ -15,6 +15,7 @@ import { createImports } from './imports/createImports'
 import type { Library } from './library'
 import type { CoreContext, LibraryContext } from './libraryContext'
 import { createMemories } from './memories/createMemories'
+import { MEMORY_CHANGE_LOG_SQL } from './memories/memoryChangeLog'
 import { createPhotoBatches } from './photoBatches/createPhotoBatches'
 import { recoverBatches } from './photoBatches/photoBatchQueries'
 import { createPhotos } from './photos/createPhotos'
@@ -49,6 +50,7 @@ export async function openLibrary(
   const connection = await platform.databases.openDatabase(getDatabaseName(options.libraryId))
   try {
     await runMigrations(connection)
+    await connection.executeScript(MEMORY_CHANGE_LOG_SQL)
     return await createLibrary(platform, connection, options)
   } catch (error) {
     await connection.close()

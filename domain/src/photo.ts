@@ -30,7 +30,10 @@ export const mediaConfirmRequestSchema = z.object({
 export const mediaConfirmResponseSchema = z.object({ photoKey: z.string(), thumbKey: z.string() })
 
 /** True while the server has only the thumbnail, and serves it as both variants. */
-export function hasThumbnailOnly({ photoKey, thumbKey }: Memory): boolean {
+export function hasThumbnailOnly({
+  photoKey,
+  thumbKey,
+}: Pick<Memory, 'photoKey' | 'thumbKey'>): boolean {
   return photoKey !== null && photoKey === thumbKey
 }
 

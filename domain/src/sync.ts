@@ -55,6 +55,7 @@ export const pullResponseSchema = z.object({
   account: accountSchema,
   cursor: z.string(),
   more: z.boolean(),
+  memoryCount: z.number().optional().describe('The undeleted memories of the whole library'),
   version: z
     .number()
     .describe("The user's version. The device has reached it when `more` is false"),

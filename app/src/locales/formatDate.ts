@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { isSameYear } from 'date-fns/isSameYear'
-import { getCalendars, getLocales } from 'expo-localization'
+import { getCalendars, getLocales, type Calendar, type Locale } from 'expo-localization'
 import { i18n } from './i18n'
 
 /** A string is ISO 8601. Without an offset, as in `takenAt`, it is shown as that wall-clock time. */
@@ -20,6 +20,7 @@ const DAYS_PER_WEEK = 7
 
 // Constructing a formatter costs far more than using one, and every list row formats a date.
 const formatterCache = new Map<string, Intl.DateTimeFormat>()
+let deviceSettings: (Locale & Calendar) | null = null
 
 /** "9:41" */
 export function formatTime(date: DateInput): string {
@@ -72,8 +73,7 @@ function formatDueDay(date: DateInput, now: Date): string {
 
 /** Combines the interface's language with the device's region, time zone and clock style. */
 function applyFormat(date: DateInput, formatName: keyof typeof FORMAT_OPTIONS): string {
-  const [{ regionCode }] = getLocales()
-  const [{ timeZone, uses24hourClock }] = getCalendars()
+  const { regionCode, timeZone, uses24hourClock } = getDeviceSettings()
   const locale = regionCode ? `${i18n.language}-${regionCode}` : i18n.language
 
   // A formatter keeps the time zone that was current when it was constructed.
@@ -86,4 +86,13 @@ function applyFormat(date: DateInput, formatName: keyof typeof FORMAT_OPTIONS): 
     formatterCache.set(cacheKey, formatter)
   }
   return formatter.format(new Date(date))
+}
+
+/** Reading the settings costs more than formatting, so one synchronous render reads them once. */
+function getDeviceSettings(): Locale & Calendar {
+  if (!deviceSettings) {
+    deviceSettings = { ...getLocales()[0], ...getCalendars()[0] }
+    void Promise.resolve().then(() => (deviceSettings = null))
+  }
+  return deviceSettings
 }

@@ -48,7 +48,7 @@ export function MemoryGrid({
           row.type === 'heading' ? (
             <PeriodHeading period={row.period} />
           ) : (
-            <TileRow memories={row.memories} columnCount={columnCount} />
+            <TileRow memories={row.memories} columnCount={columnCount} today={today} />
           )
         }
         // The default would insert a new memory above the viewport.
@@ -81,16 +81,18 @@ function PeriodHeading({ period }: { period: Period }): ReactElement {
 function TileRow({
   memories,
   columnCount,
+  today,
 }: {
   memories: Memory[]
   columnCount: number
+  today: Date
 }): ReactElement {
   return (
     <View style={styles.row}>
       {memories.map((memory, columnIndex) => (
         // Keyed by column, so that a recycled row reuses its tiles.
         <View key={columnIndex} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <MemoryTile memory={memory} />
+          <MemoryTile memory={memory} today={today} />
         </View>
       ))}
     </View>

@@ -10,6 +10,8 @@ import { Icon } from '../ui/Icon'
 import { createStyleHook } from '../ui/theme'
 
 const UNAVAILABLE_RETRY_INTERVAL_MS = 5000
+/** Short, because fast scrolling creates hundreds of queries a second. */
+const UNUSED_URI_LIFETIME_MS = 2000
 
 interface MemoryPhotoProps {
   memoryId: string
@@ -65,7 +67,9 @@ function usePhotoUri(memoryId: string, variant: PhotoVariant): UseQueryResult<st
   const { photos } = useLibrary()
   return useQuery({
     queryKey: ['photoUri', memoryId, variant],
-    queryFn: () => photos.getPhotoUri(memoryId, variant),
+    // `signal` aborts when the photo leaves the screen, so that it does not delay the visible ones.
+    queryFn: ({ signal }) => photos.getPhotoUri(memoryId, variant, signal),
+    gcTime: UNUSED_URI_LIFETIME_MS,
     refetchInterval: ({ state }) => (state.data === null ? UNAVAILABLE_RETRY_INTERVAL_MS : false),
     meta: { topics: ['photos', 'memories'] },
   })

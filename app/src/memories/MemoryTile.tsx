@@ -1,5 +1,5 @@
 import type { Memory } from '@memory-companion/domain/memory'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { formatShortDate } from '../locales/formatDate'
@@ -13,7 +13,15 @@ import { KIND_ICONS } from './kindIcons'
 import { MemoryPhoto } from './MemoryPhoto'
 import { openMemory } from './openMemory'
 
-export function MemoryTile({ memory }: { memory: Memory }): ReactElement {
+interface MemoryTileProps {
+  memory: Memory
+  today: Date
+}
+
+export const MemoryTile = memo(function MemoryTile({
+  memory,
+  today,
+}: MemoryTileProps): ReactElement {
   const styles = useStyles()
   const { tints } = useTheme()
   const surfaceStyle = memory.hasPhoto ? styles.photoTile : { backgroundColor: tints[memory.kind] }
@@ -34,13 +42,13 @@ export function MemoryTile({ memory }: { memory: Memory }): ReactElement {
           </Text>
         </View>
       )}
-      <TileFooter memory={memory} />
+      <TileFooter memory={memory} today={today} />
     </Touchable>
   )
-}
+})
 
 /** Shows the AI state until it is `done`, and then the kind and date. */
-function TileFooter({ memory }: { memory: Memory }): ReactElement {
+function TileFooter({ memory, today }: MemoryTileProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const { aiState, kind, createdAt } = memory
@@ -50,7 +58,7 @@ function TileFooter({ memory }: { memory: Memory }): ReactElement {
       {aiState !== 'done' && <Icon icon={AI_STATE_ICONS[aiState]} color={color} size={14} />}
       <Text variant="footnote" color={color} style={styles.footerText}>
         {aiState === 'done'
-          ? `${t(`memoryLabel.kind.${kind}`)} · ${formatShortDate(createdAt)}`
+          ? `${t(`memoryLabel.kind.${kind}`)} · ${formatShortDate(createdAt, today)}`
           : t(`memoryLabel.state.${aiState}`)}
       </Text>
     </View>

@@ -1,16 +1,16 @@
 import { AppError } from '@memory-companion/domain/appError'
-import type { Memory } from '@memory-companion/domain/memory'
 import type { SqlReader, Transaction } from '../db/localDatabase'
 import type { CaptureQueue } from '../drafts/captureQueue'
-import type { DeletedMemory, LibraryMemories, MemoryListOptions } from '../library'
+import type { DeletedMemory, LibraryMemories } from '../library'
 import type { CoreContext } from '../libraryContext'
-import type { SqlValue } from '../platform'
 import { commitMutation, enqueueMutation } from '../sync/outbox'
 import { commitEdit } from './commitEdit'
+import { createMemoryList } from './createMemoryList'
 import { hasFreeCapacity } from './hasFreeCapacity'
 import { countMemories, selectMemories, selectMemory } from './memoryQueries'
 import { saveCapture } from './saveCapture'
 import { selectAnniversaries } from './selectAnniversaries'
+import { selectMemoryPage } from './selectMemoryPage'
 
 export function createMemories(
   context: CoreContext,
@@ -26,6 +26,7 @@ export function createMemories(
       ),
     getMemory: (id) => db.runRead((reader) => selectMemory(reader, id)),
     listMemories: (options = {}) => db.runRead((reader) => selectMemoryPage(reader, options)),
+    createMemoryList: (filter = {}) => createMemoryList(db, filter),
     listDeletedMemories: () => db.runRead(selectDeletedMemories),
     listAnniversaries: () => db.runRead((reader) => selectAnniversaries(reader, context.platform)),
     countMemories: () => db.runRead(countMemories),
@@ -53,26 +54,4 @@ function selectDeletedMemories(reader: SqlReader): Promise<DeletedMemory[]> {
     `WHERE deleted_at IS NOT NULL AND NOT data ->> 'isPurged' ORDER BY deleted_at DESC, id DESC`,
     [],
   ) as Promise<DeletedMemory[]>
-}
-
-function selectMemoryPage(reader: SqlReader, options: MemoryListOptions): Promise<Memory[]> {
-  // SQLite treats a negative LIMIT as no limit.
-  const { kind, collectionId, hasPhoto, before, limit = -1 } = options
-  const conditions = ['deleted_at IS NULL']
-  const parameters: SqlValue[] = []
-
-  function addCondition(sql: string, ...values: SqlValue[]): void {
-    conditions.push(sql)
-    parameters.push(...values)
-  }
-
-  if (kind) addCondition('kind = ?', kind)
-  if (collectionId) addCondition('collection_id = ?', collectionId)
-  if (hasPhoto !== undefined) addCondition('has_photo = ?', Number(hasPhoto))
-  if (before) addCondition('(created_at, id) < (?, ?)', before.createdAt, before.id)
-  return selectMemories(
-    reader,
-    `WHERE ${conditions.join(' AND ')} ORDER BY created_at DESC, id DESC LIMIT ?`,
-    [...parameters, limit],
-  )
 }

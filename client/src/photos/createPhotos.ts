@@ -1,27 +1,26 @@
 import { AppError } from '@memory-companion/domain/appError'
 import { hasThumbnailOnly } from '@memory-companion/domain/photo'
-import type { SqlReader } from '../db/localDatabase'
 import type { LibraryPhotos } from '../library'
 import type { CoreContext } from '../libraryContext'
-import { selectMemories } from '../memories/memoryQueries'
-import { selectDraftPhoto } from './draftPhotoQueries'
-import { recordFullPhotoAccess, selectCachedPath, type StoredPhoto } from './photoCacheQueries'
+import { createBatchLoader } from './createBatchLoader'
+import { recordFullPhotoAccess, type StoredPhoto } from './photoCacheQueries'
 import type { PhotoDownloader } from './photoDownloader'
-import type { PhotoPaths } from './photoFiles'
-import { selectUploadPaths } from './uploadQueries'
+import { selectPhotoLocations, type PhotoLocations } from './selectPhotoLocations'
 
 export function createPhotos(
   { db, platform }: CoreContext,
   downloader: PhotoDownloader,
 ): LibraryPhotos {
   const { files } = platform
+  const loadLocations = createBatchLoader((ids: string[]) =>
+    db.runRead((reader) => selectPhotoLocations(reader, ids)),
+  )
 
-  async function getCachedUri({
-    memoryId,
-    variant,
-    storageKey,
-  }: StoredPhoto): Promise<string | null> {
-    const path = await db.runRead((reader) => selectCachedPath(reader, memoryId, variant))
+  async function getCachedUri(
+    { variant, storageKey }: StoredPhoto,
+    { cachedFullPath, cachedThumbPath }: PhotoLocations,
+  ): Promise<string | null> {
+    const path = variant === 'full' ? cachedFullPath : cachedThumbPath
     if (!path) return null
     if (variant === 'full') {
       await db.runTransaction((tx) => recordFullPhotoAccess(tx, storageKey)).catch(ignoreAppError)
@@ -29,30 +28,26 @@ export function createPhotos(
     return files.getFileUri(path)
   }
 
-  async function getDownloadedUri(photo: StoredPhoto): Promise<string | null> {
-    const path = await downloader.downloadPhoto(photo, 'display').catch(ignoreAppError)
-    return path && files.getFileUri(path)
-  }
-
   return {
-    async getPhotoUri(id, requestedVariant) {
-      const localPaths = await db.runRead((reader) => selectUnsyncedPaths(reader, id))
-      if (localPaths) return files.getFileUri(localPaths[requestedVariant])
+    async getPhotoUri(id, requestedVariant, signal) {
+      const locations = await loadLocations(id)
+      if (!locations) return null
+      const { unsyncedFullPath, unsyncedThumbPath, photoKey, thumbKey, deletedAt } = locations
+      const unsyncedPath = requestedVariant === 'full' ? unsyncedFullPath : unsyncedThumbPath
+      if (unsyncedPath) return files.getFileUri(unsyncedPath)
 
-      const [memory] = await db.runRead((reader) => selectMemories(reader, 'WHERE id = ?', [id]))
-      const variant = memory && hasThumbnailOnly(memory) ? 'thumb' : requestedVariant
-      const storageKey = variant === 'full' ? memory?.photoKey : memory?.thumbKey
-      if (!storageKey) return null
+      const variant = hasThumbnailOnly(locations) ? 'thumb' : requestedVariant
+      const storageKey = variant === 'full' ? photoKey : thumbKey
+      if (!storageKey || signal?.aborted) return null
       const photo = { memoryId: id, variant, storageKey }
+      const cachedUri = await getCachedUri(photo, locations)
       // The server issues no links for a deleted memory.
-      if (memory?.deletedAt) return getCachedUri(photo)
-      return (await getCachedUri(photo)) ?? getDownloadedUri(photo)
+      if (cachedUri || deletedAt) return cachedUri
+
+      const path = await downloader.downloadPhoto(photo, signal).catch(ignoreAppError)
+      return path && files.getFileUri(path)
     },
   }
-}
-
-async function selectUnsyncedPaths(reader: SqlReader, id: string): Promise<PhotoPaths | null> {
-  return (await selectDraftPhoto(reader, id)) ?? selectUploadPaths(reader, id)
 }
 
 function ignoreAppError(error: unknown): null {

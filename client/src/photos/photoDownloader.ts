@@ -1,65 +1,115 @@
+import { MAX_MEDIA_LINKS_PER_REQUEST } from '@memory-companion/domain/photo'
 import { Semaphore } from 'async-mutex'
-import type { Transaction } from '../db/localDatabase'
 import type { CoreContext } from '../libraryContext'
-import { selectMemory } from '../memories/memoryQueries'
-import { createDownloadLinkLoader } from './downloadLinkLoader'
-import { insertCachedPhotos, type CachedPhoto, type StoredPhoto } from './photoCacheQueries'
+import { createBatchLoader } from './createBatchLoader'
+import type { CachedPhoto, StoredPhoto } from './photoCacheQueries'
 import type { PhotoFiles } from './photoFiles'
+import { recordDownloads, recordPrefetchedThumbnails } from './recordDownloads'
+import { requestMediaLinks } from './requestMediaLinks'
 import { runWithTimeout } from './runWithTimeout'
 
 const DOWNLOAD_TIMEOUT_MS = 2 * 60_000
 
-/** Each purpose has its own concurrency limit, so that prefetch never delays a displayed photo. */
-type DownloadPurpose = 'display' | 'prefetch'
+interface Download {
+  path: Promise<string | null>
+  /** One for each caller. */
+  signals: AbortSignal[]
+}
+
+interface PrefetchResult {
+  cachedCount: number
+  errors: unknown[]
+}
 
 export interface PhotoDownloader {
-  /** Caches `photo` and returns its path, or null if its memory has been deleted. */
-  downloadPhoto(photo: StoredPhoto, purpose: DownloadPurpose): Promise<string | null>
+  /**
+   * Caches `photo` and returns its path. Returns null if its memory has been deleted, or if the
+   * `signal` of every caller aborts before the transfer starts.
+   */
+  downloadPhoto(photo: StoredPhoto, signal?: AbortSignal): Promise<string | null>
+  /** Caches queued thumbnails with one commit. A failed download does not stop the others. */
+  downloadThumbnails(thumbnails: StoredPhoto[]): Promise<PrefetchResult>
 }
 
 export function createPhotoDownloader(
-  context: CoreContext,
+  { api, db, platform, closeSignal }: CoreContext,
   photoFiles: PhotoFiles,
 ): PhotoDownloader {
-  const { db, platform, closeSignal } = context
-  const loadLinks = createDownloadLinkLoader(context)
-  const semaphores = { display: new Semaphore(3), prefetch: new Semaphore(2) }
-  const downloadsByKey = new Map<string, Promise<string | null>>()
+  const loadLinks = createBatchLoader(
+    (memoryIds: string[]) => requestMediaLinks(api, 'download', memoryIds, closeSignal),
+    MAX_MEDIA_LINKS_PER_REQUEST,
+  )
+  // Separate concurrency limits, so that prefetch never delays a displayed photo.
+  const displaySemaphore = new Semaphore(3)
+  const prefetchSemaphore = new Semaphore(2)
+  const downloadsByKey = new Map<string, Download>()
 
-  async function runDownload(photo: StoredPhoto, purpose: DownloadPurpose): Promise<string | null> {
-    const links = await loadLinks(photo.memoryId)
-    if (!links) return null
-    return semaphores[purpose].runExclusive(() => downloadToCache(photo, links[photo.variant]))
+  async function loadUrl({ memoryId, variant }: StoredPhoto): Promise<string | undefined> {
+    return (await loadLinks(memoryId))?.[variant]
+  }
+
+  function downloadFile(url: string, path: string): Promise<void> {
+    return runWithTimeout(platform.clock, DOWNLOAD_TIMEOUT_MS, closeSignal, (signal) =>
+      platform.files.downloadFile(url, path, signal),
+    )
   }
 
   function downloadToCache(photo: StoredPhoto, url: string): Promise<string | null> {
     const path = photoFiles.generatePath()
     return photoFiles.writeFiles([path], async () => {
-      await runWithTimeout(platform.clock, DOWNLOAD_TIMEOUT_MS, closeSignal, (signal) =>
-        platform.files.downloadFile(url, path, signal),
-      )
-      return db.runTransaction((tx) => recordDownload(tx, { ...photo, path }))
+      await downloadFile(url, path)
+      const cachedCount = await db.runTransaction((tx) => recordDownloads(tx, [{ ...photo, path }]))
+      return cachedCount > 0 ? path : null
     })
   }
 
+  async function runDownload(photo: StoredPhoto, signals: AbortSignal[]): Promise<string | null> {
+    const url = await loadUrl(photo)
+    if (!url) return null
+    return displaySemaphore.runExclusive(() =>
+      signals.every(({ aborted }) => aborted) ? null : downloadToCache(photo, url),
+    )
+  }
+
+  async function prefetchFiles(files: CachedPhoto[]): Promise<PrefetchResult> {
+    const downloadedFiles: CachedPhoto[] = []
+    const errors: unknown[] = []
+
+    async function prefetchFile(file: CachedPhoto): Promise<void> {
+      const url = await loadUrl(file)
+      if (!url) return
+      await prefetchSemaphore.runExclusive(() => downloadFile(url, file.path))
+      downloadedFiles.push(file)
+    }
+
+    await Promise.all(files.map((file) => prefetchFile(file).catch((error) => errors.push(error))))
+    const cachedCount = await db.runTransaction((tx) =>
+      recordPrefetchedThumbnails(tx, downloadedFiles),
+    )
+    return { cachedCount, errors }
+  }
+
   return {
-    downloadPhoto(photo, purpose) {
+    downloadPhoto(photo, signal = closeSignal) {
       const { storageKey } = photo
-      let download = downloadsByKey.get(storageKey)
-      if (!download) {
-        download = runDownload(photo, purpose).finally(() => downloadsByKey.delete(storageKey))
-        downloadsByKey.set(storageKey, download)
+      const runningDownload = downloadsByKey.get(storageKey)
+      if (runningDownload) {
+        runningDownload.signals.push(signal)
+        return runningDownload.path
       }
-      return download
+      const signals = [signal]
+      const path = runDownload(photo, signals).finally(() => downloadsByKey.delete(storageKey))
+      downloadsByKey.set(storageKey, { path, signals })
+      return path
+    },
+
+    downloadThumbnails(thumbnails) {
+      const files = thumbnails.map((thumbnail) => ({
+        ...thumbnail,
+        path: photoFiles.generatePath(),
+      }))
+      const paths = files.map(({ path }) => path)
+      return photoFiles.writeFiles(paths, () => prefetchFiles(files))
     },
   }
-}
-
-async function recordDownload(tx: Transaction, photo: CachedPhoto): Promise<string | null> {
-  if (!(await selectMemory(tx, photo.memoryId))) return null
-  await insertCachedPhotos(tx, [photo])
-  if (photo.variant === 'thumb') {
-    await tx.executeSql('DELETE FROM thumbnail_queue WHERE memory_id = ?', [photo.memoryId])
-  }
-  return photo.path
 }

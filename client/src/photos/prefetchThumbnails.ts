@@ -26,12 +26,9 @@ export async function prefetchThumbnails(
     if (batch.length === 0) break
     beforeSequence = Math.min(...batch.map(({ sequence }) => sequence))
 
-    const downloads = batch.map((thumbnail) => downloader.downloadPhoto(thumbnail, 'prefetch'))
-    const results = await Promise.allSettled(downloads)
-    for (const result of results) {
-      if (result.status === 'rejected') errors.push(result.reason)
-    }
-    if (results.some((result) => result.status === 'fulfilled' && result.value)) onBatchCached()
+    const result = await downloader.downloadThumbnails(batch)
+    errors.push(...result.errors)
+    if (result.cachedCount > 0) onBatchCached()
   }
   if (errors.length > 0) throw errors[0]
 }

@@ -3,6 +3,7 @@ import { pullResponseSchema, type PullResponse } from '@memory-companion/domain/
 import { Mutex } from 'async-mutex'
 import { hasErrorCode } from '../api/apiErrors'
 import type { CoreContext } from '../libraryContext'
+import { countMemories } from '../memories/memoryQueries'
 import { recoverLibrary } from '../recovery/recoverLibrary'
 import { storePage } from './storePage'
 import { selectSyncState } from './syncState'
@@ -43,16 +44,37 @@ export function createPuller(context: CoreContext, statusStore: SyncStatusStore)
     return statusStore.trackReachability(request, signal)
   }
 
-  /** Returns true if the device has reached the server's version. */
-  async function pullPage(waitSeconds: number, signal: AbortSignal): Promise<boolean> {
-    const { cursor } = await db.runRead(selectSyncState)
-    const page = await requestPage(cursor, waitSeconds, signal)
+  /** Returns false, and stores nothing, if `requestCursor` is no longer the device's cursor. */
+  function commitPage(requestCursor: string | null, page: PullResponse): Promise<boolean> {
     return db.runTransaction(async (tx) => {
       // A long poll can overlap `pullChanges`. The second response for a cursor may be the older one.
-      if ((await selectSyncState(tx)).cursor !== cursor) return false
+      if ((await selectSyncState(tx)).cursor !== requestCursor) return false
       await storePage(tx, page)
-      return !page.more
+      return true
     })
+  }
+
+  async function updateFirstPullProgress({ memoryCount: totalCount }: PullResponse): Promise<void> {
+    if (statusStore.getStatus().hasPulled || totalCount === undefined) return
+    const pulledCount = Math.min(await db.runRead(countMemories), totalCount)
+    statusStore.updateInputs({ firstPullProgress: { pulledCount, totalCount } })
+  }
+
+  /** Downloads each page while it stores the previous one. Returns true after the last page. */
+  async function pullPages(signal: AbortSignal): Promise<boolean> {
+    let { cursor } = await db.runRead(selectSyncState)
+    let page = await requestPage(cursor, 0, signal)
+    while (page.more) {
+      const [isStored, nextPage] = await Promise.all([
+        commitPage(cursor, page),
+        requestPage(page.cursor, 0, signal),
+        updateFirstPullProgress(page),
+      ])
+      if (!isStored) return false
+      cursor = page.cursor
+      page = nextPage
+    }
+    return commitPage(cursor, page)
   }
 
   async function pullAllPages(signal: AbortSignal): Promise<PullResult> {
@@ -60,7 +82,7 @@ export function createPuller(context: CoreContext, statusStore: SyncStatusStore)
     let hasRecovered = false
     try {
       let isComplete = false
-      while (!isComplete) isComplete = await pullPage(0, signal)
+      while (!isComplete) isComplete = await pullPages(signal)
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_cursor')) throw error
       await recoverLibrary(context, (cursor) => requestPage(cursor, 0, signal))
@@ -83,7 +105,9 @@ export function createPuller(context: CoreContext, statusStore: SyncStatusStore)
     // Stays false if the long poll fails, so that the retry detects recovery without waiting.
     isUpToDate = false
     try {
-      isUpToDate = await pullPage(MAX_PULL_WAIT_SECONDS, signal)
+      const { cursor } = await db.runRead(selectSyncState)
+      const page = await requestPage(cursor, MAX_PULL_WAIT_SECONDS, signal)
+      isUpToDate = (await commitPage(cursor, page)) && !page.more
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_cursor')) throw error
     }

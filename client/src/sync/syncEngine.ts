@@ -93,8 +93,10 @@ export async function createSyncEngine(
     pullLoop.requestRun()
   }
 
-  function prefetchPhotos(signal: AbortSignal): Promise<void> {
-    return prefetchThumbnails(db, downloader, () => changes.emit(['photos']), signal)
+  /** Waits for the first pull, which it would slow down, and which delivers the newest photos last. */
+  async function prefetchPhotos(signal: AbortSignal): Promise<void> {
+    if (!statusStore.getStatus().hasPulled) return
+    await prefetchThumbnails(db, downloader, () => changes.emit(['photos']), signal)
   }
 
   function handleError(error: unknown): void {
@@ -106,6 +108,7 @@ export async function createSyncEngine(
 
   function handleStatusChange(status: SyncStatus, previousStatus: SyncStatus): void {
     changes.emit(['sync'])
+    if (status.hasPulled && !previousStatus.hasPulled) prefetchLoop.requestRun()
     if (status.isOnline && !previousStatus.isOnline) {
       for (const loop of networkLoops) loop.skipBackoff()
       // Photos that were unavailable offline can be downloaded now.

@@ -6,6 +6,7 @@ interface StatusInputs {
   isServerReachable: boolean
   activeRequestCount: number
   hasPulled: boolean
+  firstPullProgress: SyncStatus['firstPullProgress']
 }
 
 export interface SyncStatusStore {
@@ -22,7 +23,12 @@ export function createSyncStatusStore(
   initialInputs: Pick<StatusInputs, 'hasNetwork' | 'hasPulled'>,
   onChange: (status: SyncStatus, previousStatus: SyncStatus) => void,
 ): SyncStatusStore {
-  let inputs: StatusInputs = { ...initialInputs, isServerReachable: true, activeRequestCount: 0 }
+  let inputs: StatusInputs = {
+    ...initialInputs,
+    isServerReachable: true,
+    activeRequestCount: 0,
+    firstPullProgress: null,
+  }
   let status = computeStatus(inputs)
 
   function updateInputs(changes: Partial<StatusInputs>): void {
@@ -64,5 +70,6 @@ function computeStatus(inputs: StatusInputs): SyncStatus {
     isOnline: inputs.hasNetwork && inputs.isServerReachable,
     isSyncing: inputs.activeRequestCount > 0,
     hasPulled: inputs.hasPulled,
+    firstPullProgress: inputs.hasPulled ? null : inputs.firstPullProgress,
   }
 }

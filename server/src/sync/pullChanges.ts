@@ -14,6 +14,7 @@ interface SyncState {
   epoch: string
   version: number
   account: Account
+  memoryCount: number
 }
 
 /** Returns one page of the rows that changed after `cursor`, read in one snapshot. */
@@ -60,15 +61,18 @@ async function readSyncState(
     .executeTakeFirst()
   if (!row) throw new AppError('account_deleted', `User ${userId} is deleted`)
 
-  const { epoch, version } = row
+  const { epoch, version, memoryCount } = row
   if (cursor && (cursor.epoch !== epoch || cursor.userId !== userId || cursor.version > version)) {
     throw new AppError('invalid_cursor', 'cursor has another epoch or user, or a future version')
   }
   const account = buildAccount({ config, ai }, row, clock.now().toISOString())
-  return { epoch, version, account }
+  return { epoch, version, account, memoryCount }
 }
 
-function buildPage({ epoch, version, account }: SyncState, rows: ChangedRow[]): PullResponse {
+function buildPage(
+  { epoch, version, account, memoryCount }: SyncState,
+  rows: ChangedRow[],
+): PullResponse {
   const pageRows = rows.slice(0, PAGE_SIZE)
   const more = rows.length > PAGE_SIZE
   const cursor: Cursor = { epoch, userId: account.id, version, lastRow: null }
@@ -77,5 +81,12 @@ function buildPage({ epoch, version, account }: SyncState, rows: ChangedRow[]): 
     cursor.version = lastRow.version
     cursor.lastRow = { tableIndex: lastRow.tableIndex, id: lastRow.fields.id }
   }
-  return { ...groupRowsByTable(pageRows), account, cursor: encodeCursor(cursor), more, version }
+  return {
+    ...groupRowsByTable(pageRows),
+    account,
+    cursor: encodeCursor(cursor),
+    more,
+    memoryCount,
+    version,
+  }
 }

@@ -4,6 +4,7 @@ import { MAX_CACHED_FULL_PHOTO_COUNT } from '@memory-companion/client/photos/pho
 import { PURGE_DELAY_MS } from '@memory-companion/domain/limits'
 import { expect } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
+import type { TestDevice } from '../../harness/device/createTestDevice'
 import { test } from '../../harness/test'
 import { getPath } from './interceptors'
 
@@ -23,6 +24,15 @@ async function createUploadedPhotos(harness: Harness, photoCount = 1) {
 
 function isFileStored(uri: string | null) {
   return existsSync(new URL(String(uri)))
+}
+
+function abortOnNextRequest({ network }: TestDevice) {
+  const controller = new AbortController()
+  network.intercept((_request, forward) => {
+    controller.abort()
+    return forward()
+  })
+  return controller.signal
 }
 
 test('photos show after two hours, although the first links have expired', async ({ harness }) => {
@@ -79,6 +89,27 @@ test('a thumbnail that failed to download is prefetched by the next sync', async
   tablet.network.disconnect()
 
   expect(await tablet.photos.getPhotoUri(id, 'thumb')).not.toBeNull()
+})
+
+test('a cancelled request downloads nothing', async ({ harness }) => {
+  const { tablet, id } = await createUploadedPhotos(harness)
+  await tablet.sync.syncNow()
+
+  const uri = await tablet.photos.getPhotoUri(id, 'full', abortOnNextRequest(tablet))
+
+  expect(uri).toBeNull()
+})
+
+test('a download continues while one of its callers needs it', async ({ harness }) => {
+  const { tablet, id } = await createUploadedPhotos(harness)
+  await tablet.sync.syncNow()
+
+  const [, uri] = await Promise.all([
+    tablet.photos.getPhotoUri(id, 'full', abortOnNextRequest(tablet)),
+    tablet.photos.getPhotoUri(id, 'full'),
+  ])
+
+  expect(isFileStored(uri)).toBe(true)
 })
 
 test('a cached file that is missing is downloaded again', async ({ harness }) => {

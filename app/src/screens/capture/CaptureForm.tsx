@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, type TextInput } from 'react-native'
 import { useLibrary } from '../../data/contexts'
 import { refetchDraftList } from '../../data/draftListQuery'
+import { refetchMemoryPages } from '../../data/useMemoryPages'
 import { usePhotoTransfer } from '../../incoming/usePhotoTransfer'
 import { getErrorMessage } from '../../locales/getErrorMessage'
 import { MainTextField } from '../../memories/form/MainTextField'
@@ -54,7 +55,7 @@ export function CaptureForm({ initialCapture, onDiscarded }: CaptureFormProps): 
       memories.saveMemory({ ...values, id: draftId, replacesId }),
     async onSuccess({ status }) {
       if (status !== 'saved') return
-      await refetchDraftList(queryClient)
+      await Promise.all([refetchDraftList(queryClient), refetchMemoryPages(queryClient)])
       router.dismissTo('/')
       showToast(t(sync.getStatus().isOnline ? 'capture.saved' : 'capture.savedOffline'))
     },
