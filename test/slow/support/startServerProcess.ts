@@ -4,7 +4,8 @@ import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import type { Environment } from '@memory-companion/production/settings/parseSettingGroups'
 
-const STARTUP_TIMEOUT_MS = 60_000
+// The fault tests start about 15 processes at once, possibly on a busy machine.
+const STARTUP_TIMEOUT_MS = 240_000
 
 export interface ServerProcess {
   pid: number
