@@ -3,6 +3,7 @@ import type { Collection } from '@memory-companion/domain/collection'
 import type { MemoryEdit } from '@memory-companion/domain/editMemory'
 import type { ExportLink } from '@memory-companion/domain/exportLink'
 import type { Memory, MemoryKind } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import type { PhotoVariant } from '@memory-companion/domain/photo'
 import type { ReceiptSubmission } from '@memory-companion/domain/subscription'
 import type { LibraryAlerts } from './alerts/alertScheduler'
@@ -67,7 +68,7 @@ export interface MemoryListOptions extends MemoryFilter {
 
 export interface MemoryList {
   /** Returns the newest `count` memories. One that has not changed keeps its identity. */
-  readMemories(count: number): Promise<Memory[]>
+  readMemories(count: number): Promise<MemoryPreview[]>
 }
 
 export type DeletedMemory = Memory & { deletedAt: string }
@@ -79,7 +80,7 @@ export interface LibraryMemories {
   getMemory(id: string): Promise<Memory | null>
   /** Newest first, without deleted memories. */
   listMemories(options?: MemoryListOptions): Promise<Memory[]>
-  /** Gives the results of `listMemories`, but each read loads only new and changed rows. */
+  /** Has the order of `listMemories`, but each read loads only new and changed rows. */
   createMemoryList(filter?: MemoryFilter): MemoryList
   /** The memories that can still be restored, most recently deleted first. */
   listDeletedMemories(): Promise<DeletedMemory[]>

@@ -1,5 +1,5 @@
 import type { MemoryFilter } from '@memory-companion/client/library'
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query'
 import { useMemo, useState } from 'react'
 import { useLibrary } from './contexts'
@@ -9,7 +9,7 @@ const QUERY_KEY = ['memoryPages']
 
 interface MemoryPages {
   /** Newest first. Undefined until the first page has loaded. */
-  memories: Memory[] | undefined
+  memories: MemoryPreview[] | undefined
   error: Error | null
   loadNextPage: () => void
   refetch: () => Promise<unknown>

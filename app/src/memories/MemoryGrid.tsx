@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import type { FlashListRef } from '@shopify/flash-list'
 import { useScrollToTop } from 'expo-router'
 import { useMemo, useRef, type ReactElement } from 'react'
@@ -15,7 +15,7 @@ import { MemoryTile } from './MemoryTile'
 
 interface MemoryGridProps {
   /** Newest first. */
-  memories: Memory[]
+  memories: MemoryPreview[]
   header?: ReactElement
   empty: ReactElement
   onEndReached: () => void
@@ -83,7 +83,7 @@ function TileRow({
   columnCount,
   today,
 }: {
-  memories: Memory[]
+  memories: MemoryPreview[]
   columnCount: number
   today: Date
 }): ReactElement {

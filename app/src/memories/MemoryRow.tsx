@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { View } from 'react-native'
 import { Text } from '../ui/Text'
@@ -7,7 +7,7 @@ import { getMemoryTitle } from './getMemoryTitle'
 import { MemoryThumbnail } from './MemoryThumbnail'
 
 interface MemoryRowProps extends PropsWithChildren {
-  memory: Memory
+  memory: MemoryPreview
   caption: string
 }
 

@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import History from 'lucide-react-native/icons/history'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -10,7 +10,7 @@ import { MemoryPhoto } from './MemoryPhoto'
 const THUMBNAIL_SIZE = 48
 
 interface MemoryThumbnailProps {
-  memory: Memory
+  memory: MemoryPreview
   /** Shows a history icon instead, for a superseded memory. */
   isEarlier?: boolean
 }

@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,7 +14,7 @@ import { MemoryPhoto } from './MemoryPhoto'
 import { openMemory } from './openMemory'
 
 interface MemoryTileProps {
-  memory: Memory
+  memory: MemoryPreview
   today: Date
 }
 

@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import { startOfDay } from 'date-fns/startOfDay'
 import { startOfMonth } from 'date-fns/startOfMonth'
 import { subDays } from 'date-fns/subDays'
@@ -11,10 +11,14 @@ export interface Period {
 
 export type GridRow =
   | { type: 'heading'; key: string; period: Period }
-  | { type: 'tiles'; key: string; memories: Memory[] }
+  | { type: 'tiles'; key: string; memories: MemoryPreview[] }
 
 /** Splits `memories`, newest first, into period headings and rows of up to `columnCount` tiles. */
-export function buildGridRows(memories: Memory[], columnCount: number, now: Date): GridRow[] {
+export function buildGridRows(
+  memories: MemoryPreview[],
+  columnCount: number,
+  now: Date,
+): GridRow[] {
   const rows: GridRow[] = []
   let period: Period | undefined
   for (const memory of memories) {

@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import { createMemoryPreview, type MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import type { LocalDatabase, SqlReader } from '../db/localDatabase'
 import type { MemoryFilter, MemoryList } from '../library'
 import { selectMemoryChanges } from './memoryChangeLog'
@@ -9,7 +9,7 @@ const MAX_ROWS_PER_QUERY = 200
 
 interface ListState {
   /** Every matching memory from the newest down to the last element. */
-  memories: Memory[]
+  memories: MemoryPreview[]
   /** The last entry of the change log that `memories` reflects. */
   sequence: number
 }
@@ -17,7 +17,7 @@ interface ListState {
 export function createMemoryList(db: LocalDatabase, filter: MemoryFilter): MemoryList {
   let state: ListState = { memories: [], sequence: 0 }
 
-  async function readMemories(reader: SqlReader, count: number): Promise<Memory[]> {
+  async function readMemories(reader: SqlReader, count: number): Promise<MemoryPreview[]> {
     state = await applyChanges(reader, filter, state)
     if (state.memories.length > count)
       state = { ...state, memories: state.memories.slice(0, count) }
@@ -25,7 +25,8 @@ export function createMemoryList(db: LocalDatabase, filter: MemoryFilter): Memor
       const { memories } = state
       const limit = Math.min(count - memories.length, MAX_ROWS_PER_QUERY)
       const page = await selectMemoryPage(reader, { ...filter, before: memories.at(-1), limit })
-      if (page.length > 0) state = { ...state, memories: [...memories, ...page] }
+      if (page.length > 0)
+        state = { ...state, memories: [...memories, ...page.map(createMemoryPreview)] }
       if (page.length < limit) break
     }
     return state.memories
@@ -48,14 +49,16 @@ async function applyChanges(
   const changedMemories = await selectMemoryPage(reader, { ...filter, ids: [...changedIds] })
   const memories = [
     // An older memory would leave a gap. It is read with its page.
-    ...changedMemories.filter((memory) => compareNewestFirst(memory, oldestMemory) <= 0),
+    ...changedMemories
+      .filter((memory) => compareNewestFirst(memory, oldestMemory) <= 0)
+      .map(createMemoryPreview),
     ...state.memories.filter(({ id }) => !changedIds.has(id)),
   ]
   return { memories: memories.sort(compareNewestFirst), sequence }
 }
 
 /** The order of `selectMemoryPage`. */
-function compareNewestFirst(first: Memory, second: Memory): number {
+function compareNewestFirst(first: MemoryPreview, second: MemoryPreview): number {
   if (first.createdAt !== second.createdAt) return first.createdAt > second.createdAt ? -1 : 1
   if (first.id !== second.id) return first.id > second.id ? -1 : 1
   return 0

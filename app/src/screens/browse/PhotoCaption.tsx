@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import type { ReactElement } from 'react'
 import { formatDay } from '../../locales/formatDate'
 import { getMemoryTitle } from '../../memories/getMemoryTitle'
@@ -8,7 +8,7 @@ import { createStyleHook, radii, spacing } from '../../ui/theme'
 import { Touchable } from '../../ui/Touchable'
 
 /** Also the control with which a keyboard or a screen reader opens the memory. */
-export function PhotoCaption({ memory }: { memory: Memory }): ReactElement {
+export function PhotoCaption({ memory }: { memory: MemoryPreview }): ReactElement {
   const styles = useStyles()
   const details = [formatDay(memory.takenAt ?? memory.createdAt), memory.placeName]
   return (

@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
@@ -20,7 +20,7 @@ import { useDesktopPaging } from './useDesktopPaging'
 const END_THRESHOLD_COUNT = 10
 
 interface PhotoFeedProps {
-  memories: Memory[]
+  memories: MemoryPreview[]
   onEndReached: () => void
 }
 

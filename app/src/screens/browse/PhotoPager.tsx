@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import { useEffect, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -21,7 +21,7 @@ const OVERSCROLL_FACTOR = 0.25
 const TAP_MAX_DISTANCE = 10
 
 interface PhotoPagerProps {
-  memories: Memory[]
+  memories: MemoryPreview[]
   index: number
   /** `step` is 1 for the next photo and -1 for the previous one. */
   onSwipe: (step: number) => void

@@ -1,4 +1,4 @@
-import type { Memory } from '@memory-companion/domain/memory'
+import type { MemoryPreview } from '@memory-companion/domain/memoryPreview'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useLibrary } from '../../data/contexts'
@@ -9,7 +9,7 @@ import { CheckIndicator } from '../../ui/CheckIndicator'
 import { Touchable } from '../../ui/Touchable'
 
 interface MembershipRowProps {
-  memory: Memory
+  memory: MemoryPreview
   collectionId: string
 }
 
