@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useTheme, type ColorName } from './theme'
 
@@ -11,11 +11,15 @@ interface IconProps {
 }
 
 /** A decorative icon. The enclosing control carries the accessibility label. */
-export function Icon({ icon: Glyph, color = 'ink', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'ink',
+  size = 20,
+}: IconProps): ReactElement {
   const { colors } = useTheme()
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   )
-}
+})

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native'
+import { createContext, useContext } from 'react'
+import { StyleSheet, type TextStyle } from 'react-native'
 import { darkTheme, lightTheme, type Theme } from './palette'
 
 export type ColorName = keyof Theme['colors']
@@ -25,8 +26,10 @@ export const typography = {
   tab: { fontFamily: 'Inter_500Medium', fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle>
 
+export const ThemeContext = createContext<Theme>(lightTheme)
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme
+  return useContext(ThemeContext)
 }
 
 /** Builds a style sheet once for each theme, and returns a hook that selects the active one. */

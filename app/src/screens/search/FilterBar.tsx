@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useCollections } from '../../data/libraryQueries'
@@ -16,7 +16,10 @@ interface FilterBarProps {
   onChange: (filters: SearchFilters) => void
 }
 
-export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
+export const FilterBar = memo(function FilterBar({
+  filters,
+  onChange,
+}: FilterBarProps): ReactElement {
   const { t } = useTranslation()
   const collections = useCollections().data ?? []
   const [openSheet, setOpenSheet] = useState<'kind' | 'collection' | 'date' | null>(null)
@@ -74,7 +77,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
       )}
     </View>
   )
-}
+})
 
 interface FilterChipProps {
   name: string
