@@ -1,6 +1,7 @@
 import { lockAddress } from '../auth/addressLimits'
 import { withUserWrite, type UserWriteServices } from '../sync/userWrite'
 import { enqueueAppleRevocation } from './appleRevocations'
+import { insertDeletionMarker } from './deletionMarkers'
 
 /**
  * Revokes every session and releases the address and the identities for a new account.
@@ -20,6 +21,7 @@ export function deleteAccount(services: UserWriteServices, userId: string): Prom
       if (refreshToken) await enqueueAppleRevocation(tx, refreshToken, now)
     }
 
+    await insertDeletionMarker(tx, userId, now)
     await tx.deleteFrom('sessions').where('userId', '=', userId).execute()
     await tx.deleteFrom('signInChallenges').where('email', '=', email).execute()
     await tx.deleteFrom('signInFailures').where('email', '=', email).execute()

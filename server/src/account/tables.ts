@@ -7,4 +7,6 @@ export interface AccountTables {
     attemptCount: Generated<number>
     nextAttemptAt: string
   }
+  /** Lets a device that was offline learn that its account has been deleted. */
+  deletionMarkers: { userIdHash: string; expiresAt: string }
 }

@@ -7,6 +7,7 @@ export async function deleteExpiredAuthRows({
 }: Pick<Services, 'db' | 'clock'>): Promise<void> {
   const now = clock.now()
   await deleteExpiredAttempts(db, now)
-  await db.deleteFrom('usedIdentityTokens').where('expiresAt', '<=', now.toISOString()).execute()
-  await db.deleteFrom('sessions').where('expiresAt', '<=', now.toISOString()).execute()
+  for (const table of ['usedIdentityTokens', 'sessions', 'deletionMarkers'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now.toISOString()).execute()
+  }
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { AppError } from '@memory-companion/domain/appError'
 import type { Session } from '@memory-companion/domain/auth'
 import { addMilliseconds } from 'date-fns/addMilliseconds'
+import { hasDeletionMarker } from '../account/deletionMarkers'
 import type { Database } from '../db/connectDatabase'
 import type { Services } from '../services'
 import { signToken, verifyToken, type TokenClaims } from './tokens'
@@ -55,7 +56,7 @@ export async function refreshSession(
     .executeTakeFirst()
   if (!user) {
     await deleteSession(db, claims)
-    if (await isAccountDeleted(db, claims)) {
+    if (await hasDeletionMarker(db, claims.userId)) {
       throw new AppError('account_deleted', 'The account of refreshToken is deleted')
     }
     throw new AppError('unauthorized', 'refreshToken is superseded or its session is revoked')
@@ -83,7 +84,7 @@ async function issueTokens(
   const epoch = await readSyncEpoch(services.db)
   return {
     accessToken: await signToken(services, 'access', claims, accessExpiresAt),
-    refreshToken: await signToken(services, 'refresh', { ...claims, epoch }, refreshExpiresAt),
+    refreshToken: await signToken(services, 'refresh', claims, refreshExpiresAt),
     userId: claims.userId,
     email,
     epoch,
@@ -92,20 +93,6 @@ async function issueTokens(
 
 async function deleteSession(db: Database, { userId, sessionId }: TokenClaims): Promise<void> {
   await db.deleteFrom('sessions').where('userId', '=', userId).where('id', '=', sessionId).execute()
-}
-
-/**
- * A device erases its data when it receives `account_deleted`. A missing user proves a deletion only
- * within one epoch: a restored or different database may never have contained the user.
- */
-async function isAccountDeleted(db: Database, { userId, epoch }: TokenClaims): Promise<boolean> {
-  const user = await db
-    .selectFrom('users')
-    .select('deletionRequestedAt')
-    .where('id', '=', userId)
-    .executeTakeFirst()
-  if (user) return user.deletionRequestedAt !== null
-  return epoch === (await readSyncEpoch(db))
 }
 
 async function readSyncEpoch(db: Database): Promise<string> {

@@ -15,15 +15,12 @@ export interface TokenClaims {
   userId: string
   sessionId: string
   generation: number
-  /** The database's sync epoch when a refresh token was issued. */
-  epoch?: string
 }
 
 const payloadSchema = z.object({
   sub: z.uuid(),
   sid: z.uuid(),
   gen: z.int(),
-  epoch: z.string().optional(),
   exp: z.number(),
 })
 type Payload = z.infer<typeof payloadSchema>
@@ -34,10 +31,10 @@ const verifiedPayloads = new LRUCache<string, Payload>({ max: 5000 })
 export function signToken(
   { config }: Pick<Services, 'config'>,
   type: TokenType,
-  { userId, sessionId, generation, epoch }: TokenClaims,
+  { userId, sessionId, generation }: TokenClaims,
   expiresAt: Date,
 ): Promise<string> {
-  return new SignJWT({ sid: sessionId, gen: generation, epoch })
+  return new SignJWT({ sid: sessionId, gen: generation })
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(userId)
     .setAudience(type)
@@ -56,8 +53,8 @@ export async function verifyToken(
   if (!payload || payload.exp <= getUnixTime(services.clock.now())) return null
 
   verifiedPayloads.set(cacheKey, payload)
-  const { sub: userId, sid: sessionId, gen: generation, epoch } = payload
-  return { userId, sessionId, generation, epoch }
+  const { sub: userId, sid: sessionId, gen: generation } = payload
+  return { userId, sessionId, generation }
 }
 
 async function verifyPayload(

@@ -15,8 +15,8 @@ import {
 import { createAppleCredential, createGoogleCredential, GMAIL_ADDRESS, test } from './identityTest'
 import { populateAccount } from './populateAccount'
 
-/** These hold only one-way hashes of IP addresses, user ids and tokens, which expire in hours. */
-const EXPIRING_HASH_TABLES = ['rate_limits', 'used_identity_tokens']
+/** These hold only one-way hashes of IP addresses, user ids and tokens, which expire. */
+const EXPIRING_HASH_TABLES = ['rate_limits', 'used_identity_tokens', 'deletion_markers']
 
 /** Returns the rows of every table in every schema as text, by table name. */
 async function dumpTables({ services: { pool } }: Harness) {
@@ -76,6 +76,17 @@ test('deletion returns every table and the media directory to their state before
     if (!EXPIRING_HASH_TABLES.includes(name)) expect(rows, name).toEqual(expectedTables[name])
   }
   expect(await listMediaPaths(harness)).toEqual(expectedMediaPaths)
+})
+
+test("the hash of a deleted account's id is deleted within 30 days", async ({ harness }) => {
+  const user = await harness.createUser()
+  await user.request('DELETE', '/v1/account')
+  expect((await dumpTables(harness)).deletion_markers).toHaveLength(1)
+
+  await harness.advanceTime(29 * 24 * HOUR_MS)
+  await harness.runUntilIdle()
+
+  expect((await dumpTables(harness)).deletion_markers).toEqual([])
 })
 
 test('every user_id column cascades from users', async ({ harness }) => {

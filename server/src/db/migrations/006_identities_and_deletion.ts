@@ -25,6 +25,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       next_attempt_at timestamptz not null
     );
 
+    create table deletion_markers (
+      user_id_hash text primary key,
+      expires_at timestamptz not null
+    );
+
     create index users_to_purge on users (id) where deletion_requested_at is not null;
     create index memories_to_export on memories (user_id, created_at, id) where deleted_at is null;
     create index questions_to_export on questions (user_id, created_at, id);
