@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url'
 import { migrateDatabase } from '@memory-companion/server/db/migrateDatabase'
-import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { createServices } from './createServices'
 import { formatErrorChain } from './formatErrorChain'
 import { startApi } from './http/startApi'
@@ -31,7 +30,10 @@ async function startProcess(): Promise<void> {
 
   const role = settings.process.PROCESS_ROLE
   const api = role === 'worker' ? null : await startApi(services, settings, WEB_DIRECTORY)
-  const worker = role === 'api' ? null : await startWorker(services)
+  // A process without a worker does not load the libraries of the jobs.
+  const workerModule =
+    role === 'api' ? null : await import('@memory-companion/server/jobs/startWorker')
+  const worker = await workerModule?.startWorker(services)
   exitOnSignal(monitoring, async () => {
     await Promise.all([api?.close(), worker?.stop()])
     await services.pool.end()

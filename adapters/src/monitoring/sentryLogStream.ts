@@ -42,6 +42,8 @@ export function createSentryLogStream(dsn: string): SentryLogStream {
     transport: makeNodeTransport,
     stackParser: defaultStackParser,
     integrations: [],
+    // The hooks serve only integrations, and run in a thread of their own.
+    enableRuntimeChannelInjection: false,
   })
   return {
     write(line) {

@@ -45,19 +45,24 @@ export async function resolveQuery(
       ...query.words.map((word, wordIndex) => planLookup(word, wordIndex, query)),
     ]),
   )
-  const unknownWords = resolveWords(query, vocabulary, { isApproximate: false }).filter(
+  const librarySize = countMemories(KIND_TERMS, vocabulary)
+  const words = resolveWords(query, vocabulary, { isApproximate: false })
+  const unknownWords = words.filter(
     (word) => word.memoryCount === 0 && word.type !== 'character' && !word.isStopWord,
   )
-  if (unknownWords.length > 0) {
-    const lookups = unknownWords.flatMap((word) => [
-      { terms: getSplits(word.text).flat() },
-      word.type === 'word' ? planApproximateLookup(word.text) : {},
-    ])
-    const moreTerms = await index.findTerms(mergeLookups(lookups))
-    for (const [term, memoryCount] of moreTerms) vocabulary.set(term, memoryCount)
+  if (unknownWords.length === 0) return { words, vocabulary, librarySize }
+
+  const lookups = unknownWords.flatMap((word) => [
+    { terms: getSplits(word.text).flat() },
+    word.type === 'word' ? planApproximateLookup(word.text) : {},
+  ])
+  const moreTerms = await index.findTerms(mergeLookups(lookups))
+  for (const [term, memoryCount] of moreTerms) vocabulary.set(term, memoryCount)
+  return {
+    words: resolveWords(query, vocabulary, { isApproximate: true }),
+    vocabulary,
+    librarySize,
   }
-  const words = resolveWords(query, vocabulary, { isApproximate: true })
-  return { words, vocabulary, librarySize: countMemories(KIND_TERMS, vocabulary) }
 }
 
 export function resolveWords(

@@ -8,7 +8,7 @@ import { getFreeCapacity } from './getFreeCapacity'
 import type { ImportItem } from './importItem'
 import { updateLeasedImport } from './importLease'
 import { getExpiryTime, type ImportRow } from './importRows'
-import { insertItem } from './insertItem'
+import { insertItems } from './insertItems'
 import { selectNewItems } from './selectNewItems'
 import { storePicture } from './storePicture'
 
@@ -47,7 +47,7 @@ export async function commitBatch(
       const capacity = Math.min(initialCapacity, await getFreeCapacity(tx, account))
       const summary = structuredClone(row.summary)
       const selection = { userId, capacity, summary, selectedKeys: new Set<string>() }
-      for (const item of await selectNewItems(tx, items, selection)) await insertItem(write, item)
+      await insertItems(write, await selectNewItems(tx, items, selection))
 
       const processedItemCount = row.processedItemCount + batch.length
       const changes = {

@@ -9,6 +9,9 @@ import sharp from 'sharp'
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff])
 const MAX_INPUT_PIXELS = 4096 * 4096
 
+// No image is processed twice, so the operation cache would only hold memory.
+sharp.cache(false)
+
 /**
  * Decodes `bytes` and encodes the pixels again, upright and within the variant's size. The result
  * has no metadata and no trailing data. Throws `invalid_image` unless `bytes` is a complete JPEG.

@@ -10,7 +10,8 @@ import type { Database } from '../db/connectDatabase'
 import { createOpaqueId, executePrepared } from '../db/preparedStatements'
 
 /**
- * `offset 0` keeps a subquery from being merged into its parent, which fixes the plan.
+ * The plan is fixed: `offset 0` keeps a subquery from being merged into its parent, and a
+ * limit that is a subquery makes the planner read the index in order.
  *
  * Misspellings are compared by insertions and deletions alone. A substitution or a transposition
  * takes two of those, and an edit that changes the length takes one.
@@ -44,7 +45,7 @@ export async function findTerms(
       select * from (
         select term, memory_count from ${userTerms}
           and term >= prefix and term < prefix || ${MAX_CODE_POINT}
-        order by term limit ${sql.lit(MAX_SCANNED_TERMS_PER_PREFIX)}
+        order by term limit (select ${sql.lit(MAX_SCANNED_TERMS_PER_PREFIX)})
       ) as scanned
       order by memory_count desc, term limit ${sql.lit(MAX_TERMS_PER_PREFIX)}
     ) as found`

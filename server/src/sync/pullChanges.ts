@@ -1,7 +1,8 @@
 import type { Account } from '@memory-companion/domain/account'
 import { AppError } from '@memory-companion/domain/appError'
 import type { PullResponse } from '@memory-companion/domain/sync'
-import { buildAccount } from '../account/buildAccount'
+import { ACCOUNT_COLUMNS, buildAccount } from '../account/buildAccount'
+import { executePrepared } from '../db/preparedStatements'
 import type { Services } from '../services'
 import { encodeCursor, type Cursor } from './cursor'
 import { groupRowsByTable, readChangedRows, type ChangedRow } from './readChangedRows'
@@ -53,12 +54,12 @@ async function readSyncState(
   userId: string,
   cursor: Cursor | null,
 ): Promise<SyncState> {
-  const row = await db
+  const query = db
     .selectFrom(['users', 'syncEpoch'])
-    .selectAll()
+    .select([...ACCOUNT_COLUMNS, 'version', 'memoryCount', 'epoch'])
     .where('users.id', '=', userId)
     .where('deletionRequestedAt', 'is', null)
-    .executeTakeFirst()
+  const [row] = await executePrepared(db, query)
   if (!row) throw new AppError('account_deleted', `User ${userId} is deleted`)
 
   const { epoch, version, memoryCount } = row
