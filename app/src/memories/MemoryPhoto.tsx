@@ -1,17 +1,12 @@
 import type { PhotoVariant } from '@memory-companion/domain/photo'
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { Image } from 'expo-image'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { useLibrary } from '../data/contexts'
 import { Icon } from '../ui/Icon'
 import { createStyleHook } from '../ui/theme'
-
-const UNAVAILABLE_RETRY_INTERVAL_MS = 5000
-/** Short, because fast scrolling creates hundreds of queries a second. */
-const UNUSED_URI_LIFETIME_MS = 2000
+import { usePhotoUri } from './usePhotoUri'
 
 interface MemoryPhotoProps {
   memoryId: string
@@ -46,6 +41,8 @@ export function MemoryPhoto({
           recyclingKey={memoryId}
           // The file is already local, and a disk cache would keep a copy after its deletion.
           cachePolicy="memory"
+          // Lists mount a photo ahead of time, and lazy loading would wait until it is visible.
+          loading="eager"
           contentFit={contentFit}
           allowDownscaling={allowDownscaling}
           accessible={label !== ''}
@@ -61,18 +58,6 @@ export function MemoryPhoto({
       )}
     </View>
   )
-}
-
-function usePhotoUri(memoryId: string, variant: PhotoVariant): UseQueryResult<string | null> {
-  const { photos } = useLibrary()
-  return useQuery({
-    queryKey: ['photoUri', memoryId, variant],
-    // `signal` aborts when the photo leaves the screen, so that it does not delay the visible ones.
-    queryFn: ({ signal }) => photos.getPhotoUri(memoryId, variant, signal),
-    gcTime: UNUSED_URI_LIFETIME_MS,
-    refetchInterval: ({ state }) => (state.data === null ? UNAVAILABLE_RETRY_INTERVAL_MS : false),
-    meta: { topics: ['photos', 'memories'] },
-  })
 }
 
 const useStyles = createStyleHook(({ tints }) => ({

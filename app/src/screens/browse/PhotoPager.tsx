@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { MemoryPhoto } from '../../memories/MemoryPhoto'
+import { usePhotoUri } from '../../memories/usePhotoUri'
 
 const SPRING_CONFIG = { duration: 300, dampingRatio: 1 }
 /** The fraction of the height that a drag must cover, including its projected momentum. */
@@ -56,15 +57,23 @@ export function PhotoPager({ memories, index, onSwipe, onTap }: PhotoPagerProps)
   const tap = Gesture.Tap().maxDistance(TAP_MAX_DISTANCE).runOnJS(true).onStart(onTap)
 
   const firstIndex = Math.max(0, index - 1)
+  const upcomingMemory = memories[index + 2]
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View aria-hidden collapsable={false} style={styles.pager}>
         {memories.slice(firstIndex, index + 2).map(({ id }, offset) => (
           <PhotoPage key={id} memoryId={id} index={firstIndex + offset} position={position} />
         ))}
+        {upcomingMemory && <PhotoPrefetch memoryId={upcomingMemory.id} />}
       </View>
     </GestureDetector>
   )
+}
+
+/** Downloads a photo without decoding it. */
+function PhotoPrefetch({ memoryId }: { memoryId: string }): null {
+  usePhotoUri(memoryId, 'full')
+  return null
 }
 
 interface PhotoPageProps {
