@@ -15,11 +15,7 @@ type BulkServices = Pick<Services, 'db' | 'clock'>
  * Bulk memories have no jobs of their own. Each user has one job that processes a batch and then
  * enqueues itself again, so users are served round-robin and the job table stays small.
  */
-export async function enqueueBulkJob(
-  db: Database,
-  queue: MemoryQueue,
-  userId: string,
-): Promise<void> {
+async function enqueueBulkJob(db: Database, queue: MemoryQueue, userId: string): Promise<void> {
   await sql`select 1 from ${buildAddBulkJobCall(queue, userId)}`.execute(db)
 }
 
