@@ -5,6 +5,7 @@ import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { test as baseTest, expect, type Page } from '@playwright/test'
 import { createHarness, type Harness, type HarnessOptions } from '../../harness/createHarness'
 import type { TestUser, UserOptions } from '../../harness/createTestUser'
+import { CHROMIUM_ARGUMENTS } from './chromiumArguments'
 import { createWebApp } from './createWebApp'
 import { findChromium } from './findChromium'
 import { openSignedIn } from './openSignedIn'
@@ -31,7 +32,11 @@ export const test = baseTest.extend<Fixtures>({
 
   launchOptions: [
     ({ launchOptions }, use) =>
-      use({ ...launchOptions, executablePath: findChromium(loadSettings().CHROMIUM_PATH) }),
+      use({
+        ...launchOptions,
+        args: CHROMIUM_ARGUMENTS,
+        executablePath: findChromium(loadSettings().CHROMIUM_PATH),
+      }),
     { scope: 'worker' },
   ],
 
