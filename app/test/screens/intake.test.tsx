@@ -176,13 +176,11 @@ describe('the background task', () => {
   const api = {
     'POST /v1/media/confirm': confirmUpload,
     'POST /v1/media/upload-links': (body: unknown) => ({
-      links: mediaLinksRequestSchema
-        .parse(body)
-        .memoryIds.map((memoryId) => ({
-          memoryId,
-          full: 'http://localhost/full',
-          thumb: 'http://localhost/thumb',
-        })),
+      links: mediaLinksRequestSchema.parse(body).memoryIds.map((memoryId) => ({
+        memoryId,
+        full: 'http://localhost/full',
+        thumb: 'http://localhost/thumb',
+      })),
     }),
   }
 
