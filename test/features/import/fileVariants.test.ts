@@ -69,6 +69,36 @@ test.for(Object.keys(VARIANTS))(
   },
 )
 
+test('an entry name in code page 437, as Windows writes it, is decoded', async ({ importer }) => {
+  const writer = new ZipWriter(new Uint8ArrayWriter(), {
+    useUnicodeFileNames: false,
+    encodeText: (text) => Buffer.from(text.replace('ü', '\x81'), 'latin1'),
+  })
+  await writer.add('Küche.txt', new TextReader('Text'))
+
+  const { memories } = await importer.importFiles({ 'notes.zip': await writer.close() })
+
+  expect(memories).toMatchObject([{ detail: 'Küche' }])
+})
+
+test('an entry dated 1601, the zero of NTFS, gets the time of the import', async ({
+  harness,
+  importer,
+}) => {
+  const ntfsFieldId = 0x000a
+  // Four reserved bytes, attribute 1 of 24 bytes, and three timestamps of zero.
+  const ntfsField = Buffer.concat([Buffer.from('0000000001001800', 'hex'), Buffer.alloc(24)])
+  const writer = new ZipWriter(new Uint8ArrayWriter(), { extendedTimestamp: false })
+  await writer.add('a.txt', new TextReader('Text'), {
+    extraField: new Map([[ntfsFieldId, ntfsField]]),
+  })
+  const createdAt = harness.clock.now().toISOString()
+
+  const { memories } = await importer.importFiles({ 'notes.zip': await writer.close() })
+
+  expect(memories).toMatchObject([{ createdAt }])
+})
+
 test('each unreadable file is named with its cause', async ({ importer }) => {
   const archive = await createZip({ 'a.txt': Buffer.from('Checksummed') })
   const encryptedWriter = new ZipWriter(new Uint8ArrayWriter(), { password: 'password' })

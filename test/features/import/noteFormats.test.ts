@@ -184,6 +184,16 @@ describe('Evernote', () => {
     ])
   })
 
+  test('a picture that is not a resource of its note is reported', async ({ importer }) => {
+    const enml = '<img src="https://example.com/map.png"/>'
+
+    const { summary } = await importer.previewFiles({
+      'a.enex': buildEnex(buildEnexNote('Route', enml)),
+    })
+
+    expect(summary.skipped).toMatchObject([{ reason: 'missing_picture', names: ['Route'] }])
+  })
+
   test('a truncated file gives its complete notes and is named', async ({ importer }) => {
     const enex = buildEnex(buildEnexNote('First', ''), buildEnexNote('Second', ''))
 
@@ -251,6 +261,34 @@ describe('Markdown and text', () => {
     expect(summary.skipped).toMatchObject([
       { reason: 'invalid_date', names: ['01/02/2024 (a.md)'] },
     ])
+  })
+
+  test('an ambiguous modification date is kept in the note field', async ({ importer }) => {
+    const { memories } = await importer.importFiles({
+      'a.md': '---\nupdated: 01/02/2024\n---\nText',
+    })
+
+    expect(memories).toMatchObject([{ text: 'Text', note: '01/02/2024' }])
+  })
+
+  test('front matter that YAML reads as a comment is kept in the note field', async ({
+    importer,
+  }) => {
+    const { memories } = await importer.importFiles({
+      'a.md': '---\ntitle: Locker #12\n# Code 4821\n---\nText',
+    })
+
+    expect(memories).toMatchObject([{ text: 'Locker\nText', note: '#12\n# Code 4821' }])
+  })
+
+  test('a note that another note embeds is imported', async ({ importer }) => {
+    const { summary } = await importer.previewFiles({
+      'Index.md': '![](Boiler.md) ![[Codes.txt]]',
+      'Boiler.md': 'Service in May',
+      'Codes.txt': 'Gate 4821',
+    })
+
+    expect(summary).toMatchObject({ memoryCount: 3, skipped: [] })
   })
 
   test('embedded pictures are found by relative path and by name', async ({ importer }) => {

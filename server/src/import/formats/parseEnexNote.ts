@@ -35,6 +35,8 @@ export function parseEnexNote(element: XmlElement, name: string): Note {
     parseResource(resource, name),
   )
   if (content.includes('<en-crypt')) attachments.push(createSkippedItem(name, 'encrypted'))
+  // A resource is embedded with <en-media>. An <img> refers to a URL, which is never fetched.
+  if (content.includes('<img')) attachments.push(createSkippedItem(name, 'missing_picture'))
   if (createdText && !createdAt) {
     attachments.push(createSkippedItem(`${createdText} (${name})`, 'invalid_date'))
   }

@@ -1,4 +1,4 @@
-import { parse as parseYaml, stringify as stringifyYaml } from 'yaml'
+import { CST, Lexer, parse as parseYaml, stringify as stringifyYaml } from 'yaml'
 import { z } from 'zod'
 import { SkipError } from '../importErrors'
 
@@ -29,6 +29,8 @@ interface FrontMatter {
   updated?: string
   /** The remaining properties, as YAML. */
   otherProperties?: string
+  /** YAML reads the `#12` of `title: Locker #12` as a comment. */
+  comments?: string[]
 }
 
 /** `text` has LF line ends. Prose between two horizontal rules is not front matter. */
@@ -46,6 +48,7 @@ export function parseFrontMatter(text: string): FrontMatter {
       properties.size > 0
         ? stringifyYaml(properties, { schema: 'failsafe', lineWidth: 0 })
         : undefined,
+    comments: [...new Lexer().lex(yaml)].filter((token) => CST.tokenType(token) === 'comment'),
   }
 }
 

@@ -11,6 +11,7 @@ import { parseFrontMatter } from './parseFrontMatter'
 const HEADING_PATTERN = /^# +(.+)/
 const FILE_NAME_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}/
 const URL_PATTERN = /^(https?:|data:|\/\/)/i
+const NOTE_EXTENSION_PATTERN = /\.(md|markdown|txt|text)$/i
 /** Obsidian's `![[name.png]]` and `![[name.png|300]]`. */
 const EMBED_PATTERN = /!\[\[([^[\]|]{1,255}\.[a-z]\w{2,3})(?:\|[^[\]]*)?\]\]/gi
 
@@ -25,7 +26,7 @@ export function parseTextNote(
 ): Note {
   const { base: fileName, name: stem } = path.parse(file.path)
   const frontMatter = parseFrontMatter(normalizeText(text))
-  const { created = '', updated = '', otherProperties = '', tags = [] } = frontMatter
+  const { created = '', updated = '', otherProperties = '', comments = [], tags = [] } = frontMatter
   const heading = HEADING_PATTERN.exec(frontMatter.body)?.[1]?.trim()
   const title = frontMatter.title || heading || ''
   const fileNameDate = FILE_NAME_DATE_PATTERN.exec(stem)?.[0] ?? ''
@@ -44,7 +45,7 @@ export function parseTextNote(
     title,
     body: title === heading ? frontMatter.body.replace(HEADING_PATTERN, '') : frontMatter.body,
     label: title ? undefined : stem,
-    remarks: [otherProperties, isDateInvalid ? created : ''],
+    remarks: [otherProperties, ...comments, isDateInvalid ? created : '', updatedAt ? '' : updated],
     createdAt: createdAt ?? parseDate(fileNameDate, timeZone) ?? updatedAt ?? file.modifiedAt,
     updatedAt,
     tags,
@@ -52,7 +53,10 @@ export function parseTextNote(
   }
 }
 
-/** A picture at a URL is never downloaded. Its link stays in the text. */
+/**
+ * Omits URLs, which are never downloaded, and embedded notes, which are imported as notes of their
+ * own. Their links stay in the text.
+ */
 function listEmbeddedFiles(markdown: string): string[] {
   if (!markdown.includes('![')) return []
   const inlineTokens = markdownParser.parse(markdown, {}).flatMap((token) => token.children ?? [])
@@ -63,5 +67,6 @@ function listEmbeddedFiles(markdown: string): string[] {
   })
   return [...new Set(references)]
     .filter((reference) => reference && !URL_PATTERN.test(reference))
+    .filter((reference) => !NOTE_EXTENSION_PATTERN.test(reference))
     .map((reference) => reference.replaceAll('\\', '/'))
 }

@@ -1,7 +1,9 @@
+import { isUtf8 } from 'node:buffer'
 import path from 'node:path/posix'
 import { Readable } from 'node:stream'
 import { crc32 } from 'node:zlib'
 import yauzl, { type Entry, type ZipFile } from 'yauzl'
+import { formatTimestamp } from '../formats/parseDate'
 import { ImportFailedError, SkipError } from '../importErrors'
 import type { SourceFile } from './sourceFile'
 import type { RangeReader } from './uploadReader'
@@ -22,7 +24,6 @@ export async function listZipEntries(
   size: number,
   budget: ArchiveBudget,
 ): Promise<SourceFile[]> {
-  // macOS writes UTF-8 names without the flag that says so, and yauzl would decode them as CP437.
   const options = { decodeStrings: false, autoClose: false }
   const zip = await yauzl.fromRandomAccessReaderPromise(
     new ZipRangeReader(readRange),
@@ -40,16 +41,22 @@ export async function listZipEntries(
     budget.uncompressedBytes -= Math.max(entry.uncompressedSize, entry.compressedSize)
     if (budget.uncompressedBytes < 0) throw new ImportFailedError('archive_too_large')
 
-    const entryPath = path.normalize(entry.fileNameRaw.toString().replaceAll('\\', '/'))
+    const entryPath = path.normalize(decodeEntryName(entry).replaceAll('\\', '/'))
     if (entryPath.endsWith('/')) continue
     files.push({
       path: entryPath.normalize('NFC'),
       size: entry.uncompressedSize,
-      modifiedAt: entry.getLastModDate({ timezone: 'UTC' }).toISOString(),
+      modifiedAt: formatTimestamp(entry.getLastModDate({ timezone: 'UTC' }).getTime()),
       readChunks: () => readEntry(zip, entry),
     })
   }
   return files
+}
+
+/** macOS writes UTF-8 names without the flag that says so, and yauzl would decode them as CP437. */
+function decodeEntryName({ generalPurposeBitFlag, fileNameRaw, extraFields }: Entry): string {
+  if (isUtf8(fileNameRaw)) return fileNameRaw.toString()
+  return yauzl.getFileNameLowLevel(generalPurposeBitFlag, fileNameRaw, extraFields, false)
 }
 
 /** yauzl fails the stream if the data exceeds the declared size, but verifies no checksum. */
