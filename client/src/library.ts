@@ -175,6 +175,8 @@ export interface LibrarySync {
   getStatus(): SyncStatus
   /** Runs push, uploads, pull and photo maintenance once. Resolves even if they fail. */
   syncNow(): Promise<void>
+  /** Reads the network state again, because a suspended app can miss a change. */
+  refreshNetworkState(): Promise<void>
   /** Sends the outbox, and throws an `AppError` if the server did not receive all of it. */
   pushPending(): Promise<void>
   /** Attempts each photo upload that is due. Resolves even if they fail. */

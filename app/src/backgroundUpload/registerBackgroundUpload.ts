@@ -41,6 +41,7 @@ async function runUploadTask(platform: Platform): Promise<void> {
 }
 
 async function uploadPendingChanges({ sync }: Library): Promise<void> {
+  await sync.refreshNetworkState()
   await sync.pushPending()
   await sync.uploadPendingPhotos()
 }

@@ -13,7 +13,12 @@ export async function receiveShare(library: Library): Promise<void> {
   const [latestDraft] = await library.drafts.listDrafts()
   if (latestDraft) await recoverPickerResult(library, latestDraft.id)
 
-  await openIncomingContent(library, await readSharedContent(payloads))
+  const content = await readSharedContent(payloads).catch((error: unknown) => {
+    // Android throws for a `content:` URI whose permission has expired, and would on every retry.
+    clearIfUnchanged(payloads)
+    throw error
+  })
+  await openIncomingContent(library, content)
   clearIfUnchanged(payloads)
 }
 

@@ -4,12 +4,16 @@ import { mediaLinksRequestSchema } from '@memory-companion/domain/photo'
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task'
 import { File, Paths } from 'expo-file-system'
 import { act, fireEvent, screen } from 'expo-router/testing-library'
+import * as Sharing from 'expo-sharing'
 import { defineTask, type TaskManagerTaskBody } from 'expo-task-manager'
-import { AppState, Linking } from 'react-native'
+import { AppState, Linking, Platform } from 'react-native'
 import { registerBackgroundUpload } from '../../src/backgroundUpload/registerBackgroundUpload'
 import { createBurstThrottle } from '../../src/data/createBurstThrottle'
+import { receiveShare } from '../../src/incoming/receiveShare'
+import { openSharedClient } from '../../src/shell/openSharedClient'
 import { createPickerResult } from '../support/createPickerResult'
 import * as imagePicker from '../support/fakes/expoImagePicker'
+import { resetNetwork, setNetworkState } from '../support/fakes/expoNetwork'
 import { getSharedPayloads, setSharedItems } from '../support/fakes/expoSharing'
 import { encodeJpeg, writeCacheFile } from '../support/fakes/imageCodec'
 import { pickPhoto } from '../support/pickPhoto'
@@ -130,6 +134,20 @@ describe('sharing in', () => {
     expect(getSharedPayloads()).toHaveLength(1)
   })
 
+  test('an Android share whose read permission has expired is cleared', async () => {
+    const app = await renderApp()
+    const error = new Error('SecurityException: Permission Denial')
+    jest.spyOn(Sharing, 'getResolvedSharedPayloadsAsync').mockRejectedValueOnce(error)
+
+    await app.readLibrary(async (library) => {
+      const replacedOs = jest.replaceProperty(Platform, 'OS', 'android')
+      setSharedItems([createSharedPhoto(0)])
+      await expect(receiveShare(library).finally(() => replacedOs.restore())).rejects.toBe(error)
+    })
+
+    expect(getSharedPayloads()).toEqual([])
+  })
+
   test('a single broken file shows an error and is cleared', async () => {
     setSharedItems([{ name: 'broken.jpg', content: new Uint8Array([1, 2, 3]) }])
 
@@ -222,6 +240,20 @@ describe('the background task', () => {
     await runTask(app)
 
     expect(confirmUpload).toHaveBeenCalledTimes(2)
+  })
+
+  test('it uploads after a reconnection that the suspended app missed', async () => {
+    const app = await renderApp({ api })
+    await app.readLibrary(savePhoto)
+    setNetworkState({ isConnected: false })
+    const suspendedClient = await openSharedClient(app.platform)
+    // Reconnects without an event.
+    resetNetwork()
+
+    await runTask(app)
+    await suspendedClient.close()
+
+    expect(confirmUpload).toHaveBeenCalledTimes(1)
   })
 
   test('it fails offline', async () => {

@@ -190,6 +190,7 @@ export async function createSyncEngine(
     sync: {
       getStatus: statusStore.getStatus,
       syncNow,
+      refreshNetworkState,
       pushPending: () => pushChanges(closeSignal),
       async uploadPendingPhotos() {
         await uploader.uploadPhotos(closeSignal).catch(handleError)
