@@ -291,6 +291,16 @@ describe('Markdown and text', () => {
     expect(summary).toMatchObject({ memoryCount: 3, skipped: [] })
   })
 
+  test('a picture in a data URI becomes the photo of its note', async ({ importer }) => {
+    const base64 = Buffer.from(await createPicture('png')).toString('base64')
+
+    const { memories } = await importer.importFiles({
+      'a.md': `# Fuse box\n![](data:image/png;base64,${base64})`,
+    })
+
+    expect(memories).toMatchObject([{ text: 'Fuse box\n![](image/png)', hasPhoto: true }])
+  })
+
   test('embedded pictures are found by relative path and by name', async ({ importer }) => {
     const archive = await createZip({
       'vault/notes/a.md': '![](../images/fuse%20box.png) ![](https://example.com/remote.png)',

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import path from 'node:path/posix'
 import { IMPORT_LIMITS } from '@memory-companion/domain/import'
 import type { Reminder } from '@memory-companion/domain/reminder'
@@ -64,4 +65,12 @@ export function resolveAttachment(
     identity: `${getPathKey(fileName)}:${file.size}`,
     readBytes: () => readBytes(file, IMPORT_LIMITS.pictureBytes),
   }
+}
+
+export function decodeBase64Picture(name: string, base64: string): Attachment {
+  const bytes = Buffer.from(base64, 'base64')
+  if (bytes.length > IMPORT_LIMITS.pictureBytes) return createSkippedItem(name, 'too_large')
+  if (bytes.length === 0) return createSkippedItem(name, 'missing_picture')
+  const identity = createHash('sha256').update(bytes).digest('hex')
+  return { type: 'picture', name, identity, readBytes: () => Promise.resolve(bytes) }
 }

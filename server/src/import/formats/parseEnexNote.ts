@@ -1,10 +1,15 @@
-import { createHash } from 'node:crypto'
 import { IMPORT_LIMITS } from '@memory-companion/domain/import'
 import { SkipError } from '../importErrors'
 import { createSkippedItem } from '../importItem'
 import { truncateName } from '../truncateName'
 import { convertEnml } from './convertEnml'
-import { formatChecklistItem, type Attachment, type Note, type NoteReminder } from './note'
+import {
+  decodeBase64Picture,
+  formatChecklistItem,
+  type Attachment,
+  type Note,
+  type NoteReminder,
+} from './note'
 import { parseDate } from './parseDate'
 import type { XmlElement } from './readEnexElements'
 
@@ -73,13 +78,8 @@ function parseResource(resource: XmlElement, noteName: string): Attachment {
   if (!PICTURE_TYPE_PATTERN.test(mediaType))
     return createSkippedItem(name, 'unsupported_attachment')
 
-  const bytes = Buffer.from(data?.text ?? '', 'base64')
-  if (data?.isTooLarge || bytes.length > IMPORT_LIMITS.pictureBytes) {
-    return createSkippedItem(name, 'too_large')
-  }
-  if (bytes.length === 0) return createSkippedItem(name, 'missing_picture')
-  const identity = createHash('sha256').update(bytes).digest('hex')
-  return { type: 'picture', name, identity, readBytes: () => Promise.resolve(bytes) }
+  if (data?.isTooLarge) return createSkippedItem(name, 'too_large')
+  return decodeBase64Picture(name, data?.text ?? '')
 }
 
 function parsePosition(attributes: XmlElement | undefined): Note['position'] {

@@ -4,7 +4,7 @@ import MarkdownIt from 'markdown-it'
 import { createSkippedItem } from '../importItem'
 import type { SourceFile } from '../sources/sourceFile'
 import { normalizeText } from './convertNote'
-import { resolveAttachment, type FileResolver, type Note } from './note'
+import { decodeBase64Picture, resolveAttachment, type FileResolver, type Note } from './note'
 import { parseDate } from './parseDate'
 import { parseFrontMatter } from './parseFrontMatter'
 
@@ -14,6 +14,7 @@ const URL_PATTERN = /^(https?:|data:|\/\/)/i
 const NOTE_EXTENSION_PATTERN = /\.(md|markdown|txt|text)$/i
 /** Obsidian's `![[name.png]]` and `![[name.png|300]]`. */
 const EMBED_PATTERN = /!\[\[([^[\]|]{1,255}\.[a-z]\w{2,3})(?:\|[^[\]]*)?\]\]/gi
+const INLINE_PICTURE_PATTERN = /data:(image\/(?:jpe?g|png|gif|webp));base64,([a-z\d+/=]+)/gi
 
 const markdownParser = new MarkdownIt()
 
@@ -34,16 +35,21 @@ export function parseTextNote(
   const updatedAt = parseDate(updated, timeZone)
   const isDateInvalid = created !== '' && !createdAt
 
-  const attachments = listEmbeddedFiles(frontMatter.body).map((reference) =>
+  // An inline picture becomes an attachment, and only its media type stays in the text.
+  const body = frontMatter.body.replace(INLINE_PICTURE_PATTERN, '$1')
+  const attachments = listEmbeddedFiles(body).map((reference) =>
     resolveAttachment(fileName, reference, resolveFile),
   )
+  for (const [, mediaType, base64 = ''] of frontMatter.body.matchAll(INLINE_PICTURE_PATTERN)) {
+    attachments.push(decodeBase64Picture(`${mediaType} (${fileName})`, base64))
+  }
   if (isDateInvalid) attachments.push(createSkippedItem(`${created} (${fileName})`, 'invalid_date'))
 
   return {
     name: fileName,
     identity: `text:${created || fileNameDate}:${title ? '' : stem.toLowerCase()}`,
     title,
-    body: title === heading ? frontMatter.body.replace(HEADING_PATTERN, '') : frontMatter.body,
+    body: title === heading ? body.replace(HEADING_PATTERN, '') : body,
     label: title ? undefined : stem,
     remarks: [otherProperties, ...comments, isDateInvalid ? created : '', updatedAt ? '' : updated],
     createdAt: createdAt ?? parseDate(fileNameDate, timeZone) ?? updatedAt ?? file.modifiedAt,
