@@ -79,7 +79,8 @@ export function createPhotoBatches(
         tx.markChanged('photoBatches')
       }),
 
-    closeBatch: (id) => db.runTransaction((tx) => closeBatch(tx, id)),
+    closeBatch: (id) =>
+      db.runTransaction((tx) => closeBatch(tx, id, platform.clock.now().toISOString())),
 
     savePendingPhotos: (preparePhoto) =>
       saveMutex.runExclusive(() => savePendingPhotos({ ...context, captureQueue, preparePhoto })),

@@ -1,5 +1,7 @@
 import type { MemoryFields } from '@memory-companion/domain/createMemory'
+import { TEXT_FIELDS } from '@memory-companion/domain/memory'
 import type { SqlReader, Transaction } from '../db/localDatabase'
+import { upsertDraft } from '../drafts/draftQueries'
 import type { PauseReason, PhotoBatch, SkipReason } from './photoBatch'
 
 export const PHOTO_BATCH_SCHEMA_SQL = `
@@ -102,7 +104,14 @@ export async function pauseBatch(tx: Transaction, id: string, reason: PauseReaso
   tx.markChanged('photoBatches')
 }
 
-export async function closeBatch(tx: Transaction, id: string): Promise<void> {
+/** If every photo was skipped, no memory has the batch's text, so it becomes a draft. */
+export async function closeBatch(tx: Transaction, id: string, now: string): Promise<void> {
+  const batch = (await selectBatches(tx)).find((openBatch) => openBatch.id === id)
+  if (!batch) return
+  const { fields, skippedCount, totalCount } = batch
+  if (skippedCount === totalCount && TEXT_FIELDS.some((field) => fields[field])) {
+    await upsertDraft(tx, id, { ...fields, updatedAt: now })
+  }
   await tx.executeSql(`UPDATE photo_batches SET state = 'closed' WHERE id = ?`, [id])
   await deleteClosedBatches(tx)
   tx.markChanged('photoBatches')

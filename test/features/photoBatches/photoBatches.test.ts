@@ -310,3 +310,14 @@ test('an edit never overtakes the bulk item that it changes', async ({ harness }
 
   expect(await device.memories.getMemory(id)).toMatchObject({ text: 'Edited', aiState: 'done' })
 })
+
+test('the text of a batch whose photos were all skipped becomes a draft', async ({ harness }) => {
+  const { device, pickPhotos, saveBatch } = await createScenario(harness)
+  await saveBatch(await pickPhotos())
+  const duplicateBatchId = await pickPhotos()
+  await saveBatch(duplicateBatchId, { text: 'Boxes in the attic' })
+
+  await device.photoBatches.closeBatch(duplicateBatchId)
+
+  expect(await device.drafts.listDrafts()).toMatchObject([{ text: 'Boxes in the attic' }])
+})
