@@ -37,6 +37,12 @@ test.for([
   expect(await tesseractReader.readLines(image, language, signal)).toContain(expectedLine)
 })
 
+test('the border and logo of a label are not read as text', async () => {
+  const image = await readFixture('routerLabel.jpg')
+
+  expect(await tesseractReader.readLines(image, 'en', signal)).toContain('Norlink AX3000')
+})
+
 test('a photo without text has no lines', async () => {
   const { full } = await createPhotoFiles()
 

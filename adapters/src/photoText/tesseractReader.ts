@@ -10,6 +10,8 @@ const MODEL_BY_LANGUAGE: Record<Language, string> = { en: 'eng', es: 'spa', de: 
 const SAUVOLA_THRESHOLDING = '2'
 const MIN_WORD_CONFIDENCE = 60
 const MIN_WORD_CHARACTER_COUNT = 3
+/** Tesseract reads the borders and logos of a label as these symbols, apart from its words. */
+const EDGE_ARTIFACT_PATTERN = /^[\s|~_“”‘’]*\s|\s[\s|~_“”‘’]*$/g
 
 /** The type declarations omit the thread. */
 type TesseractWorker = Tesseract.Worker & { worker: WorkerThread }
@@ -22,7 +24,7 @@ export const tesseractReader: PhotoTextReader = {
       .flatMap((block) => block.paragraphs)
       .flatMap((paragraph) => paragraph.lines)
       .filter((line) => line.words.some(isReliableWord))
-      .map((line) => line.text.trim())
+      .map((line) => line.text.replace(EDGE_ARTIFACT_PATTERN, ''))
   },
 }
 
