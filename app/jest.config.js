@@ -26,6 +26,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Each further worker repeats the transform of React Native while the cache is empty.
+  maxWorkers: 2,
   // The first render of a run transforms every route.
   testTimeout: 120_000,
 }
