@@ -2,10 +2,19 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { spacing } from './theme'
 
+interface ScreenBodyProps extends PropsWithChildren {
+  /** A body without controls takes the focus itself, so that a keyboard can scroll it. */
+  isTextOnly?: boolean
+}
+
 /** The scrolling, padded content of a screen. */
-export function ScreenBody({ children }: PropsWithChildren): ReactElement {
+export function ScreenBody({ isTextOnly = false, children }: ScreenBodyProps): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      tabIndex={isTextOnly ? 0 : undefined}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       {children}
     </ScrollView>
   )

@@ -23,7 +23,7 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Screen avoidsKeyboard={false}>
       <StackHeader title={t('accountDeletion.title')} />
-      <ScreenBody>
+      <ScreenBody isTextOnly>
         <Text color="muted">{t('accountDeletion.signedInAs', { email })}</Text>
         <Card>
           <ListRow

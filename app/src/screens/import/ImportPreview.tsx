@@ -35,7 +35,7 @@ export function ImportPreview({
   const hasNewRecords = memoryCount + otherRecordCount > 0
   return (
     <>
-      <ScreenBody>
+      <ScreenBody isTextOnly>
         <Text role="heading" variant="quote">
           {t(hasNewRecords ? 'import.previewTitle' : 'import.nothingNew')}
         </Text>

@@ -33,7 +33,7 @@ export function SourceList({ error, isPicking, onPick }: SourceListProps): React
   const { t } = useTranslation()
   return (
     <>
-      <ScreenBody>
+      <ScreenBody isTextOnly>
         <Text role="heading" variant="quote">
           {t('import.introTitle')}
         </Text>
