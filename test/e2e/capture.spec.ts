@@ -50,7 +50,7 @@ test('acceptance check 3: photo from gallery', async ({ signedInPage: page }) =>
 
   await getMemoryButton(page, 'Daisy').click()
   await expect(getButton(page, 'View full photo')).toBeVisible()
-  await expect(getVisibleText(page, 'Daisy')).toBeVisible()
+  await expect(getVisibleText(page, 'Name').locator('../..')).toContainText('Daisy')
 })
 
 test('acceptance check 6: offline capture', async ({ signedInPage: page, context, user }) => {
