@@ -15,6 +15,10 @@ async function findSeriousViolations(page: Page) {
 
 test('axe finds no serious violation on any screen', async ({ page, harness, user }) => {
   await visitEveryScreen({ page, harness, user }, async () => {
-    expect.soft(await findSeriousViolations(page)).toEqual([])
+    // Polling outlasts the fade of a toast, during which its contrast is low.
+    await expect
+      .configure({ soft: true })
+      .poll(() => findSeriousViolations(page))
+      .toEqual([])
   })
 })
