@@ -1,8 +1,8 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises'
+import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { ROOT_DIRECTORY } from '@memory-companion/dev/startup/settings'
-import { bundleServer } from '@memory-companion/production/build/bundleServer'
 import type { TestProject } from 'vitest/node'
+import { buildServerOnly } from '../../support/buildServerOnly'
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -10,12 +10,9 @@ declare module 'vitest' {
   }
 }
 
-/** Builds the production server with an empty web app, because the web export takes minutes. */
 export default async function buildServer(project: TestProject) {
   const buildDirectory = join(ROOT_DIRECTORY, '.cache', `server-build-${process.pid}`)
-  await bundleServer(buildDirectory)
-  await mkdir(join(buildDirectory, 'web'), { recursive: true })
-  await writeFile(join(buildDirectory, 'web/index.html'), '<head></head>')
+  await buildServerOnly(buildDirectory)
   project.provide('serverBuildDirectory', buildDirectory)
   return () => rm(buildDirectory, { recursive: true })
 }
