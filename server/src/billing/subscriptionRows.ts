@@ -37,20 +37,17 @@ export async function upsertSubscription(
   )
 }
 
-/** Takes the purchase from any owner but `row.userId`, unless their row is newer or replaced. */
+/** Takes the purchase from `userId`, unless their row is replaced or newer than `fetchedAt`. */
 export async function removePreviousOwner(
   services: UserWriteServices,
-  row: SubscriptionRow,
+  { store, purchaseId, userId }: SubscriptionRow,
+  fetchedAt: string,
 ): Promise<void> {
-  const storedRow = await findSubscription(services.db, row)
-  if (!storedRow || storedRow.userId === row.userId) return
-  const { store, purchaseId, userId } = storedRow
-
   function deleteRow(db: Database): Promise<unknown> {
     return db
       .deleteFrom('subscriptions')
       .where((eb) => eb.and({ store, purchaseId, userId }))
-      .where('fetchedAt', '<=', row.fetchedAt)
+      .where('fetchedAt', '<=', fetchedAt)
       .where('status', '!=', 'replaced')
       .execute()
   }

@@ -52,7 +52,10 @@ export async function syncSubscription(
     fetchedAt,
     refreshDueAt: getRefreshDueAt(subscription, fetchedAt),
   }
-  await removePreviousOwner(services, row)
+  // Only the owner that `userId` outranks is removed. A concurrent claim that came first stays.
+  if (storedRow && storedRow.userId !== userId) {
+    await removePreviousOwner(services, storedRow, fetchedAt)
+  }
   await upsertSubscription(services, row)
   if (!isEntitled(row, fetchedAt)) return true
 

@@ -1,5 +1,6 @@
 import { AppError } from '@memory-companion/domain/appError'
 import { REFRESH_RETRY_DELAY_MS } from '@memory-companion/server/billing/getRefreshDueAt'
+import { redeemReceipt } from '@memory-companion/server/billing/redeemReceipt'
 import { DEFAULT_RATE_LIMITS } from '@memory-companion/server/http/rateLimits'
 import { describe, expect, vi } from 'vitest'
 import type { TestUser } from '../../harness/createTestUser'
@@ -41,6 +42,29 @@ describe('ownership', () => {
 
     expect(responses.map(({ status }) => status).sort()).toEqual([204, 409, 409, 409])
     expect((await Promise.all(users.map(getPlan))).sort()).toEqual(['free', 'free', 'free', 'paid'])
+  })
+
+  test('a claim does not take a purchase that was claimed after its first query', async ({
+    harness,
+  }) => {
+    const [firstUser, secondUser] = [await harness.createUser(), await harness.createUser()]
+    const receipt = harness.store.createPurchase('plus_monthly', null)
+    const afterQuery = vi.fn().mockImplementationOnce(() => submitReceipt(firstUser, receipt))
+    const db = harness.services.db.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        await afterQuery()
+        return result
+      },
+    })
+
+    const claim = redeemReceipt({ ...harness.services, db }, secondUser.id, {
+      store: 'appStore',
+      receipt,
+    })
+
+    await expect(claim).rejects.toMatchObject({ code: 'purchase_already_claimed' })
+    expect([await getPlan(firstUser), await getPlan(secondUser)]).toEqual(['paid', 'free'])
   })
 
   test("a new account can restore a deleted account's purchase", async ({ harness }) => {
