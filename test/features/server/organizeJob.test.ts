@@ -35,14 +35,15 @@ async function startBlockedWorker(
 ) {
   const call = createDeferred<AbortSignal>()
   const reply = createDeferred<unknown>()
-  // Only the first call blocks: another job slot of this worker may take a job that is added later.
   const organize = vi
     .fn<AiProvider['organize']>((...args) => harness.ai.organize(...args))
     .mockImplementationOnce((_image, _context, signal) => {
       call.resolve(signal)
       return reply.promise
     })
-  const completion = runDueJobs({ ...harness.services, clock, ai: { ...harness.ai, organize } })
+  const services = { ...harness.services, clock, ai: { ...harness.ai, organize } }
+  // A second job slot could take a job that is added later.
+  const completion = runDueJobs(services, { concurrency: 1 })
   return {
     signal: await call.promise,
     completion,
