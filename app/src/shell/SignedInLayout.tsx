@@ -15,6 +15,7 @@ import { useAiStateMonitoring } from '../monitoring/useAiStateMonitoring'
 import { getSignInHref } from '../screens/signIn/nextPath'
 import { ShortcutProvider } from '../shortcuts/ShortcutProvider'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
+import { RailLayout } from './RailLayout'
 import { SignInRedirect } from './SignInRedirect'
 import { useAccountLanguage } from './useAccountLanguage'
 import { useForegroundSync } from './useForegroundSync'
@@ -59,11 +60,13 @@ function SignedInStack(): ReactElement {
   return (
     <BottomSheetModalProvider>
       <OfflineBannerLayout>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-          {/* A native modal presentation would cover the sheets and toasts. */}
-          <Stack.Screen name="capture" options={{ animation: 'slide_from_bottom' }} />
-        </Stack>
+        <RailLayout>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            {/* A native modal presentation would cover the sheets and toasts. */}
+            <Stack.Screen name="capture" options={{ animation: 'slide_from_bottom' }} />
+          </Stack>
+        </RailLayout>
       </OfflineBannerLayout>
       <AlertHost />
       <PasteAndDropHost />

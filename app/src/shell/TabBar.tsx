@@ -1,54 +1,46 @@
 import { router } from 'expo-router'
-import type { BottomTabBarProps } from 'expo-router/js-tabs'
-import Bell from 'lucide-react-native/icons/bell'
-import Folder from 'lucide-react-native/icons/folder'
-import House from 'lucide-react-native/icons/house'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Plus from 'lucide-react-native/icons/plus'
-import Search from 'lucide-react-native/icons/search'
 import { useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { OpenShortcutsContext } from '../shortcuts/OpenShortcutsContext'
 import { Icon } from '../ui/Icon'
 import { Text, type TextProps } from '../ui/Text'
 import { createStyleHook, radii, spacing } from '../ui/theme'
 import { Touchable } from '../ui/Touchable'
+import { openTab } from './openTab'
+import { scrollFocusedListToTop } from './scrollToTop'
+import { TABS, type TabName } from './tabs'
 
-const TABS = {
-  index: { icon: House, labelKey: 'shell.home' },
-  search: { icon: Search, labelKey: 'shell.search' },
-  reminders: { icon: Bell, labelKey: 'shell.reminders' },
-  collections: { icon: Folder, labelKey: 'shell.collections' },
-} as const
+interface TabBarProps {
+  /** No tab is selected if this is the path of another screen. */
+  selectedPath: string
+  isRail?: boolean
+}
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  isRail,
-}: BottomTabBarProps & { isRail: boolean }): ReactElement {
+/** The main navigation: a bar below the tab screens, or a rail beside every screen. */
+export function TabBar({ selectedPath, isRail = false }: TabBarProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
+  const insets = useSafeAreaInsets()
   const openShortcuts = useContext(OpenShortcutsContext)
-  const itemStyle = [styles.item, !isRail && styles.barItem]
+  const itemStyle = [styles.item, isRail ? styles.railItem : styles.barItem]
 
-  function renderTab(routeName: keyof typeof TABS): ReactElement {
-    const route = state.routes.find(({ name }) => name === routeName)
-    const isSelected = route === state.routes[state.index]
+  function renderTab(tabName: TabName): ReactElement {
+    const { path, icon, labelKey } = TABS[tabName]
+    const isSelected = path === selectedPath
     const color = isSelected ? 'accent' : 'muted'
     return (
       <Touchable
         accessibilityState={{ selected: isSelected }}
         aria-current={isSelected ? 'page' : undefined}
         style={itemStyle}
-        onPress={() => {
-          navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true })
-          navigation.navigate(routeName)
-        }}
+        onPress={() => (isSelected ? scrollFocusedListToTop() : openTab(tabName))}
       >
-        <Icon icon={TABS[routeName].icon} color={color} size={24} />
-        <TabLabel color={color}>{t(TABS[routeName].labelKey)}</TabLabel>
+        <Icon icon={icon} color={color} size={24} />
+        <TabLabel color={color}>{t(labelKey)}</TabLabel>
       </Touchable>
     )
   }
@@ -95,7 +87,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: 1,
   },
   rail: {
-    minWidth: 96,
     gap: spacing.sm,
     backgroundColor: colors.surface,
     borderRightColor: colors.line,
@@ -109,6 +100,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   barItem: { flex: 1 },
+  railItem: { minWidth: 96 },
   railFooter: { marginTop: 'auto', marginBottom: spacing.lg },
   captureCircle: {
     width: 52,

@@ -1,15 +1,18 @@
-import { Tabs } from 'expo-router/js-tabs'
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
-import { useWindowDimensions } from 'react-native'
-import { WIDE_LAYOUT_MIN_WIDTH } from '../ui/theme'
+import { useIsWideLayout } from '../ui/useIsWideLayout'
 import { TabBar } from './TabBar'
+import { TABS, type TabName } from './tabs'
 
 export function TabsLayout(): ReactElement {
-  const isRail = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
-      tabBar={(props) => <TabBar {...props} isRail={isRail} />}
-    />
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />} />
   )
+}
+
+/** In a wide window `RailLayout` shows the tabs instead. */
+function BottomBar({ state }: BottomTabBarProps): ReactElement | null {
+  if (useIsWideLayout()) return null
+  const tabName = state.routeNames[state.index] as TabName
+  return <TabBar selectedPath={TABS[tabName].path} />
 }

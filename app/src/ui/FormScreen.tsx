@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Screen } from './Screen'
 import { ScreenFooter } from './ScreenFooter'
-import { createStyleHook, spacing } from './theme'
+import { columnStyle, createStyleHook, spacing } from './theme'
 
 interface FormScreenProps extends PropsWithChildren {
   header: ReactNode
@@ -37,6 +37,11 @@ export function FormScreen({ header, footer, children }: FormScreenProps): React
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: {
+    ...columnStyle,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
   footer: { backgroundColor: colors.background },
 }))

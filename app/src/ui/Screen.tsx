@@ -2,12 +2,11 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { createStyleHook, MAX_CONTENT_WIDTH } from './theme'
+import { createStyleHook } from './theme'
 
 interface ScreenProps extends PropsWithChildren {
   /** The tab bar already covers the bottom inset of a tab screen. */
   hasTabBar?: boolean
-  isFullWidth?: boolean
   /** Set to false if the content handles the keyboard itself. */
   avoidsKeyboard?: boolean
 }
@@ -15,7 +14,6 @@ interface ScreenProps extends PropsWithChildren {
 /** The root of a screen. It keeps its content inside the safe area and above the keyboard. */
 export function Screen({
   hasTabBar = false,
-  isFullWidth = false,
   avoidsKeyboard = true,
   children,
 }: ScreenProps): ReactElement {
@@ -36,15 +34,12 @@ export function Screen({
       keyboardVerticalOffset={-paddingBottom}
       style={styles.screen}
     >
-      <View style={[styles.content, !isFullWidth && styles.narrow, safeAreaPadding]}>
-        {children}
-      </View>
+      <View style={[styles.content, safeAreaPadding]}>{children}</View>
     </KeyboardAvoidingView>
   )
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flex: 1, width: '100%', alignSelf: 'center' },
-  narrow: { maxWidth: MAX_CONTENT_WIDTH },
+  content: { flex: 1 },
 }))

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { spacing } from './theme'
+import { columnStyle, spacing } from './theme'
 
 interface ScreenBodyProps extends PropsWithChildren {
   /** A body without controls takes the focus itself, so that a keyboard can scroll it. */
@@ -21,5 +21,11 @@ export function ScreenBody({ isTextOnly = false, children }: ScreenBodyProps): R
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  content: {
+    ...columnStyle,
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+  },
 })

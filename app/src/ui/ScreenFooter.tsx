@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { spacing } from './theme'
+import { columnStyle, spacing } from './theme'
 
 /** Holds a screen's main action below its scrolling body, and above the keyboard. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
@@ -8,5 +8,10 @@ export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: {
+    ...columnStyle,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 })

@@ -5,19 +5,26 @@ import { StyleSheet, View } from 'react-native'
 import { navigateBack } from '../shell/navigateBack'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
-import { MIN_TOUCH_SIZE, spacing } from './theme'
+import { columnStyle, MIN_TOUCH_SIZE, spacing } from './theme'
 
 interface StackHeaderProps extends PropsWithChildren {
   title: string
   /** Replaces the back button. */
   leading?: ReactElement
+  /** Set above content that is not limited to `columnStyle`, such as a grid. */
+  isFullWidth?: boolean
 }
 
 /** The header of a pushed screen. `children` are shown at its trailing edge. */
-export function StackHeader({ title, leading, children }: StackHeaderProps): ReactElement {
+export function StackHeader({
+  title,
+  leading,
+  isFullWidth = false,
+  children,
+}: StackHeaderProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isFullWidth && columnStyle]}>
       <View style={styles.side}>
         {leading ?? (
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigateBack} />

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react'
-import { StyleSheet, type TextStyle } from 'react-native'
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native'
 import { darkTheme, lightTheme, type Theme } from './palette'
 
 export type ColorName = keyof Theme['colors']
@@ -11,6 +11,13 @@ export const MIN_TOUCH_SIZE = 44
 export const MAX_CONTENT_WIDTH = 720
 /** From this window width, the tabs become a side rail. */
 export const WIDE_LAYOUT_MIN_WIDTH = 840
+
+/** Centers content at `MAX_CONTENT_WIDTH`. It goes inside a scroll view, whose margins then scroll too. */
+export const columnStyle = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} satisfies ViewStyle
 
 export const typography = {
   display: { fontFamily: 'Newsreader_500Medium', fontSize: 32, lineHeight: 40 },

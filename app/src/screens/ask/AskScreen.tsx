@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AiConsentNotice } from '../../aiConsent/AiConsentNotice'
 import { MoreQuestionsButton } from '../../billing/MoreQuestionsButton'
 import { EmptyState } from '../../ui/EmptyState'
@@ -11,6 +11,7 @@ import { ScreenBody } from '../../ui/ScreenBody'
 import { ScreenFooter } from '../../ui/ScreenFooter'
 import { StackHeader } from '../../ui/StackHeader'
 import { Text } from '../../ui/Text'
+import { columnStyle } from '../../ui/theme'
 import { QuestionComposer } from './QuestionComposer'
 import { QuestionLimitNotice } from './QuestionLimitNotice'
 import { QuestionList } from './QuestionList'
@@ -41,7 +42,9 @@ export function AskScreen(): ReactElement {
           </Text>
         )}
       </StackHeader>
-      <AiConsentNotice />
+      <View style={columnStyle}>
+        <AiConsentNotice />
+      </View>
       {renderHistory()}
       <ScreenFooter>
         {isLimitReached && <QuestionLimitNotice questionText={composer.text} />}

@@ -2,6 +2,7 @@ import type { Question } from '@memory-companion/domain/question'
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+import { columnStyle } from '../../ui/theme'
 import { VirtualList } from '../../ui/VirtualList'
 import { PendingQuestionRow, QuestionRow } from './QuestionRow'
 
@@ -46,6 +47,7 @@ export function QuestionList({ questions, pendingText }: QuestionListProps): Rea
       keyExtractor={(question) => question.id}
       initialScrollIndex={Math.max(0, questions.length - 1)}
       ListFooterComponent={pendingText === null ? null : <PendingQuestionRow text={pendingText} />}
+      contentContainerStyle={columnStyle}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       onScroll={handleScroll}

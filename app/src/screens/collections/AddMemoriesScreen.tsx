@@ -11,6 +11,7 @@ import { QueryFallback } from '../../ui/QueryFallback'
 import { Screen } from '../../ui/Screen'
 import { ScreenFooter } from '../../ui/ScreenFooter'
 import { StackHeader } from '../../ui/StackHeader'
+import { columnStyle } from '../../ui/theme'
 import { VirtualList } from '../../ui/VirtualList'
 import { CollectionFallback } from './CollectionFallback'
 import { MembershipRow } from './MembershipRow'
@@ -41,6 +42,7 @@ export function AddMemoriesScreen(): ReactElement {
             <QueryFallback query={pages} />
           )
         }
+        contentContainerStyle={columnStyle}
         onEndReached={pages.loadNextPage}
         onEndReachedThreshold={2}
       />

@@ -4,7 +4,6 @@ import { router, useLocalSearchParams } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { useLibrary } from '../../data/contexts'
 import { useCollections } from '../../data/libraryQueries'
 import { useMemoryPages } from '../../data/useMemoryPages'
@@ -17,7 +16,6 @@ import { QueryFallback } from '../../ui/QueryFallback'
 import { Screen } from '../../ui/Screen'
 import { ScreenFooter } from '../../ui/ScreenFooter'
 import { StackHeader } from '../../ui/StackHeader'
-import { MAX_CONTENT_WIDTH } from '../../ui/theme'
 import { showToast } from '../../ui/toast'
 import { CollectionActions } from './CollectionActions'
 import { CollectionFallback } from './CollectionFallback'
@@ -40,8 +38,8 @@ export function CollectionScreen(): ReactElement {
   if (!collection) return <CollectionFallback />
 
   return (
-    <Screen isFullWidth avoidsKeyboard={false}>
-      <StackHeader title={collection.name}>
+    <Screen avoidsKeyboard={false}>
+      <StackHeader isFullWidth title={collection.name}>
         <CollectionActions collection={collection} onDelete={() => deletion.mutate(collection)} />
       </StackHeader>
       <MemoryGrid
@@ -64,14 +62,9 @@ export function CollectionScreen(): ReactElement {
           variant="secondary"
           icon={Plus}
           label={t('collections.addMemories')}
-          style={styles.addButton}
           onPress={() => router.navigate(`/collection/${collectionId}/add`)}
         />
       </ScreenFooter>
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  addButton: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-})

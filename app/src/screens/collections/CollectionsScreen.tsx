@@ -39,7 +39,7 @@ export function CollectionsScreen(): ReactElement {
   }
 
   return (
-    <Screen hasTabBar isFullWidth avoidsKeyboard={false}>
+    <Screen hasTabBar avoidsKeyboard={false}>
       <TabHeader title={t('shell.collections')}>
         <IconButton icon={Plus} {...createProps} />
       </TabHeader>

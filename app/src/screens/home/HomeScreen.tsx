@@ -36,7 +36,7 @@ export function HomeScreen(): ReactElement {
   const isLoaded = pages.memories !== undefined && !isFirstPullPending
   const BrowseButton = useWindowDimensions().width < BROWSE_LABEL_MIN_WIDTH ? IconButton : Chip
   return (
-    <Screen hasTabBar isFullWidth avoidsKeyboard={false}>
+    <Screen hasTabBar avoidsKeyboard={false}>
       <TabHeader title={t('home.title')}>
         <BrowseButton
           icon={GalleryVertical}

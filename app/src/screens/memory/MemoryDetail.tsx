@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button'
 import { IconButton } from '../../ui/IconButton'
 import { Screen } from '../../ui/Screen'
 import { ScreenFooter } from '../../ui/ScreenFooter'
-import { createStyleHook, spacing } from '../../ui/theme'
+import { columnStyle, createStyleHook, spacing } from '../../ui/theme'
 import { ConflictList } from './ConflictList'
 import { ContextCard } from './ContextCard'
 import { HistorySection } from './HistorySection'
@@ -67,6 +67,7 @@ export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElem
           />
         </View>
         <ScrollView
+          contentContainerStyle={columnStyle}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) =>
@@ -117,8 +118,8 @@ export function MemoryDetail({ memory, onDelete }: MemoryDetailProps): ReactElem
 const useStyles = createStyleHook(({ colors }) => ({
   body: { flex: 1 },
   toolbar: {
+    ...columnStyle,
     position: 'absolute',
-    width: '100%',
     zIndex: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -42,20 +42,23 @@ export function TagList({ memory: { id, tags } }: { memory: Memory }): ReactElem
           onPress={() => (isRemoving ? removal.mutate(tag) : openSearch(tag))}
         />
       ))}
-      <Chip
-        icon={Plus}
-        label={t('memory.tag')}
-        aria-label={t('memory.addTag')}
-        onPress={openTagDialog}
-      />
-      {tags.length > 0 && (
-        <IconButton
-          icon={isRemoving ? Check : Pencil}
-          color={isRemoving ? 'accent' : 'ink'}
-          label={t(isRemoving ? 'common.done' : 'memory.removeTags')}
-          onPress={() => setMode(isRemoving ? 'search' : 'remove')}
+      {/* The two controls wrap together. */}
+      <ChipGroup>
+        <Chip
+          icon={Plus}
+          label={t('memory.tag')}
+          aria-label={t('memory.addTag')}
+          onPress={openTagDialog}
         />
-      )}
+        {tags.length > 0 && (
+          <IconButton
+            icon={isRemoving ? Check : Pencil}
+            color={isRemoving ? 'accent' : 'ink'}
+            label={t(isRemoving ? 'common.done' : 'memory.removeTags')}
+            onPress={() => setMode(isRemoving ? 'search' : 'remove')}
+          />
+        )}
+      </ChipGroup>
       {mode === 'add' && (
         <PromptDialog
           title={t('memory.addTag')}

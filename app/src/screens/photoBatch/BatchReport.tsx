@@ -13,7 +13,7 @@ import { Button } from '../../ui/Button'
 import { Notice } from '../../ui/Notice'
 import { ScreenFooter } from '../../ui/ScreenFooter'
 import { Text } from '../../ui/Text'
-import { createStyleHook, spacing } from '../../ui/theme'
+import { columnStyle, createStyleHook, spacing } from '../../ui/theme'
 
 /** The progress of a started batch, and the photos that it skipped. */
 export function BatchReport({ batch }: { batch: PhotoBatch }): ReactElement {
@@ -76,7 +76,7 @@ export function BatchReport({ batch }: { batch: PhotoBatch }): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  content: { paddingHorizontal: spacing.lg },
+  content: { ...columnStyle, paddingHorizontal: spacing.lg },
   header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   row: { paddingVertical: spacing.md, borderTopColor: colors.line, borderTopWidth: 1 },
 }))

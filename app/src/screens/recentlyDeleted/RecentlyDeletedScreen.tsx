@@ -12,7 +12,7 @@ import { Screen } from '../../ui/Screen'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { StackHeader } from '../../ui/StackHeader'
 import { Text } from '../../ui/Text'
-import { spacing } from '../../ui/theme'
+import { columnStyle, spacing } from '../../ui/theme'
 import { VirtualList } from '../../ui/VirtualList'
 import { DeletedMemoryRow } from './DeletedMemoryRow'
 
@@ -48,6 +48,7 @@ export function RecentlyDeletedScreen(): ReactElement {
           <DeletedMemoryRow memory={item} onRestore={() => restoreMemory(item.id)} />
         )}
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={columnStyle}
         ListHeaderComponent={
           <Text color="muted" style={styles.explanation}>
             {t('recentlyDeleted.explanation')}

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { ReminderRow } from '../../reminders/ReminderRow'
 import { useNow } from '../../reminders/useNow'
 import { Text } from '../../ui/Text'
-import { createStyleHook, radii, spacing } from '../../ui/theme'
+import { columnStyle, createStyleHook, radii, spacing } from '../../ui/theme'
 import { VirtualList } from '../../ui/VirtualList'
 import { buildListRows, type ReminderListRow } from './buildListRows'
 import { ExactAlarmRow } from './ExactAlarmRow'
@@ -55,7 +55,7 @@ function SectionRow({ row, now }: { row: ReminderListRow; now: Date }): ReactEle
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  content: { ...columnStyle, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   card: {
     paddingHorizontal: spacing.lg,

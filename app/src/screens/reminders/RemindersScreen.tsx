@@ -15,7 +15,7 @@ import { Screen } from '../../ui/Screen'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { SegmentedControl } from '../../ui/SegmentedControl'
 import { TabHeader } from '../../ui/TabHeader'
-import { spacing } from '../../ui/theme'
+import { columnStyle, spacing } from '../../ui/theme'
 import { NotificationsOffNotice } from './NotificationsOffNotice'
 import { ReminderList } from './ReminderList'
 
@@ -24,19 +24,21 @@ export function RemindersScreen(): ReactElement {
   const [filter, setFilter] = useState<'open' | 'done'>('open')
   return (
     <Screen hasTabBar avoidsKeyboard={false}>
-      <TabHeader wrapsTitle title={t('reminder.title')}>
-        <IconButton icon={Plus} label={t('reminder.create')} onPress={openNewReminder} />
-      </TabHeader>
-      <View style={styles.filter}>
-        <SegmentedControl
-          label={t('reminder.filter')}
-          options={[
-            { value: 'open', label: t('reminder.openFilter') },
-            { value: 'done', label: t('reminder.doneFilter') },
-          ]}
-          selectedValue={filter}
-          onSelect={setFilter}
-        />
+      <View style={columnStyle}>
+        <TabHeader wrapsTitle title={t('reminder.title')}>
+          <IconButton icon={Plus} label={t('reminder.create')} onPress={openNewReminder} />
+        </TabHeader>
+        <View style={styles.filter}>
+          <SegmentedControl
+            label={t('reminder.filter')}
+            options={[
+              { value: 'open', label: t('reminder.openFilter') },
+              { value: 'done', label: t('reminder.doneFilter') },
+            ]}
+            selectedValue={filter}
+            onSelect={setFilter}
+          />
+        </View>
       </View>
       <FilteredReminders key={filter} done={filter === 'done'} />
     </Screen>

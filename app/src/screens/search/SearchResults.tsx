@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui/EmptyState'
 import { QueryFallback } from '../../ui/QueryFallback'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { Text } from '../../ui/Text'
-import { spacing } from '../../ui/theme'
+import { columnStyle, spacing } from '../../ui/theme'
 import { VirtualList } from '../../ui/VirtualList'
 import { hasActiveFilter, type SearchFilters } from './searchFilters'
 import { useSearchResults } from './useSearchResults'
@@ -80,5 +80,5 @@ export function SearchResults({ query, filters }: SearchResultsProps): ReactElem
 
 const styles = StyleSheet.create({
   list: { paddingBottom: spacing.xl },
-  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  row: { ...columnStyle, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 })

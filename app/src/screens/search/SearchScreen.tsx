@@ -13,7 +13,7 @@ import { Screen } from '../../ui/Screen'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { TabHeader } from '../../ui/TabHeader'
 import { TextField } from '../../ui/TextField'
-import { spacing } from '../../ui/theme'
+import { columnStyle, spacing } from '../../ui/theme'
 import { FilterBar } from './FilterBar'
 import { searchQueryParam } from './openSearch'
 import { hasActiveFilter, type SearchFilters } from './searchFilters'
@@ -44,40 +44,42 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen hasTabBar>
-      <TabHeader title={t('shell.search')}>
-        {hasActiveFilter(filters) && (
-          <Chip label={t('search.clearFilters')} onPress={() => setFilters({})} />
-        )}
-      </TabHeader>
-      <View style={styles.field}>
-        <TextField
-          ref={inputRef}
-          role="searchbox"
-          variant="pill"
-          icon={Search}
-          label={t('shell.search')}
-          placeholder={t('search.placeholder')}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="search"
-          maxLength={MAX_LENGTH.searchQuery}
-          value={text}
-          trailing={
-            text !== '' && (
-              <IconButton
-                icon={X}
-                label={t('search.clear')}
-                variant="plain"
-                color="muted"
-                onPress={clearText}
-              />
-            )
-          }
-          onChangeText={setText}
-        />
+      <View style={columnStyle}>
+        <TabHeader title={t('shell.search')}>
+          {hasActiveFilter(filters) && (
+            <Chip label={t('search.clearFilters')} onPress={() => setFilters({})} />
+          )}
+        </TabHeader>
+        <View style={styles.field}>
+          <TextField
+            ref={inputRef}
+            role="searchbox"
+            variant="pill"
+            icon={Search}
+            label={t('shell.search')}
+            placeholder={t('search.placeholder')}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="search"
+            maxLength={MAX_LENGTH.searchQuery}
+            value={text}
+            trailing={
+              text !== '' && (
+                <IconButton
+                  icon={X}
+                  label={t('search.clear')}
+                  variant="plain"
+                  color="muted"
+                  onPress={clearText}
+                />
+              )
+            }
+            onChangeText={setText}
+          />
+        </View>
+        <FilterBar filters={filters} onChange={setFilters} />
       </View>
-      <FilterBar filters={filters} onChange={setFilters} />
       {query !== '' || hasActiveFilter(filters) ? (
         <SearchResults query={query} filters={filters} />
       ) : (

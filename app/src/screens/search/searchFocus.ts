@@ -1,6 +1,7 @@
-import { router, useFocusEffect } from 'expo-router'
+import { useFocusEffect } from 'expo-router'
 import { useCallback, type RefObject } from 'react'
 import type { TextInput } from 'react-native'
+import { openTab } from '../../shell/openTab'
 
 /** Set only while Search is the focused screen. */
 let visibleInput: TextInput | null = null
@@ -10,8 +11,7 @@ let isFocusPending = false
 export function focusSearch(): void {
   if (visibleInput) return visibleInput.focus()
   isFocusPending = true
-  if (router.canDismiss()) router.dismissTo('/search')
-  else router.navigate('/search')
+  openTab('search')
 }
 
 /** Connects the Search screen's field to `focusSearch`. */
