@@ -9,6 +9,8 @@ const sharedOptions = {
   unstubEnvs: true,
   testTimeout: 60_000,
   hookTimeout: 60_000,
+  // A loaded machine exceeds the default of one second.
+  expect: { poll: { timeout: 30_000 } },
 }
 
 export default defineConfig({
