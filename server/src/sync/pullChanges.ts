@@ -3,6 +3,7 @@ import { AppError } from '@memory-companion/domain/appError'
 import type { PullResponse } from '@memory-companion/domain/sync'
 import { ACCOUNT_COLUMNS, buildAccount } from '../account/buildAccount'
 import { executePrepared } from '../db/preparedStatements'
+import { grantResendAllowance, signCursor } from '../recovery/resendAllowance'
 import type { Services } from '../services'
 import { encodeCursor, type Cursor } from './cursor'
 import { groupRowsByTable, readChangedRows, type ChangedRow } from './readChangedRows'
@@ -24,35 +25,41 @@ export async function pullChanges(
   userId: string,
   cursor: Cursor | null,
 ): Promise<PullResponse> {
-  // Most pulls find no change, and that takes one query.
-  if (cursor && !cursor.lastRow) {
-    const state = await readSyncState(services, userId, cursor)
-    if (state.version === cursor.version) return buildPage(state, [])
+  if (cursor) {
+    const state = await readSyncState(services, userId)
+    if (cursor.epoch !== state.epoch) await grantResendAllowance(services, state.account, cursor)
+    assertCursorMatches(state, cursor)
+    // Most pulls find no change, and that takes one query.
+    if (!cursor.lastRow && state.version === cursor.version) return buildPage(services, state, [])
   }
   return services.db
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => {
-      const state = await readSyncState({ ...services, db: tx }, userId, cursor)
+      const state = await readSyncState({ ...services, db: tx }, userId)
       // The extra row shows whether another page follows.
-      return buildPage(state, await readChangedRows(tx, userId, cursor, PAGE_SIZE + 1))
+      return buildPage(services, state, await readChangedRows(tx, userId, cursor, PAGE_SIZE + 1))
     })
 }
 
-/** Throws as `readSyncState` does. */
+/** Throws `invalid_cursor` if `cursor` is not a position in the user's current history. */
 export async function assertCursorIsValid(
   services: PullServices,
   userId: string,
   cursor: Cursor,
 ): Promise<void> {
-  await readSyncState(services, userId, cursor)
+  assertCursorMatches(await readSyncState(services, userId), cursor)
 }
 
-/** Throws `invalid_cursor` if `cursor` is not a position in the user's current history. */
+function assertCursorMatches({ epoch, version, account }: SyncState, cursor: Cursor): void {
+  if (cursor.epoch !== epoch || cursor.userId !== account.id || cursor.version > version) {
+    throw new AppError('invalid_cursor', 'cursor has another epoch or user, or a future version')
+  }
+}
+
 async function readSyncState(
   { db, clock, config, ai }: PullServices,
   userId: string,
-  cursor: Cursor | null,
 ): Promise<SyncState> {
   const query = db
     .selectFrom(['users', 'syncEpoch'])
@@ -63,14 +70,12 @@ async function readSyncState(
   if (!row) throw new AppError('account_deleted', `User ${userId} is deleted`)
 
   const { epoch, version, memoryCount } = row
-  if (cursor && (cursor.epoch !== epoch || cursor.userId !== userId || cursor.version > version)) {
-    throw new AppError('invalid_cursor', 'cursor has another epoch or user, or a future version')
-  }
   const account = buildAccount({ config, ai }, row, clock.now().toISOString())
   return { epoch, version, account, memoryCount }
 }
 
 function buildPage(
+  services: PullServices,
   { epoch, version, account, memoryCount }: SyncState,
   rows: ChangedRow[],
 ): PullResponse {
@@ -85,7 +90,7 @@ function buildPage(
   return {
     ...groupRowsByTable(pageRows),
     account,
-    cursor: encodeCursor(cursor),
+    cursor: encodeCursor(signCursor(services, account, cursor, memoryCount)),
     more,
     memoryCount,
     version,
