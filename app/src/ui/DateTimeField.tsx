@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { formatDate, formatTime } from '../locales/formatDate'
-import { DateTimeFieldFrame } from './DateTimeFieldFrame'
+import { FieldFrame } from './FieldFrame'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { spacing, useTheme } from './theme'
@@ -65,7 +65,7 @@ export function DateTimeField({
 
   return (
     <View>
-      <DateTimeFieldFrame label={label} error={error} isActive={isPickerVisible}>
+      <FieldFrame label={label} error={error} isActive={isPickerVisible}>
         <Touchable
           aria-label={label}
           aria-valuetext={valueText}
@@ -77,7 +77,7 @@ export function DateTimeField({
           </Text>
           <Icon icon={icon} color="muted" />
         </Touchable>
-      </DateTimeFieldFrame>
+      </FieldFrame>
       {isPickerVisible && (
         <DateTimePicker
           {...pickerProps}

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat'
 import { useState, type CSSProperties, type ReactElement } from 'react'
 import type { DateTimeFieldProps } from './DateTimeField'
-import { DateTimeFieldFrame } from './DateTimeFieldFrame'
+import { FieldFrame } from './FieldFrame'
 import { spacing, typography, useTheme } from './theme'
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' }
@@ -33,7 +33,7 @@ export function DateTimeField({
   }
 
   return (
-    <DateTimeFieldFrame label={label} error={error} isActive={isFocused}>
+    <FieldFrame label={label} error={error} isActive={isFocused}>
       <input
         {...(mode === 'date' && dateBounds)}
         type={mode}
@@ -49,7 +49,7 @@ export function DateTimeField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
-    </DateTimeFieldFrame>
+    </FieldFrame>
   )
 }
 

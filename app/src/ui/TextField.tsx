@@ -1,9 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
-import { TextInput, View, type TextInputProps } from 'react-native'
-import { ErrorText } from './ErrorText'
+import { TextInput, type TextInputProps } from 'react-native'
+import { FieldFrame } from './FieldFrame'
 import { Icon } from './Icon'
-import { Text } from './Text'
 import { createStyleHook, radii, spacing, typography, useTheme } from './theme'
 
 export interface TextFieldProps extends TextInputProps {
@@ -31,59 +30,42 @@ export function TextField({
   const { colors } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
   return (
-    <View style={styles.field}>
-      {variant === 'form' && (
-        <Text aria-hidden variant="section" color="muted">
-          {label}
-        </Text>
-      )}
-      <View
-        style={[
-          styles.frame,
-          variant === 'pill' && styles.pill,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
-        ]}
-      >
-        {icon && <Icon icon={icon} color="muted" />}
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.accent}
-          style={[styles.input, props.multiline && styles.multiline, style]}
-          onFocus={(event) => {
-            setIsFocused(true)
-            onFocus?.(event)
-          }}
-          onBlur={(event) => {
-            setIsFocused(false)
-            onBlur?.(event)
-          }}
-          {...props}
-        />
-        {trailing}
-      </View>
-      <ErrorText message={error} />
-    </View>
+    <FieldFrame
+      label={variant === 'form' ? label : null}
+      error={error}
+      isActive={isFocused}
+      style={[styles.frame, variant === 'pill' && styles.pill]}
+    >
+      {icon && <Icon icon={icon} color="muted" />}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        style={[styles.input, props.multiline && styles.multiline, style]}
+        onFocus={(event) => {
+          setIsFocused(true)
+          onFocus?.(event)
+        }}
+        onBlur={(event) => {
+          setIsFocused(false)
+          onBlur?.(event)
+        }}
+        {...props}
+      />
+      {trailing}
+    </FieldFrame>
   )
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  field: { gap: spacing.xs },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    backgroundColor: colors.surface,
-    borderColor: colors.line,
-    borderRadius: radii.md,
-    borderWidth: 1,
   },
   pill: { borderRadius: radii.pill },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,29 +1,37 @@
 import type { PropsWithChildren, ReactElement } from 'react'
-import { View } from 'react-native'
+import { View, type StyleProp, type ViewStyle } from 'react-native'
 import { ErrorText } from './ErrorText'
 import { Text } from './Text'
 import { createStyleHook, radii, spacing } from './theme'
 
-interface DateTimeFieldFrameProps extends PropsWithChildren {
-  label: string
+interface FieldFrameProps extends PropsWithChildren {
+  /** Screen readers skip it, so the control needs its own `aria-label`. */
+  label: string | null
   error: string | null | undefined
   isActive: boolean
+  /** Applies to the bordered box. */
+  style?: StyleProp<ViewStyle>
 }
 
-/** The label, border and error around each platform's date or time control. */
-export function DateTimeFieldFrame({
+/** The label, border and error around a field's control. */
+export function FieldFrame({
   label,
   error,
   isActive,
+  style,
   children,
-}: DateTimeFieldFrameProps): ReactElement {
+}: FieldFrameProps): ReactElement {
   const styles = useStyles()
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="section" color="muted">
-        {label}
-      </Text>
-      <View style={[styles.frame, isActive && styles.active, Boolean(error) && styles.invalid]}>
+      {label !== null && (
+        <Text aria-hidden variant="section" color="muted">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[styles.frame, style, isActive && styles.active, Boolean(error) && styles.invalid]}
+      >
         {children}
       </View>
       <ErrorText message={error} />
