@@ -16,3 +16,12 @@ test('a time after midnight keeps its day if the engine formats hour 0 as 24', (
 
   expect(wallClock.toISOString()).toBe('2027-01-08T00:30:00.000Z')
 })
+
+test("a zone that the engine lacks is replaced by the system's zone", () => {
+  const instant = new Date('2027-01-07T23:30Z')
+  const systemTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone
+
+  const wallClock = convertToWallClock(instant, 'Europe/Unknown')
+
+  expect(wallClock).toEqual(convertToWallClock(instant, systemTimeZone))
+})

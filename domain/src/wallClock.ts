@@ -1,3 +1,5 @@
+import { timeZoneSchema } from './fieldSchemas'
+
 const DAY_MS = 86_400_000
 
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>()
@@ -40,7 +42,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(cacheKey)
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      // A phone's tz database can lack a zone from another device. The system's zone replaces it.
+      timeZone: timeZoneSchema.safeParse(timeZone).data,
       hourCycle: 'h23',
       year: 'numeric',
       month: 'numeric',
