@@ -14,6 +14,7 @@ import { loadSettings, type Settings } from './startup/settings'
 import { SetupError } from './startup/setupError'
 import { startMetro } from './web/expoCli'
 import { createMetroProxy } from './web/metroProxy'
+import { redirectLocalhost } from './web/redirectLocalhost'
 
 const SHUTDOWN_TIMEOUT_MS = 10_000
 
@@ -48,7 +49,8 @@ async function startDevelopment(): Promise<void> {
 
   const metro = startMetro({ apiUrl: publicUrl, isLoopbackOnly: isLoopbackOnly(settings) })
   cleanups.addCleanup(metro.stop)
-  backend.mountWebApp(createMetroProxy(metro.ready))
+  const webApp = createMetroProxy(metro.ready)
+  backend.mountWebApp(settings.PUBLIC_URL ? webApp : redirectLocalhost(webApp, publicUrl))
   await metro.ready
   printAddresses('App', publicUrl, devConsole.url)
   await metro.exited

@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import { createServer, get } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { createMetroProxy } from '@memory-companion/dev/web/metroProxy'
+import { redirectLocalhost } from '@memory-companion/dev/web/redirectLocalhost'
 import { expect, onTestFinished } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
 import { test } from '../../harness/test'
@@ -21,7 +22,15 @@ async function mountFakeMetro(harness: Harness) {
   await once(metro.listen(0, '127.0.0.1'), 'listening')
   onTestFinished(() => void metro.close())
   const { port } = metro.address() as AddressInfo
-  harness.mountWebApp(createMetroProxy(Promise.resolve(`http://127.0.0.1:${port}`)))
+  const webApp = createMetroProxy(Promise.resolve(`http://127.0.0.1:${port}`))
+  harness.mountWebApp(redirectLocalhost(webApp, harness.url))
+}
+
+async function getFromLocalhost(harness: Harness, path: string, headers = {}) {
+  const host = `localhost:${new URL(harness.url).port}`
+  const request = get(`${harness.url}${path}`, { headers: { host, ...headers } })
+  const [response] = await once(request, 'response')
+  return response.resume()
 }
 
 test.for(['/', '/sign-in/link', '/main.bundle?platform=web'])(
@@ -62,4 +71,24 @@ test('a failed connection to Metro gives a 502', async ({ harness }) => {
   await mountFakeMetro(harness)
 
   expect(await fetch(`${harness.url}/reset`)).toMatchObject({ status: 502 })
+})
+
+test('a page opened at localhost is redirected to the origin of mailed links', async ({
+  harness,
+}) => {
+  await mountFakeMetro(harness)
+
+  const response = await getFromLocalhost(harness, '/search?q=key', {
+    'sec-fetch-mode': 'navigate',
+  })
+
+  expect(response.headers.location).toBe(`${harness.url}/search?q=key`)
+})
+
+test("a phone's request to localhost is not redirected", async ({ harness }) => {
+  await mountFakeMetro(harness)
+
+  const response = await getFromLocalhost(harness, '/')
+
+  expect(response.statusCode).toBe(200)
 })
