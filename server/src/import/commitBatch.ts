@@ -7,7 +7,7 @@ import { deleteOrphanedDirectory } from './deleteOrphanedDirectory'
 import { getFreeCapacity } from './getFreeCapacity'
 import type { ImportItem } from './importItem'
 import { updateLeasedImport } from './importLease'
-import { getExpiryTime, type ImportRow } from './importRows'
+import { findCurrentImport, getExpiryTime, type ImportRow } from './importRows'
 import { insertItems } from './insertItems'
 import { selectNewItems } from './selectNewItems'
 import { storePicture } from './storePicture'
@@ -60,9 +60,18 @@ export async function commitBatch(
       return { ...row, ...changes }
     })
   } finally {
-    for (const memoryId of photoMemoryIds) {
-      if (await findMemory(db, userId, memoryId)) continue
-      await deleteOrphanedDirectory(services, userId, getMemoryDirectoryKey(userId, memoryId))
-    }
+    for (const memoryId of photoMemoryIds) await deleteUncommittedPhoto(services, row, memoryId)
   }
+}
+
+async function deleteUncommittedPhoto(
+  services: MediaServices,
+  { userId, leaseId }: ImportRow,
+  memoryId: string,
+): Promise<void> {
+  // A successor writes the same keys. It commits before it ends, so it is checked first.
+  const currentImport = await findCurrentImport(services.db, userId)
+  const hasSuccessor = currentImport?.state === 'importing' && currentImport.leaseId !== leaseId
+  if (hasSuccessor || (await findMemory(services.db, userId, memoryId))) return
+  await deleteOrphanedDirectory(services, userId, getMemoryDirectoryKey(userId, memoryId))
 }

@@ -3,7 +3,7 @@ import { IMPORT_CHUNK_BYTES, sumFileSizes } from '@memory-companion/domain/impor
 import { getUserDirectoryKey } from '../media/mediaKeys'
 import type { Services } from '../services'
 import { deleteOrphanedDirectory } from './deleteOrphanedDirectory'
-import { buildImportUpdate, getImport, type ImportKey } from './importRows'
+import { buildImportUpdate, getExpiryTime, getImport, type ImportKey } from './importRows'
 
 /** It is below the user's directory, so deleting the account deletes it. */
 export function getUploadDirectoryKey({ userId, id }: ImportKey): string {
@@ -16,12 +16,12 @@ export function getChunkKey(key: ImportKey, index: number): string {
 
 /** Chunks must arrive in order. Repeating one changes nothing. */
 export async function storeChunk(
-  services: Pick<Services, 'db' | 'media'>,
+  services: Pick<Services, 'db' | 'media' | 'clock'>,
   key: ImportKey,
   index: number,
   bytes: Buffer,
 ): Promise<void> {
-  const { db, media } = services
+  const { db, media, clock } = services
   const { files, uploadedChunkCount } = await getImport(db, key)
   if (index < uploadedChunkCount) return
   if (index > uploadedChunkCount) {
@@ -41,6 +41,7 @@ export async function storeChunk(
   const { numUpdatedRows } = await buildImportUpdate(db, key)
     .set((eb) => ({
       uploadedChunkCount: eb.fn<number>('greatest', ['uploadedChunkCount', eb.val(index + 1)]),
+      expiresAt: getExpiryTime(clock.now().toISOString()),
     }))
     .executeTakeFirst()
   if (numUpdatedRows === 0n) {

@@ -1,5 +1,7 @@
 import { readdir } from 'node:fs/promises'
 import { IMPORT_CHUNK_BYTES } from '@memory-companion/domain/import'
+import { runImportJob } from '@memory-companion/server/import/runImportJob'
+import { storeChunk } from '@memory-companion/server/import/uploadChunks'
 import { expect, vi } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
 import { createPicture, createZip } from './importFixtures'
@@ -71,6 +73,45 @@ test('an interrupted import resumes after its last commit', async ({ harness, im
     state: 'done',
     summary: { photoCount: 2, duplicateCount: 0, skipped: [] },
   })
+})
+
+test("an attempt that lost its lease keeps its successor's photo", async ({
+  harness,
+  importer,
+}) => {
+  const { db, media } = harness.services
+  const { id } = await importer.previewFiles({
+    'a.md': '![](a.jpg)',
+    'a.jpg': await createPicture(),
+  })
+  await importer.device.imports.startImport(id)
+
+  /** Resolves when the attempt has written both files, to a function that lets it commit. */
+  function startBlockedAttempt() {
+    return new Promise<() => Promise<void>>((resolveBlocked) => {
+      async function writeFile(key: string, bytes: Uint8Array) {
+        await media.writeFile(key, bytes)
+        if (!key.endsWith('thumb.jpg')) return
+        await new Promise<void>((unblock) =>
+          resolveBlocked(() => {
+            unblock()
+            return completion
+          }),
+        )
+      }
+      const services = { ...harness.services, media: { ...media, writeFile } }
+      const key = { userId: importer.user.id, id }
+      const completion = runImportJob(services, key, new AbortController().signal)
+    })
+  }
+  const finishFirstAttempt = await startBlockedAttempt()
+  await db.updateTable('imports').set({ leaseExpiresAt: null }).execute()
+  const finishSuccessor = await startBlockedAttempt()
+
+  await finishFirstAttempt()
+  await finishSuccessor()
+
+  expect(await listMediaFiles(harness)).toEqual(['full.jpg', 'thumb.jpg'])
 })
 
 test('a media store outage is retried, not reported as a corrupt file', async ({
@@ -146,6 +187,22 @@ test('an import that is never started is deleted after 24 hours', async ({ harne
 
   expect(await listMediaFiles(harness)).toEqual([])
   expect(await importer.device.imports.getCurrentImport()).toBeNull()
+})
+
+test('each chunk postpones the expiry of its upload', async ({ harness, importer }) => {
+  const files = [{ name: 'a.txt', size: 4 }]
+  const { body: status } = await importer.user.request('POST', '/v1/imports', { files })
+  await harness.advanceTime(23 * 3_600_000)
+
+  await storeChunk(
+    harness.services,
+    { userId: importer.user.id, id: status.id },
+    0,
+    Buffer.alloc(4),
+  )
+  await harness.advanceTime(23 * 3_600_000)
+
+  expect(await importer.runJobs()).toMatchObject({ state: 'uploading' })
 })
 
 test('a memory that the user deleted is not imported again', async ({ importer }) => {
