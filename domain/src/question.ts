@@ -57,8 +57,13 @@ export const NOT_FOUND_ANSWER: Answer = {
 
 export const REDACTED_ANSWER: Answer = { ...NOT_FOUND_ANSWER, answerType: 'redacted' }
 
+/** Returns the distinct ids of the memories that `answer` is derived from. */
+export function listSourceIds({ citedMemoryIds, earlierMemoryIds }: Answer): string[] {
+  return [...new Set([...citedMemoryIds, ...earlierMemoryIds])]
+}
+
 /** Removes from `question` everything derived from the deleted memory. */
 export function redactQuestion(question: Question, deletedMemoryId: string): Question {
-  const sourceIds = [...question.citedMemoryIds, ...question.earlierMemoryIds]
+  const sourceIds = listSourceIds(question)
   return sourceIds.includes(deletedMemoryId) ? { ...question, ...REDACTED_ANSWER } : question
 }

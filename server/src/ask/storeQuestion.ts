@@ -1,6 +1,11 @@
 import { hasAiInputChanged } from '@memory-companion/domain/editMemory'
 import type { Memory } from '@memory-companion/domain/memory'
-import { questionSchema, type Answer, type Question } from '@memory-companion/domain/question'
+import {
+  listSourceIds,
+  questionSchema,
+  type Answer,
+  type Question,
+} from '@memory-companion/domain/question'
 import { quoteAnswer } from '@memory-companion/recall/quoteAnswer'
 import { recallMemories } from '@memory-companion/recall/recallMemories'
 import type { Database } from '../db/connectDatabase'
@@ -53,11 +58,11 @@ async function revalidateAnswer(
   { answer, candidates }: PreparedAnswer,
 ): Promise<Answer> {
   const index = createPostgresTermIndex(tx, userId)
-  const sourceIds = new Set([...answer.citedMemoryIds, ...answer.earlierMemoryIds])
-  const unchangedSources = (await index.getMemories([...sourceIds])).filter((current) =>
+  const sourceIds = listSourceIds(answer)
+  const unchangedSources = (await index.getMemories(sourceIds)).filter((current) =>
     candidates.some((memory) => memory.id === current.id && !hasAiInputChanged(memory, current)),
   )
-  if (unchangedSources.length === sourceIds.size) return answer
+  if (unchangedSources.length === sourceIds.length) return answer
 
   const request = { text, now: new Date(now), timeZone: account.timeZone }
   return quoteAnswer(await recallMemories(index, request), text)

@@ -1,7 +1,7 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { needsOrganizing } from '@memory-companion/domain/organizeMemory'
-import { REDACTED_ANSWER, type Question } from '@memory-companion/domain/question'
-import { hasAllSources } from '../ask/handleAnswerReport'
+import type { Question } from '@memory-companion/domain/question'
+import { redactIfSourceIsMissing } from '../ask/redactIfSourceIsMissing'
 import { handleCollectionCreate } from '../collections/collectionMutations'
 import { resolveCollectionId } from '../collections/collectionRows'
 import { insertMemories } from '../memories/memoryRows'
@@ -43,11 +43,11 @@ async function insertImportedMemories(write: UserWrite, records: Memory[]): Prom
   }
 }
 
-async function insertQuestion(write: UserWrite, question: Question): Promise<void> {
+async function insertQuestion(write: UserWrite, record: Question): Promise<void> {
   const { tx, userId, version } = write
-  const redaction = (await hasAllSources(write, question)) ? {} : REDACTED_ANSWER
+  const question = await redactIfSourceIsMissing(write, record)
   await tx
     .insertInto('questions')
-    .values({ ...question, ...redaction, userId, version })
+    .values({ ...question, userId, version })
     .execute()
 }

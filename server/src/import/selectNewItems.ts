@@ -1,4 +1,5 @@
 import type { ImportSummary, SkipReason } from '@memory-companion/domain/import'
+import { listSourceIds, type Question } from '@memory-companion/domain/question'
 import { sql } from 'kysely'
 import type { Database } from '../db/connectDatabase'
 import type { ImportItem, RecordItem } from './importItem'
@@ -25,6 +26,9 @@ export async function selectNewItems(
   const isDeletedByKey = await findStoredRecords(db, userId, items)
   const maxMemoryCount = summary.memoryCount + capacity
   const newItems: RecordItem[] = []
+  const isKnown = (key: string): boolean => isDeletedByKey.has(key) || selectedKeys.has(key)
+  const lacksSource = (question: Question): boolean =>
+    listSourceIds(question).some((id) => !isKnown(`memory:${id}`))
 
   for (const item of items) {
     if (item.type === 'skipped') {
@@ -35,10 +39,14 @@ export async function selectNewItems(
     const isMemory = item.type === 'memory'
     if (isMemory && isDeletedByKey.get(key)) {
       addSkippedName(summary, 'deleted', item.name)
-    } else if (isDeletedByKey.has(key) || selectedKeys.has(key)) {
+    } else if (isKnown(key)) {
       if (isMemory) summary.duplicateCount++
     } else if (isMemory && summary.memoryCount >= maxMemoryCount) {
       addSkippedName(summary, 'plan_limit', item.name)
+    } else if (item.type === 'question' && lacksSource(item.record)) {
+      // Its answer would be redacted, and the import that adds the source could not restore it.
+      const isAtLimit = summary.skipped.some(({ reason }) => reason === 'plan_limit')
+      addSkippedName(summary, isAtLimit ? 'plan_limit' : 'corrupt', item.record.text)
     } else {
       summary[`${item.type}Count`]++
       if (isMemory && item.record.hasPhoto) summary.photoCount++
@@ -54,8 +62,7 @@ async function findStoredRecords(
   userId: string,
   items: ImportItem[],
 ): Promise<Map<string, boolean>> {
-  const ids = items.flatMap((item) => (item.type === 'skipped' ? [] : item.record.id))
-  const isInBatch = sql`user_id = ${userId} and id = any(${ids})`
+  const isInBatch = sql`user_id = ${userId} and id = any(${items.flatMap(listRecordIds)})`
   const { rows } = await sql<{ key: string; isDeleted: boolean }>`
     select 'memory:' || id as key, deleted_at is not null as is_deleted
       from memories where ${isInBatch}
@@ -63,6 +70,13 @@ async function findStoredRecords(
     union all select 'reminder:' || id, false from reminders where ${isInBatch}
     union all select 'question:' || id, false from questions where ${isInBatch}`.execute(db)
   return new Map(rows.map(({ key, isDeleted }) => [key, isDeleted]))
+}
+
+function listRecordIds(item: ImportItem): string[] {
+  if (item.type === 'skipped') return []
+  return item.type === 'question'
+    ? [item.record.id, ...listSourceIds(item.record)]
+    : [item.record.id]
 }
 
 function addSkippedName({ skipped }: ImportSummary, reason: SkipReason, name: string): void {

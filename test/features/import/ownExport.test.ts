@@ -5,7 +5,7 @@ import type { TestUser } from '../../harness/createTestUser'
 import { readArchive, readZipEntries } from '../../harness/readArchive'
 import { populateAccount } from '../account/populateAccount'
 import { createZip } from './importFixtures'
-import { test } from './importTest'
+import { createImporter, test } from './importTest'
 
 async function downloadExport(user: TestUser) {
   const { body } = await user.request('GET', '/v1/account/export-link')
@@ -105,6 +105,36 @@ test('an invalid record is named, and the others are imported', async ({ harness
 
   expect(summary.memoryCount).toBe(1)
   expect(summary.skipped).toMatchObject([{ reason: 'corrupt', names: ['memories-0001.json #1'] }])
+})
+
+test('an answer whose source has no room is imported with it later', async ({ harness }) => {
+  const files = { 'export.zip': await createZip(await createExportFiles(harness)) }
+  const importer = await createImporter(harness, { memoryCount: 100 })
+  const { summary } = await importer.importFiles(files)
+  await harness.services.db.updateTable('users').set({ plan: 'paid' }).execute()
+
+  await importer.importFiles(files)
+
+  expect(summary.skipped).toMatchObject([
+    { reason: 'plan_limit', names: ['Shed padlock is 4417', 'What is the shed padlock?'] },
+  ])
+  expect((await importer.user.pullAll()).questions).toMatchObject([
+    { answer: expect.stringContaining('4417') },
+  ])
+})
+
+test('an answer whose source the account has deleted is redacted', async ({
+  harness,
+  importer,
+}) => {
+  const files = await createExportFiles(harness)
+  const [{ id }] = JSON.parse(String(files['data/memories-0001.json']))
+  await importer.user.saveMemory({ id, text: 'Shed padlock is 4417' })
+  await importer.user.pushMutation('memory.delete', { id })
+
+  await importer.importFiles({ 'export.zip': await createZip(files) })
+
+  expect((await importer.user.pullAll()).questions).toMatchObject([{ answerType: 'redacted' }])
 })
 
 test('an export of a later format version is reported as such', async ({ importer }) => {
