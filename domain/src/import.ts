@@ -3,9 +3,11 @@ import { createRequiredTextSchema, timestampSchema } from './fieldSchemas'
 
 export const IMPORT_LIMITS = {
   fileCount: 1000,
-  uploadBytes: 4_000_000_000,
+  /** With `entryCount`, this admits our own export of 100,000 photos of 400 kB. */
+  uploadBytes: 45_000_000_000,
   /** The entries of all archives together, including directories. */
-  entryCount: 50_000,
+  entryCount: 110_000,
+  /** What the archives may inflate to, beyond the size of the upload. */
   uncompressedBytes: 8_000_000_000,
   /** Memories, collections, reminders, questions and skipped items together. */
   itemCount: 200_000,

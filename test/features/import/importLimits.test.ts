@@ -1,11 +1,11 @@
 import { IMPORT_LIMITS } from '@memory-companion/domain/import'
+import { encodeEndRecords } from '@memory-companion/server/export/zipRecords'
 import { expect } from 'vitest'
 import { buildEnex, buildEnexNote, createZip } from './importFixtures'
 import { createImporter, test } from './importTest'
 
 const DIRECTORY_HEADER_SIGNATURE = Buffer.from('PK\x01\x02')
 const UNCOMPRESSED_SIZE_OFFSET = 24
-const ENTRY_COUNT_OFFSET_FROM_END = 12
 const THREE_NOTES = { 'a.txt': 'First', 'b.txt': 'Second', 'c.txt': 'Third' }
 
 async function createZipWithDeclaredSize(text: string, declaredSize: number) {
@@ -32,8 +32,7 @@ test.for([
 )
 
 test('the entry count is checked before any entry is read', async ({ importer }) => {
-  const archive = await createZip({ 'a.txt': 'Text' })
-  archive.writeUInt16LE(IMPORT_LIMITS.entryCount + 1, archive.length - ENTRY_COUNT_OFFSET_FROM_END)
+  const archive = encodeEndRecords({ entryCount: IMPORT_LIMITS.entryCount + 1, offset: 0, size: 0 })
 
   expect(await importer.previewFiles({ 'a.zip': archive })).toMatchObject({
     state: 'failed',
@@ -44,7 +43,10 @@ test('the entry count is checked before any entry is read', async ({ importer })
 test('the uncompressed size of all archives is checked before any is inflated', async ({
   importer,
 }) => {
-  const archive = await createZipWithDeclaredSize('Text', IMPORT_LIMITS.uncompressedBytes / 2 + 1)
+  const archive = await createZipWithDeclaredSize(
+    'Text',
+    IMPORT_LIMITS.uncompressedBytes / 2 + 1000,
+  )
 
   expect(await importer.previewFiles({ 'a.zip': archive, 'b.zip': archive })).toMatchObject({
     state: 'failed',

@@ -16,13 +16,19 @@ const NOTE_EXTENSION_PATTERN = /\.(md|markdown|txt|text)$/i
 const EMBED_PATTERN = /!\[\[([^[\]|]{1,255}\.[a-z]\w{2,3})(?:\|[^[\]]*)?\]\]/gi
 const INLINE_PICTURE_PATTERN = /data:(image\/(?:jpe?g|png|gif|webp));base64,([a-z\d+/=]+)/gi
 
+/** A file that a note embeds with `![](reference)` or `![[reference]]`. */
+interface Embed {
+  syntax: 'image' | 'wikiEmbed'
+  reference: string
+}
+
 const markdownParser = new MarkdownIt()
 
 /** Parses a Markdown or plain text file. The body keeps its markup. */
 export function parseTextNote(
   file: SourceFile,
   text: string,
-  resolveFile: FileResolver,
+  resolvers: Record<Embed['syntax'], FileResolver>,
   timeZone: string,
 ): Note {
   const { base: fileName, name: stem } = path.parse(file.path)
@@ -37,8 +43,8 @@ export function parseTextNote(
 
   // An inline picture becomes an attachment, and only its media type stays in the text.
   const body = frontMatter.body.replace(INLINE_PICTURE_PATTERN, '$1')
-  const attachments = listEmbeddedFiles(body).map((reference) =>
-    resolveAttachment(fileName, reference, resolveFile),
+  const attachments = listEmbeds(body).map(({ syntax, reference }) =>
+    resolveAttachment(fileName, reference, resolvers[syntax]),
   )
   for (const [, mediaType, base64 = ''] of frontMatter.body.matchAll(INLINE_PICTURE_PATTERN)) {
     attachments.push(decodeBase64Picture(`${mediaType} (${fileName})`, base64))
@@ -63,16 +69,20 @@ export function parseTextNote(
  * Omits URLs, which are never downloaded, and embedded notes, which are imported as notes of their
  * own. Their links stay in the text.
  */
-function listEmbeddedFiles(markdown: string): string[] {
+function listEmbeds(markdown: string): Embed[] {
   if (!markdown.includes('![')) return []
   const inlineTokens = markdownParser.parse(markdown, {}).flatMap((token) => token.children ?? [])
-  const references = inlineTokens.flatMap((token) => {
-    if (token.type === 'image') return decodePercentEscapes(String(token.attrGet('src') ?? ''))
-    if (token.type !== 'text') return []
-    return [...token.content.matchAll(EMBED_PATTERN)].flatMap((match) => match[1] ?? [])
+  const embeds = inlineTokens.flatMap((token): Embed[] => {
+    if (token.type === 'image') {
+      const reference = decodePercentEscapes(String(token.attrGet('src') ?? ''))
+      return [{ syntax: 'image', reference }]
+    }
+    const matches = token.type === 'text' ? [...token.content.matchAll(EMBED_PATTERN)] : []
+    return matches.map(([, reference = '']) => ({ syntax: 'wikiEmbed', reference }))
   })
-  return [...new Set(references)]
-    .filter((reference) => reference && !URL_PATTERN.test(reference))
-    .filter((reference) => !NOTE_EXTENSION_PATTERN.test(reference))
-    .map((reference) => reference.replaceAll('\\', '/'))
+  const embedByReference = new Map(embeds.map((embed) => [embed.reference, embed]))
+  return [...embedByReference.values()]
+    .filter(({ reference }) => reference && !URL_PATTERN.test(reference))
+    .filter(({ reference }) => !NOTE_EXTENSION_PATTERN.test(reference))
+    .map(({ syntax, reference }) => ({ syntax, reference: reference.replaceAll('\\', '/') }))
 }

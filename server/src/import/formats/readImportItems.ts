@@ -112,16 +112,21 @@ async function* readEnexFile(file: SourceFile, context: ReadContext): AsyncGener
 
 async function* readTextFile(file: SourceFile, context: ReadContext): AsyncGenerator<ImportItem> {
   const text = await readText(file, IMPORT_LIMITS.noteBytes)
-  const resolveFile = createFileResolver(file, [context.groupIndex])
-  yield* convertNote(parseTextNote(file, text, resolveFile, context.timeZone), context)
+  const resolvePath = createFileResolver(file, [context.groupIndex])
+  const resolveObsidianLink: FileResolver = (reference) =>
+    resolvePath(reference) ?? context.groupIndex.claimBySuffix(reference)
+  const resolvers = {
+    image: file.isInVault ? resolveObsidianLink : resolvePath,
+    wikiEmbed: resolveObsidianLink,
+  }
+  yield* convertNote(parseTextNote(file, text, resolvers, context.timeZone), context)
 }
 
-/** Falls back to the file name alone, because files that are picked one by one lose their directory. */
 function createFileResolver(file: SourceFile, indexes: FileIndex[]): FileResolver {
   return (reference) => {
     const filePath = path.join(path.dirname(file.path), reference)
     for (const index of indexes) {
-      const match = index.claimByPath(filePath) ?? index.claimByName(path.basename(reference))
+      const match = index.claimByPath(filePath)
       if (match) return match
     }
     return undefined

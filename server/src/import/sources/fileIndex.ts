@@ -1,22 +1,21 @@
 import path from 'node:path/posix'
 import type { SourceFile } from './sourceFile'
 
-/** Looks up the files that a note or an export refers to, and adds each match to `usedFiles`. */
+/**
+ * Looks up the files that a note or an export refers to, and adds each match to `usedFiles`.
+ * A reference that fits several files equally matches none.
+ */
 export interface FileIndex {
+  /** An exact match takes priority over one that only has the same `getPathKey`. */
   claimByPath(filePath: string): SourceFile | undefined
-  /** Matches in any directory, unless several files have the name. */
-  claimByName(fileName: string): SourceFile | undefined
+  /** Matches a file with a unique name, in any directory, whose path ends with `suffix`. */
+  claimBySuffix(suffix: string): SourceFile | undefined
 }
 
 export function createFileIndex(files: SourceFile[], usedFiles: Set<SourceFile>): FileIndex {
-  const fileByPath = new Map<string, SourceFile>()
-  const fileByName = new Map<string, SourceFile | undefined>()
-  for (const file of files) {
-    const pathKey = getPathKey(file.path)
-    const nameKey = path.basename(pathKey)
-    fileByPath.set(pathKey, file)
-    fileByName.set(nameKey, fileByName.has(nameKey) ? undefined : file)
-  }
+  const fileByPath = indexByUniqueKey(files, (filePath) => filePath)
+  const fileByPathKey = indexByUniqueKey(files, getPathKey)
+  const fileByNameKey = indexByUniqueKey(files, getNameKey)
 
   function claimFile(file: SourceFile | undefined): SourceFile | undefined {
     if (file) usedFiles.add(file)
@@ -24,8 +23,13 @@ export function createFileIndex(files: SourceFile[], usedFiles: Set<SourceFile>)
   }
 
   return {
-    claimByPath: (filePath) => claimFile(fileByPath.get(getPathKey(filePath))),
-    claimByName: (fileName) => claimFile(fileByName.get(getPathKey(fileName))),
+    claimByPath: (filePath) =>
+      claimFile(fileByPath.get(filePath) ?? fileByPathKey.get(getPathKey(filePath))),
+    claimBySuffix(suffix) {
+      const file = fileByNameKey.get(getNameKey(suffix))
+      const hasSuffix = file && getPathKey(`/${file.path}`).endsWith(getPathKey(`/${suffix}`))
+      return hasSuffix ? claimFile(file) : undefined
+    },
   }
 }
 
@@ -35,4 +39,20 @@ export function getPathKey(filePath: string): string {
     .normalize('NFC')
     .toLowerCase()
     .replace(/\.jpeg$/, '.jpg')
+}
+
+function getNameKey(filePath: string): string {
+  return getPathKey(path.basename(filePath))
+}
+
+function indexByUniqueKey(
+  files: SourceFile[],
+  getKey: (filePath: string) => string,
+): Map<string, SourceFile | undefined> {
+  const fileByKey = new Map<string, SourceFile | undefined>()
+  for (const file of files) {
+    const key = getKey(file.path)
+    fileByKey.set(key, fileByKey.has(key) ? undefined : file)
+  }
+  return fileByKey
 }

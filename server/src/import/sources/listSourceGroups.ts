@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, type ImportFile } from '@memory-companion/domain/import'
+import { IMPORT_LIMITS, sumFileSizes, type ImportFile } from '@memory-companion/domain/import'
 import { getSkipReason } from '../importErrors'
 import { createSkippedItem, type SkippedItem } from '../importItem'
 import { listZipEntries, MAX_DIRECTORY_BYTES, type ArchiveBudget } from './listZipEntries'
@@ -8,6 +8,7 @@ import type { RangeReader } from './uploadReader'
 /** Files that an operating system or an editor adds, such as `._note.md` and `.obsidian/`. */
 const METADATA_PATH_PATTERN =
   /(^|\/)((__MACOSX|\.obsidian|\.git)\/|\._|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/i
+const VAULT_SETTINGS_PATTERN = /(^|\/)\.obsidian\//
 
 export interface SourceGroups {
   /** One list for each archive, and one for the files that are not archives. */
@@ -20,10 +21,9 @@ export async function listSourceGroups(
   files: ImportFile[],
   readUpload: RangeReader,
 ): Promise<SourceGroups> {
-  const { entryCount, uncompressedBytes } = IMPORT_LIMITS
   const budget: ArchiveBudget = {
-    entryCount,
-    uncompressedBytes,
+    entryCount: IMPORT_LIMITS.entryCount,
+    uncompressedBytes: sumFileSizes(files) + IMPORT_LIMITS.uncompressedBytes,
     directoryBytes: MAX_DIRECTORY_BYTES,
   }
   const standaloneFiles: SourceFile[] = []
@@ -40,7 +40,7 @@ export async function listSourceGroups(
       continue
     }
     try {
-      fileLists.push(await listZipEntries(readRange, size, budget))
+      fileLists.push(markVaultFiles(await listZipEntries(readRange, size, budget)))
     } catch (error) {
       unreadableArchives.push(createSkippedItem(name, getSkipReason(error)))
     }
@@ -50,6 +50,11 @@ export async function listSourceGroups(
 
 function createFileReader(readUpload: RangeReader, offset: number, size: number): RangeReader {
   return (start, end) => readUpload(offset + start, offset + Math.min(end, size))
+}
+
+function markVaultFiles(files: SourceFile[]): SourceFile[] {
+  const isVault = files.some((file) => VAULT_SETTINGS_PATTERN.test(file.path))
+  return isVault ? files.map((file) => ({ ...file, isInVault: true })) : files
 }
 
 function removeMetadataFiles(files: SourceFile[]): SourceFile[] {

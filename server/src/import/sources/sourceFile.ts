@@ -6,6 +6,8 @@ export interface SourceFile {
   path: string
   size: number
   modifiedAt?: string
+  /** True if its archive has an `.obsidian` directory. */
+  isInVault?: boolean
   readChunks(): AsyncIterable<Uint8Array>
 }
 
