@@ -1,7 +1,7 @@
-import { generateKeyPairSync } from 'node:crypto'
 import { REFRESH_RETRY_DELAY_MS } from '@memory-companion/server/billing/getRefreshDueAt'
 import { UnsecuredJWT } from 'jose'
 import { expect, test } from 'vitest'
+import { generateRsaKeyPair } from '../loopback/keyPairs'
 import {
   buildApiError,
   buildPush,
@@ -14,9 +14,9 @@ import { createStoreScenario } from './createStoreScenario'
 import { defineStoreContractTests } from './storeContract'
 
 const PENDING_FIELDS = { subscriptionState: 'SUBSCRIPTION_STATE_PENDING' }
+const OTHER_KEYS = await generateRsaKeyPair()
 
 const createScenario = () => createStoreScenario(startGooglePlayServer)
-const generateKey = () => generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey
 
 defineStoreContractTests(startGooglePlayServer)
 
@@ -134,7 +134,7 @@ test('a voided-purchase notification ends the plan', async () => {
 test.for([
   ['is empty', (): string => ''],
   ['is unsigned', () => new UnsecuredJWT(PUSH_CLAIMS).encode()],
-  ['is signed with another key', () => signPushToken({}, generateKey())],
+  ['is signed with another key', () => signPushToken({}, OTHER_KEYS.privateKey)],
   ['has expired', () => signPushToken({ exp: Date.parse('2027-01-07T11:00Z') / 1000 })],
   ['has another audience', () => signPushToken({ aud: 'https://other.example.com' })],
   ['has another issuer', () => signPushToken({ iss: 'https://other.example.com' })],

@@ -10,7 +10,7 @@ import {
 } from '../loopback/startIdentityServer'
 
 const NOW = new Date('2027-01-07T12:00:00Z')
-const OTHER_KEY = generateSigningKey()
+const OTHER_KEY = await generateSigningKey()
 const INVALID_TOKEN = { code: 'invalid_identity_token' }
 const UNAVAILABLE = { code: 'identity_provider_unavailable' }
 

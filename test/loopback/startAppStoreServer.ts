@@ -1,8 +1,9 @@
-import { generateKeyPairSync, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import type { IncomingMessage } from 'node:http'
 import { createAppStore, type AppStoreOptions } from '@memory-companion/adapters/billing/appStore'
 import { jwtVerify, type JWTPayload } from 'jose'
 import { createAppleSigner } from './createAppleSigner'
+import { generateEcKeyPair } from './keyPairs'
 import {
   APPLICATION_ID,
   FIRST_EXPIRY,
@@ -17,7 +18,7 @@ import {
 const APP_APPLE_ID = 1234567890
 const ISSUER_ID = randomUUID()
 const STATUS_PATH_PATTERN = /^\/(\w+)\/inApps\/v1\/subscriptions\/(\d+)/
-const API_KEYS = generateKeyPairSync('ec', { namedCurve: 'P-256' })
+const API_KEYS = await generateEcKeyPair()
 
 interface AppleState {
   notificationType: string

@@ -1,7 +1,8 @@
-import { generateKeyPairSync, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import type { IncomingMessage } from 'node:http'
 import { createGooglePlay } from '@memory-companion/adapters/billing/googlePlay'
 import { jwtVerify, SignJWT, type JWTPayload } from 'jose'
+import { generateRsaKeyPair } from './keyPairs'
 import {
   APPLICATION_ID,
   FIRST_EXPIRY,
@@ -15,8 +16,8 @@ import {
 
 const ACCESS_TOKEN = randomUUID()
 const SERVICE_ACCOUNT_EMAIL = 'api@example.iam.gserviceaccount.com'
-const SERVICE_ACCOUNT_KEYS = generateKeyPairSync('rsa', { modulusLength: 2048 })
-const PUSH_KEYS = generateKeyPairSync('rsa', { modulusLength: 2048 })
+const SERVICE_ACCOUNT_KEYS = await generateRsaKeyPair()
+const PUSH_KEYS = await generateRsaKeyPair()
 const PUSH_KEY_ID = 'push-key'
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases`
 

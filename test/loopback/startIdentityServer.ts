@@ -1,9 +1,10 @@
-import { generateKeyPairSync, randomUUID, type KeyObject } from 'node:crypto'
+import { randomUUID, type KeyObject } from 'node:crypto'
 import { createAppleIdentityProvider } from '@memory-companion/adapters/identity/appleIdentityProvider'
 import { createGoogleIdentityProvider } from '@memory-companion/adapters/identity/googleIdentityProvider'
 import type { Clock } from '@memory-companion/domain/clock'
 import type { IdentityProviderName } from '@memory-companion/domain/identitySignIn'
 import { jwtVerify, SignJWT, type JWTPayload } from 'jose'
+import { generateEcKeyPair, generateRsaKeyPair } from './keyPairs'
 import { startHttpServer } from './startHttpServer'
 
 const APPLE_CLIENT = { clientId: 'com.example.app', teamId: 'TEAM123456', keyId: 'KEY1234567' }
@@ -13,13 +14,13 @@ const DEFAULT_CLAIMS = {
   google: { iss: 'https://accounts.google.com', aud: GOOGLE_CLIENT.webClientId },
 }
 const TOKEN_LIFETIME_SECONDS = 3600
-const ISSUER_KEY = generateSigningKey()
-const CLIENT_KEYS = generateKeyPairSync('ec', { namedCurve: 'P-256' })
+const ISSUER_KEY = await generateSigningKey()
+const CLIENT_KEYS = await generateEcKeyPair()
 
 export type IdentityServer = Awaited<ReturnType<typeof startIdentityServer>>
 
-export function generateSigningKey() {
-  return { kid: randomUUID(), ...generateKeyPairSync('rsa', { modulusLength: 2048 }) }
+export async function generateSigningKey() {
+  return { kid: randomUUID(), ...(await generateRsaKeyPair()) }
 }
 
 /** Serves an issuer's keys and Apple's token endpoints, and returns the real adapters for it. */
