@@ -10,11 +10,11 @@ import { loadSettings } from '@memory-companion/dev/startup/settings'
 import type { Environment } from '@memory-companion/production/settings/parseSettingGroups'
 import { createScratchDatabase } from '../../harness/scratchDatabase'
 import { signIn } from '../../harness/signIn'
-import { startHttpServer } from '../../loopback/startHttpServer'
 import { startModelServer } from '../../loopback/startModelServer'
 import { startSentryServer } from '../../loopback/startSentryServer'
 import { BUILD_DIRECTORY } from './buildProduction'
 import { getTestCertificate } from './getTestCertificate'
+import { reservePort } from './reservePort'
 import { startServerProcess } from './startServerProcess'
 
 export type Deployment = Awaited<ReturnType<typeof startDependencies>>
@@ -42,22 +42,26 @@ async function startDependencies(
   const database = await createScratchDatabase(loadSettings().DATABASE_URL)
   addCleanup(database.drop)
   const certificate = await getTestCertificate()
-  const mail = await startMailCatcher(certificate)
+  // Tests restart the API and the mail server on the same ports.
+  const apiReservation = await reservePort()
+  addCleanup(apiReservation.release)
+  const mailReservation = await reservePort()
+  addCleanup(mailReservation.release)
+  const mail = await startMailCatcher(certificate, mailReservation.port)
   addCleanup(mail.close)
   const model = await startModelServer()
   addCleanup(model.close)
   const sentry = await startSentryServer()
   addCleanup(sentry.close)
 
-  const port = await findFreePort()
-  const url = `https://${LOOPBACK_HOST}:${port}`
+  const url = `https://${LOOPBACK_HOST}:${apiReservation.port}`
   const environment = {
     ...getPostgresVariables(),
     ...model.environment,
     DATABASE_URL: database.url,
     PUBLIC_URL: url,
     HOST: LOOPBACK_HOST,
-    PORT: String(port),
+    PORT: String(apiReservation.port),
     MEDIA_DIR: join(directory, 'media'),
     TOKEN_SECRET: generateSecret(),
     MEDIA_SECRET: generateSecret(),
@@ -92,12 +96,6 @@ async function startDependencies(
     /** Kills the processes, stops the servers and drops the database. */
     close: runCleanups,
   }
-}
-
-async function findFreePort() {
-  const server = await startHttpServer((_request, _body, response) => response.end())
-  await server.close()
-  return server.port
 }
 
 /** `pg` reads variables such as PGPASSWORD for the parts that DATABASE_URL omits. */
