@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test'
+import { DAYTIME_ZONE } from '../harness/daytimeZone'
 import { openSignedIn } from './support/openSignedIn'
 import { expect, test } from './support/test'
 
 const REMOTE_TEXT = 'Garage remote in blue drawer'
 const REMOTE_QUESTION = 'Where did I put the garage remote?'
+
+test.use({ timezoneId: DAYTIME_ZONE.id })
 
 function openAsk(page: Page) {
   return page.getByRole('button', { name: /^Ask/ }).click()
@@ -96,7 +99,6 @@ test('a long history opens at its end, without rendering its start', async ({ pa
 
 test.describe('at the daily limit', () => {
   test.use({
-    timezoneId: 'Asia/Tokyo',
     harnessOptions: { planLimits: { free: { maxMemories: 100, maxQuestionsPerDay: 1 } } },
   })
 
@@ -119,8 +121,8 @@ test.describe('at the daily limit', () => {
 
   test('the limit resets at local midnight', async ({ page, harness }) => {
     const dayMs = 86_400_000
-    const tokyoOffsetMs = 9 * 3_600_000
-    const msUntilMidnight = dayMs - ((Date.now() + tokyoOffsetMs) % dayMs)
+    const offsetMs = DAYTIME_ZONE.offsetHours * 3_600_000
+    const msUntilMidnight = dayMs - ((Date.now() + offsetMs) % dayMs)
 
     await harness.advanceTime(msUntilMidnight)
     await page.clock.fastForward(msUntilMidnight)

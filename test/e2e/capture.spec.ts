@@ -134,6 +134,7 @@ test('every field reaches the server', async ({ signedInPage: page, user }) => {
   await getButton(page, 'New collection').click()
   await getField(page, 'Collection name').fill('Groceries')
   await getButton(page, 'Create').click()
+  await expect(getButton(page, 'Groceries')).toBeVisible()
   await page.getByRole('switch', { name: 'Keep from AI' }).click()
   await getButton(page, 'Save Memory').click()
   await expect(getButton(page, /^Oat milk Product/)).toBeVisible()

@@ -1,3 +1,4 @@
+import { DAYTIME_ZONE } from '../harness/daytimeZone'
 import {
   getButton,
   getField,
@@ -7,6 +8,8 @@ import {
   submitTag,
 } from './support/memoryActions'
 import { expect, test } from './support/test'
+
+test.use({ timezoneId: DAYTIME_ZONE.id })
 
 test('Home never paints the draft row of a saved capture', async ({ signedInPage: page }) => {
   await openCapture(page)

@@ -42,9 +42,12 @@ test('AI keeps the kind that the user chose', async ({ page, user }) => {
 })
 
 test('AI keeps the tag changes that the user made', async ({ page }) => {
+  // Each change moves the next button, and a click is lost if its button moves before the release.
   await submitTag(page, 'gadgets')
+  await expect(getButton(page, 'Search for gadgets')).toBeVisible()
   await getButton(page, 'Remove tags').click()
   await getButton(page, 'Remove tag garage').click()
+  await expect(getButton(page, 'Remove tag garage')).toBeHidden()
   await getButton(page, 'Done').click()
 
   await getButton(page, 'Edit').click()

@@ -8,7 +8,7 @@ test('no screen cuts off German text at 320 px', async ({ page, harness, user })
   // Polling outlasts the animation of a sheet or a toast.
   await visitEveryScreen({ page, harness, user }, () =>
     expect
-      .configure({ soft: true, timeout: 5000 })
+      .configure({ soft: true })
       .poll(() => page.evaluate(findTextOverflows))
       .toEqual([]),
   )

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test'
 import { buildKeepNote, createPicture, createZip } from '../features/import/importFixtures'
+import { DAYTIME_ZONE } from '../harness/daytimeZone'
 import { findTextOverflows } from './support/findTextOverflows'
 import { getButton } from './support/memoryActions'
 import { openSignedIn } from './support/openSignedIn'
 import { expect, test } from './support/test'
+
+test.use({ timezoneId: DAYTIME_ZONE.id })
 
 async function chooseFiles(page: Page, buttonName: string) {
   const fourYearsAgo = await page.evaluate(() =>

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 import { listDeviceTokens, MINUTE_MS, pushReminder } from '../features/reminders/reminderScenario'
 import type { Harness } from '../harness/createHarness'
+import { DAYTIME_ZONE } from '../harness/daytimeZone'
 import {
   getButton,
   getField,
@@ -11,6 +12,9 @@ import {
 } from './support/memoryActions'
 import { openSignedIn } from './support/openSignedIn'
 import { expect, test } from './support/test'
+
+/** Longer than a test's timeout, and shorter than an access token's lifetime. */
+const DUE_IN_MINUTES = 10
 
 const getBanner = (page: Page) => page.getByRole('alert', { name: 'Reminder' })
 const getCheckbox = (page: Page, title: string) => page.getByRole('checkbox', { name: title })
@@ -40,14 +44,14 @@ test.describe('acceptance check 9: a reminder alerts unless it is done first', (
   test('by the local schedule', async ({ page, harness, user, skipAhead }) => {
     await page.clock.install()
     await openSignedIn(page, { harness, email: user.email, path: '/reminders' })
-    await submitReminder(page, 'Call Ravi', getTimeIn(2))
-    await submitReminder(page, 'Move the car', getTimeIn(2))
+    await submitReminder(page, 'Call Ravi', getTimeIn(DUE_IN_MINUTES))
+    await submitReminder(page, 'Move the car', getTimeIn(DUE_IN_MINUTES))
     await expect.poll(() => listReportedAlertIds(harness)).toHaveLength(2)
     await getCheckbox(page, 'Call Ravi').click()
     await expect.poll(() => listReportedAlertIds(harness)).toHaveLength(1)
 
-    await skipAhead(2 * MINUTE_MS)
-    await page.clock.fastForward(2 * MINUTE_MS)
+    await skipAhead(DUE_IN_MINUTES * MINUTE_MS)
+    await page.clock.fastForward(DUE_IN_MINUTES * MINUTE_MS)
 
     await expect(getBanner(page)).toContainText('Move the car')
     await getButton(getBanner(page), 'Done').click()
@@ -62,12 +66,12 @@ test.describe('acceptance check 9: a reminder alerts unless it is done first', (
     await openSignedIn(page, { harness, email: user.email })
     await expect(getVisibleText(page, 'Nothing saved yet')).toBeVisible()
     await expect.poll(() => listDeviceTokens(harness)).toHaveLength(1)
-    const schedule = { createdAt: getTimeIn(0), dueAt: getTimeIn(2) }
+    const schedule = { createdAt: getTimeIn(0), dueAt: getTimeIn(DUE_IN_MINUTES) }
     const id = await pushReminder(user, { ...schedule, title: 'Call Ravi' })
     await pushReminder(user, { ...schedule, title: 'Move the car' })
     await user.pushMutation('reminder.complete', { id })
 
-    await skipAhead(2 * MINUTE_MS)
+    await skipAhead(DUE_IN_MINUTES * MINUTE_MS)
 
     await expect(getBanner(page)).toContainText('Move the car')
     expect(harness.push.listMessages()).toMatchObject([{ title: 'Move the car' }])
@@ -118,23 +122,27 @@ test('an edit makes a reminder repeat', async ({ signedInPage: page, user }) => 
   await expect(getCheckbox(page, 'Vet')).toContainText('Weekly')
 })
 
-test('"Remind me" adds a reminder that the delete confirmation names', async ({
-  signedInPage: page,
-  user,
-}) => {
-  await user.saveMemory({ text: 'Daisy limps' })
-  await getMemoryButton(page, 'Daisy limps').click()
-  await getButton(page, 'Remind me').click()
-  await getField(page, 'Title').fill('Vet')
-  await getButton(page, 'Tomorrow').click()
-  await getButton(page, 'Save').click()
-  await expect(getCheckbox(page, 'Vet')).toContainText('Tomorrow')
+test.describe('"Remind me"', () => {
+  test.use({ timezoneId: DAYTIME_ZONE.id })
 
-  await selectMemoryAction(page, 'Delete')
+  test('adds a reminder that the delete confirmation names', async ({
+    signedInPage: page,
+    user,
+  }) => {
+    await user.saveMemory({ text: 'Daisy limps' })
+    await getMemoryButton(page, 'Daisy limps').click()
+    await getButton(page, 'Remind me').click()
+    await getField(page, 'Title').fill('Vet')
+    await getButton(page, 'Tomorrow').click()
+    await getButton(page, 'Save').click()
+    await expect(getCheckbox(page, 'Vet')).toContainText('Tomorrow')
 
-  await expect(page.getByRole('dialog', { name: 'Delete this memory?' })).toContainText(
-    'This also cancels the reminder “Vet”.',
-  )
+    await selectMemoryAction(page, 'Delete')
+
+    await expect(page.getByRole('dialog', { name: 'Delete this memory?' })).toContainText(
+      'This also cancels the reminder “Vet”.',
+    )
+  })
 })
 
 test.describe('a date in a capture', () => {

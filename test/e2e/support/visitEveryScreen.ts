@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Page } from '@playwright/test'
 import type { Harness } from '../../harness/createHarness'
 import type { TestUser } from '../../harness/createTestUser'
+import { DAYTIME_ZONE } from '../../harness/daytimeZone'
 import { getField } from './memoryActions'
 import { openSignedIn } from './openSignedIn'
 import { expect, test } from './test'
@@ -88,6 +89,7 @@ const FILLED_LIBRARY_STATES: ScreenState[] = [
 export const VISIT_OPTIONS = {
   viewport: { width: 320, height: 568 },
   locale: 'de-DE',
+  timezoneId: DAYTIME_ZONE.id,
   userOptions: { email: EMAIL, language: 'de' },
   harnessOptions: { planLimits: { free: { maxMemories: 2, maxQuestionsPerDay: 20 } } },
 } as const

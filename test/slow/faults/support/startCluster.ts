@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { createApiSession } from '@memory-companion/dev/api/apiSession'
 import type { Environment } from '@memory-companion/production/settings/parseSettingGroups'
 import pg from 'pg'
+import { DAYTIME_ZONE } from '../../../harness/daytimeZone'
 import { signIn } from '../../../harness/signIn'
 import type { Deployment } from '../../support/createDeployment'
 
@@ -33,7 +34,7 @@ export async function startCluster(deployment: Deployment, settings: Environment
     /** Returns one new account's session at each API process. */
     async createUser({ plan = 'free' } = {}) {
       const email = `${randomUUID()}@example.com`
-      const session = await signIn(deployment, email)
+      const session = await signIn(deployment, email, { timeZone: DAYTIME_ZONE.id })
       await setPlan(email, plan)
       return [createApiSession(apiUrls[0], session), createApiSession(apiUrls[1], session)] as const
     },
