@@ -5,6 +5,7 @@ import { createPreparingPool } from './preparedStatements'
 import type { Tables } from './tables'
 
 const CONNECTION_TIMEOUT_MS = 10_000
+const POOL_SIZE = 10
 
 export type Database = Kysely<Tables>
 
@@ -16,8 +17,17 @@ export interface DatabaseConnection {
 
 /** Creates a pool that connects at the first query. */
 export function connectDatabase(url: string): DatabaseConnection {
+  const pool = createPool({ connectionString: url, max: POOL_SIZE })
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  })
+  return { db, pool }
+}
+
+export function createPool(options: Pick<pg.PoolConfig, 'connectionString' | 'max'>): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: url,
+    ...options,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
@@ -30,12 +40,7 @@ export function connectDatabase(url: string): DatabaseConnection {
   // and any query on it rejects, so the event itself needs no handling.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
-
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  })
-  return { db, pool }
+  return pool
 }
 
 /** Parses `bigint` as a number, `timestamptz` as an ISO string and `date` as YYYY-MM-DD. */

@@ -1,4 +1,5 @@
-import { run, type Runner } from 'graphile-worker'
+import { run, type Runner, type RunnerOptions } from 'graphile-worker'
+import { createPool } from '../db/connectDatabase'
 import { IMPORT_TASK } from '../import/importQueue'
 import { describeError } from '../logging/describeError'
 import { ORGANIZE_QUEUE } from '../organize/organizeQueue'
@@ -21,6 +22,9 @@ const RUNNER_SCOPES: RunnerScope[] = [
   { acceptsTask: (taskName) => taskName === IMPORT_TASK },
 ]
 
+/** Each runner holds one connection for `LISTEN`. The others fetch and complete jobs. */
+const QUEUE_POOL_SIZE = RUNNER_SCOPES.length + 2
+
 interface Worker {
   /** Resolves when the running jobs and periodic tasks have finished. */
   stop(): Promise<void>
@@ -28,8 +32,15 @@ interface Worker {
 
 /** Runs queued jobs and periodic tasks until stopped. Any number of workers may share a database. */
 export async function startWorker(services: Services): Promise<Worker> {
+  const { connectionString } = services.pool.options
+  const queuePool = createPool({ connectionString, max: QUEUE_POOL_SIZE })
   const runners = await Promise.all(
-    RUNNER_SCOPES.map((scope) => startSupervisedRunner(services, scope)),
+    RUNNER_SCOPES.map((scope) =>
+      startSupervisedRunner(services, {
+        ...createRunnerOptions(services, scope),
+        pgPool: queuePool,
+      }),
+    ),
   )
   const scheduledTasks = PERIODIC_TASKS.map((task) =>
     scheduleTask(services, { ...task, run: () => task.run(services) }),
@@ -37,18 +48,19 @@ export async function startWorker(services: Services): Promise<Worker> {
   return {
     async stop() {
       await Promise.all([...runners, ...scheduledTasks].map((component) => component.stop()))
+      if (!queuePool.ending) await queuePool.end()
     },
   }
 }
 
 /** graphile-worker exits when it cannot record a job's outcome, as in an outage. This restarts it. */
-async function startSupervisedRunner(services: Services, scope: RunnerScope): Promise<Worker> {
+async function startSupervisedRunner(services: Services, options: RunnerOptions): Promise<Worker> {
   const { logger } = services
   let runner: Runner | null = null
 
   async function ensureRunner(): Promise<void> {
     if (runner) return
-    runner = await run(createRunnerOptions(services, scope))
+    runner = await run(options)
     runner.events.once('stop', () => {
       runner = null
       logger.info('Job runner exited')

@@ -1,8 +1,8 @@
-import { connectDatabase } from '@memory-companion/server/db/connectDatabase'
 import type { AiProvider } from '@memory-companion/server/interfaces/aiProvider'
 import { runDueJobs } from '@memory-companion/server/jobs/runDueJobs'
 import { startWorker } from '@memory-companion/server/jobs/startWorker'
 import { sql } from 'kysely'
+import pg from 'pg'
 import { expect, vi } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
 import { createManualClock } from '../../harness/manualClock'
@@ -270,16 +270,26 @@ test('a job with no attempt left is deleted from the queue', async ({ harness })
   expect((await sql`select id from graphile_worker.jobs`.execute(db)).rows).toEqual([])
 })
 
+test("an idle worker holds no connection of the application's pool", async ({
+  harness,
+  onTestFinished,
+}) => {
+  const { pool } = harness.services
+
+  onTestFinished((await startWorker(harness.services)).stop)
+
+  expect(pool.totalCount - pool.idleCount).toBe(0)
+})
+
 test('a worker recovers from a database outage during a job', async ({ harness }) => {
   const user = await harness.createUser()
   const id = await user.saveMemory(buildCapture())
-  const connection = connectDatabase(harness.databaseUrl)
-  const connect = vi.spyOn(connection.pool, 'connect')
+  const connect = vi.spyOn(pg.Pool.prototype, 'connect')
   vi.spyOn(harness.ai, 'organize').mockImplementationOnce(() => {
     connect.mockRejectedValue(new Error('Connection terminated unexpectedly'))
     return Promise.resolve(LATE_REPLY)
   })
-  const worker = await startWorker({ ...harness.services, ...connection })
+  const worker = await startWorker(harness.services)
   await expect.poll(() => harness.logLines.join(), POLL_OPTIONS).toContain('Job runner exited')
 
   connect.mockRestore()
@@ -289,6 +299,5 @@ test('a worker recovers from a database outage during a job', async ({ harness }
     expect((await pullMemory(user, id)).aiState).toBe('done')
   }, POLL_OPTIONS)
   await worker.stop()
-  await connection.pool.end()
   harness.takeErrors()
 })
