@@ -34,7 +34,7 @@ export async function runPhotoTextJob(services: PhotoTextServices, job: MemoryJo
   if (!attempt) return
   const hasAttemptsLeft = attempt.attemptCount <= MAX_ATTEMPT_COUNT
   const lines = hasAttemptsLeft ? await readPhotoLines(services, attempt) : []
-  await withUserWrite(services, job.userId, (write) => storePhotoText(write, job, lines))
+  await withUserWrite(services, job.userId, (write) => storePhotoText(write, attempt, lines))
 }
 
 /** Changes no synced column, so it needs neither the user's lock nor a new version. */
@@ -81,11 +81,19 @@ async function readPhotoLines(
   }
 }
 
-async function storePhotoText(write: UserWrite, job: MemoryJob, lines: string[]): Promise<void> {
-  const previous = await getMemory(write, job.memoryId)
+async function storePhotoText(
+  write: UserWrite,
+  { memoryId, photoKey }: ReadAttempt,
+  lines: string[],
+): Promise<void> {
+  const previous = await getMemory(write, memoryId)
+  // The full photo has replaced the thumbnail that was read, and has its own attempt.
+  if (previous.photoKey && previous.photoKey !== photoKey) return
+
   const photoText = removeUnstorableCharacters(lines.join('\n').slice(0, MAX_PHOTO_TEXT_LENGTH))
   const shouldStoreText = photoText !== '' && !previous.isPurged
   const memory = shouldStoreText ? { ...previous, photoText, updatedAt: write.now } : previous
   await updateMemory(write, previous, memory, { photoTextDueAt: null })
-  if (needsOrganizing(memory)) await enqueueOrganizeJob(write.tx, job)
+  if (needsOrganizing(memory))
+    await enqueueOrganizeJob(write.tx, { userId: write.userId, memoryId })
 }

@@ -6,6 +6,7 @@ import { expect, vi } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
 import { createManualClock } from '../../harness/manualClock'
 import { test } from '../../harness/test'
+import { createJpeg, getLinks, uploadFile } from '../server/support/mediaRequests'
 import { pullMemory } from '../server/support/syncRequests'
 
 const POLL_OPTIONS = { timeout: 30_000 }
@@ -169,4 +170,25 @@ test('a backlog of photos does not delay a note', async ({ harness, onTestFinish
   })
 
   await expect.poll(() => pullMemory(user, noteId), POLL_OPTIONS).toMatchObject({ aiState: 'done' })
+})
+
+test('a full photo that arrives while its thumbnail is read provides the text', async ({
+  harness,
+}) => {
+  const { user, id, readLines, startBlockedJob } = await savePhoto(harness, {
+    photo: undefined,
+    hasPhoto: true,
+  })
+  const { full, thumb } = await getLinks(user, 'upload', id)
+  await uploadFile(thumb, await createJpeg())
+  await user.request('POST', '/v1/media/confirm', { memoryId: id, isThumbnailOnly: true })
+  const finishThumbnailJob = await startBlockedJob()
+  await uploadFile(full, await createJpeg())
+  await user.request('POST', '/v1/media/confirm', { memoryId: id })
+  readLines.mockResolvedValue(['Small print'])
+
+  await finishThumbnailJob()
+  await harness.runUntilIdle()
+
+  expect((await pullMemory(user, id)).photoText).toBe('Small print')
 })

@@ -1,4 +1,5 @@
 import { PURGE_DELAY_MS } from '@memory-companion/domain/limits'
+import { createMemorySnapshot } from '@memory-companion/domain/recovery'
 import { sql } from 'kysely'
 import { expect, vi } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
@@ -115,4 +116,23 @@ test('an upload that completes after the purge leaves no file', async ({ harness
 
   expect(response.status).toBe(410)
   expect(await listStoredVariants(harness, user.id, memoryId)).toEqual([])
+})
+
+test('a memory that is recovered during its purge is purged after its next deletion', async ({
+  harness,
+}) => {
+  const user = await harness.createUser()
+  const id = await user.saveMemory({ text: 'Shed padlock' })
+  const memory = await pullMemory(user, id)
+  const { version } = await user.pushMutation('memory.delete', { id })
+  vi.spyOn(harness.services.media, 'deleteDirectory').mockImplementationOnce(async () => {
+    await user.pushMutation('memory.recover', createMemorySnapshot(memory, version))
+  })
+  await runPurge(harness)
+  expect(await pullMemory(user, id)).toMatchObject({ text: 'Shed padlock', deletedAt: null })
+
+  await user.pushMutation('memory.delete', { id })
+  await runPurge(harness)
+
+  expect(await listTablesContaining(harness, 'padlock')).toEqual([])
 })
