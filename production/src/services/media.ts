@@ -1,6 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises'
+import { createDiskMediaStore } from '@memory-companion/adapters/media/diskMediaStore'
 import type { MediaStore } from '@memory-companion/server/interfaces/mediaStore'
-import { createDiskMediaStore } from '@memory-companion/server/media/diskMediaStore'
 import { z } from 'zod'
 import { secureUrlSchema } from '../settings/settingSchemas'
 

@@ -11,6 +11,7 @@ import type { AuthTables } from '../auth/tables'
 import type { BillingTables } from '../billing/tables'
 import type { EmbeddingTables } from '../embeddings/tables'
 import type { ImportTables } from '../import/tables'
+import type { PushTables } from '../push/tables'
 import type { ReminderTables } from '../reminders/tables'
 import type { SearchTables } from '../search/tables'
 
@@ -22,7 +23,8 @@ export type Tables = CoreTables &
   EmbeddingTables &
   AskTables &
   ImportTables &
-  ReminderTables
+  ReminderTables &
+  PushTables
 
 /** The columns of every table that pull reads. */
 export interface SyncColumns {

@@ -1,16 +1,13 @@
 import { IMPORT_LIMITS } from '@memory-companion/domain/import'
-import {
-  MAX_UPLOAD_BYTES,
-  PHOTO_JPEG_QUALITY,
-  PHOTO_MAX_SIDE,
-  type PhotoVariant,
-} from '@memory-companion/domain/photo'
+import { MAX_UPLOAD_BYTES, PHOTO_MAX_SIDE, type PhotoVariant } from '@memory-companion/domain/photo'
 import sharp, { type Metadata } from 'sharp'
+import { encodeVariant } from '../media/encodeVariant'
 import { SkipError } from './importErrors'
 
 /** JPEG, PNG, GIF and WebP, in hexadecimal. */
 const SIGNATURE_PATTERN = /^(ffd8ff|89504e47|47494638|52494646.{8}57454250)/
 const JPEG_END_MARKER = Buffer.from([0xff, 0xd9])
+const DECODER_OPTIONS = { failOn: 'error' } as const
 
 /** Returns both variants as upright JPEGs without metadata. Throws a `SkipError`. */
 export async function convertPicture(bytes: Buffer): Promise<Record<PhotoVariant, Buffer>> {
@@ -20,8 +17,10 @@ export async function convertPicture(bytes: Buffer): Promise<Record<PhotoVariant
     const metadata = await sharp(bytes, { limitInputPixels: false }).metadata()
     if (metadata.width * metadata.height > IMPORT_LIMITS.picturePixels)
       throw new SkipError('too_large')
-    const full = isStorableJpeg(bytes, metadata) ? bytes : await encodeJpeg(bytes, 'full')
-    return { full, thumb: await encodeJpeg(full, 'thumb') }
+    const full = isStorableJpeg(bytes, metadata)
+      ? bytes
+      : await encodeVariant(sharp(bytes, DECODER_OPTIONS), 'full')
+    return { full, thumb: await encodeVariant(sharp(full, DECODER_OPTIONS), 'thumb') }
   } catch (error) {
     throw error instanceof SkipError ? error : new SkipError('invalid_picture')
   }
@@ -38,14 +37,4 @@ function isStorableJpeg(bytes: Buffer, metadata: Metadata): boolean {
     bytes.length <= MAX_UPLOAD_BYTES &&
     bytes.indexOf(JPEG_END_MARKER) === bytes.length - JPEG_END_MARKER.length
   )
-}
-
-function encodeJpeg(bytes: Buffer, variant: PhotoVariant): Promise<Buffer> {
-  const maxSide = PHOTO_MAX_SIDE[variant]
-  return sharp(bytes, { failOn: 'error' })
-    .autoOrient()
-    .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: PHOTO_JPEG_QUALITY * 100 })
-    .toBuffer()
 }

@@ -1,16 +1,10 @@
 import { AppError } from '@memory-companion/domain/appError'
-import {
-  PHOTO_JPEG_QUALITY,
-  PHOTO_MAX_SIDE,
-  type PhotoVariant,
-} from '@memory-companion/domain/photo'
+import type { PhotoVariant } from '@memory-companion/domain/photo'
 import sharp from 'sharp'
+import { encodeVariant } from './encodeVariant'
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff])
 const MAX_INPUT_PIXELS = 4096 * 4096
-
-// No image is processed twice, so the operation cache would only hold memory.
-sharp.cache(false)
 
 /**
  * Decodes `bytes` and encodes the pixels again, upright and within the variant's size. The result
@@ -21,13 +15,8 @@ export async function sanitizeJpeg(bytes: Buffer, variant: PhotoVariant): Promis
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw new AppError('invalid_image', 'The body is not a JPEG')
   }
-  const maxSide = PHOTO_MAX_SIDE[variant]
   try {
-    return await sharp(bytes, { limitInputPixels: MAX_INPUT_PIXELS })
-      .autoOrient()
-      .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: PHOTO_JPEG_QUALITY * 100 })
-      .toBuffer()
+    return await encodeVariant(sharp(bytes, { limitInputPixels: MAX_INPUT_PIXELS }), variant)
   } catch (cause) {
     const message = `The JPEG is corrupt or exceeds ${MAX_INPUT_PIXELS} pixels`
     throw new AppError('invalid_image', message, { cause })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import * as fs from 'node:fs/promises'
 import path from 'node:path'
-import type { MediaStore } from '../interfaces/mediaStore'
+import type { MediaStore } from '@memory-companion/server/interfaces/mediaStore'
 
 export function createDiskMediaStore(rootDirectory: string): MediaStore {
   const rootPath = path.resolve(rootDirectory)
