@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { Redirect, Stack } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { StorefrontProvider } from '../billing/StorefrontProvider'
@@ -14,6 +13,7 @@ import { AlertHost } from '../reminders/AlertHost'
 import { useAiStateMonitoring } from '../monitoring/useAiStateMonitoring'
 import { getSignInHref } from '../screens/signIn/nextPath'
 import { ShortcutProvider } from '../shortcuts/ShortcutProvider'
+import { SheetProvider } from '../ui/SheetProvider'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
 import { RailLayout } from './RailLayout'
 import { SignInRedirect } from './SignInRedirect'
@@ -58,7 +58,7 @@ function SignedInStack(): ReactElement {
   useAiStateMonitoring()
   usePersistentStorage()
   return (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       <OfflineBannerLayout>
         <RailLayout>
           <Stack screenOptions={{ headerShown: false }}>
@@ -70,6 +70,6 @@ function SignedInStack(): ReactElement {
       </OfflineBannerLayout>
       <AlertHost />
       <PasteAndDropHost />
-    </BottomSheetModalProvider>
+    </SheetProvider>
   )
 }

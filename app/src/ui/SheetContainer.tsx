@@ -1,11 +1,14 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet'
-import type { PropsWithChildren, ReactElement } from 'react'
+import { useContext, useEffect, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { RegisterSheetContext } from './SheetProvider'
 import { useBackButton } from './useBackButton'
 
-/** Confines VoiceOver to the sheet, and closes the sheet on Android's back button. */
+/** Confines screen readers to the sheet, and closes the sheet on Android's back button. */
 export function SheetContainer({ children }: PropsWithChildren): ReactElement {
   const { dismiss } = useBottomSheetModal()
+  const registerSheet = useContext(RegisterSheetContext)
+  useEffect(() => registerSheet?.(), [registerSheet])
   useBackButton(() => dismiss())
 
   return (

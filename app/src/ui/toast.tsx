@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import { Text } from './Text'
@@ -29,7 +30,12 @@ const toastConfig: ToastConfig = { message: (params) => <ToastMessage {...params
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets()
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   )
 }
 
@@ -40,10 +46,12 @@ function ToastMessage({
   props: { action },
 }: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
   const styles = useStyles()
+  // The library's own `avoidKeyboard` works only on iOS.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0))
   // The library keeps a hidden toast mounted, where it would stay focusable.
   if (!isVisible) return null
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, { marginBottom: keyboardHeight }]}>
       <Text variant="label" color="background" style={styles.message}>
         {text1}
       </Text>

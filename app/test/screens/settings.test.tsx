@@ -1,5 +1,7 @@
 import { act, screen, waitFor, type renderRouter } from 'expo-router/testing-library'
 import { AppState, Linking } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { showToast } from '../../src/ui/toast'
 import * as imagePicker from '../support/fakes/expoImagePicker'
 import * as location from '../support/fakes/expoLocation'
 import * as notifications from '../support/fakes/expoNotifications'
@@ -75,6 +77,50 @@ describe.each(PERMISSIONS)('$label', ({ label, getPermission, requestPermission 
 
     await waitUntilAllGranted()
     expect(requestPermission).not.toHaveBeenCalled()
+  })
+})
+
+describe('overlays', () => {
+  // The library's queries imitate VoiceOver, so this reads the property that TalkBack uses.
+  function isHiddenFromTalkBack(text: string) {
+    let element = screen.getByText(text, { includeHiddenElements: true }).parent
+    while (element && !element.props['aria-hidden']) element = element.parent
+    return element !== null
+  }
+
+  async function openLanguageSheet() {
+    await renderApp({ initialUrl: '/settings' })
+    await pressButton('Language')
+    await screen.findByText('Deutsch')
+  }
+
+  test('a sheet hides only the screen behind it from TalkBack', async () => {
+    await openLanguageSheet()
+
+    expect(isHiddenFromTalkBack('Sign out')).toBe(true)
+    expect(isHiddenFromTalkBack('Deutsch')).toBe(false)
+  })
+
+  test('closing a sheet returns the screen to TalkBack', async () => {
+    await openLanguageSheet()
+
+    await pressButton('Close')
+
+    await waitFor(() => expect(isHiddenFromTalkBack('Sign out')).toBe(false))
+  })
+
+  test('a toast is raised by the height of the keyboard', async () => {
+    await renderApp({ initialUrl: '/settings' })
+    const keyboard: any = { isVisible: true, height: 300 }
+
+    jest.mocked(useKeyboardState).withImplementation(
+      (selectValue) => selectValue?.(keyboard),
+      () => act(() => showToast('Saved')),
+    )
+
+    expect(screen.UNSAFE_getAllByProps({ role: 'status' }).at(-1)).toHaveStyle({
+      marginBottom: 300,
+    })
   })
 })
 
