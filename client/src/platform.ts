@@ -17,7 +17,7 @@ export interface DatabaseStore {
 }
 
 /**
- * Durable files, addressed by a relative path such as `{userId}/{memoryId}/full.jpg`.
+ * Durable files, addressed by a relative path such as `{libraryId}/{uuid}.jpg`.
  * A transfer that gets no response throws `network_unavailable`, and a write that finds no
  * free space throws `storage_full`. A failed write leaves no partial file at `path`.
  */

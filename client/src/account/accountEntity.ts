@@ -1,7 +1,7 @@
 import type { Account } from '@memory-companion/domain/account'
-import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
+import type { EntityMutation, SyncedEntity } from '../sync/syncedEntity'
 
-export const accountEntity: MutableEntity<Account, EntityMutation<'account'>> = {
+export const accountEntity: SyncedEntity<Account, EntityMutation<'account'>> = {
   tableName: 'account',
   topics: ['account'],
   getPulledRows: (page) => [page.account],

@@ -7,6 +7,7 @@ import type { z } from 'zod'
 import type { Platform } from '../platform'
 import { isApiErrorCode } from './apiErrors'
 import { parseJson } from './parseJson'
+import { runWithTimeout } from './runWithTimeout'
 
 const DEFAULT_TIMEOUT_MS = 15_000
 
@@ -75,19 +76,13 @@ async function fetchWithTimeout(
   if (request.binaryBody) headers['content-type'] = 'application/octet-stream'
   if (accessToken !== undefined) headers.authorization = `Bearer ${accessToken}`
 
-  const controller = new AbortController()
-  const abortRequest = (): void => controller.abort()
-  const cancelTimer = platform.clock.setTimer(abortRequest, timeoutMs)
-  signal?.addEventListener('abort', abortRequest)
-  if (signal?.aborted) abortRequest()
   try {
-    const response = await platform.fetch(url, { method, headers, body, signal: controller.signal })
-    return { status: response.status, text: await response.text() }
+    return await runWithTimeout(platform.clock, timeoutMs, signal, async (requestSignal) => {
+      const response = await platform.fetch(url, { method, headers, body, signal: requestSignal })
+      return { status: response.status, text: await response.text() }
+    })
   } catch (cause) {
     throw new AppError('network_unavailable', `${method} ${path} received no response`, { cause })
-  } finally {
-    cancelTimer()
-    signal?.removeEventListener('abort', abortRequest)
   }
 }
 

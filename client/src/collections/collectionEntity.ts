@@ -6,9 +6,9 @@ import {
   type Collection,
 } from '@memory-companion/domain/collection'
 import { recoverCollection } from '@memory-companion/domain/recovery'
-import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
+import type { EntityMutation, SyncedEntity } from '../sync/syncedEntity'
 
-export const collectionEntity: MutableEntity<Collection, EntityMutation<'collection'>> = {
+export const collectionEntity: SyncedEntity<Collection, EntityMutation<'collection'>> = {
   tableName: 'collections',
   // Deleting a collection changes the `collectionId` that its memories are read with.
   topics: ['collections', 'memories'],

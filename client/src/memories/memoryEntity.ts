@@ -13,9 +13,9 @@ import { recoverRejectedInput } from '../drafts/recoverRejectedInput'
 import { releasePhotos, updatePhotoRecords } from '../photos/photoRecords'
 import { redactStoredQuestions } from '../questions/questionQueries'
 import { indexMemories } from '../search/localTermIndex'
-import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
+import type { EntityMutation, SyncedEntity } from '../sync/syncedEntity'
 
-export const memoryEntity: MutableEntity<Memory, EntityMutation<'memory'>> = {
+export const memoryEntity: SyncedEntity<Memory, EntityMutation<'memory'>> = {
   tableName: 'memories',
   // Collection summaries, redacted answers and cancelled reminders are computed on read.
   topics: ['memories', 'collections', 'questions', 'reminders'],

@@ -1,12 +1,12 @@
 import { MAX_MEDIA_LINKS_PER_REQUEST } from '@memory-companion/domain/photo'
 import { Semaphore } from 'async-mutex'
+import { runWithTimeout } from '../api/runWithTimeout'
 import type { CoreContext } from '../libraryContext'
 import { createBatchLoader } from './createBatchLoader'
 import type { CachedPhoto, StoredPhoto } from './photoCacheQueries'
 import type { PhotoFiles } from './photoFiles'
 import { recordDownloads, recordPrefetchedThumbnails } from './recordDownloads'
 import { requestMediaLinks } from './requestMediaLinks'
-import { runWithTimeout } from './runWithTimeout'
 
 const DOWNLOAD_TIMEOUT_MS = 2 * 60_000
 

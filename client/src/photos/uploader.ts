@@ -3,9 +3,9 @@ import { RETRY_DELAYS_MS } from '@memory-companion/domain/limits'
 import { mediaConfirmResponseSchema, PHOTO_VARIANTS } from '@memory-companion/domain/photo'
 import { Mutex } from 'async-mutex'
 import { hasErrorCode } from '../api/apiErrors'
+import { runWithTimeout } from '../api/runWithTimeout'
 import type { CoreContext } from '../libraryContext'
 import { requestMediaLinks, type MediaLinks } from './requestMediaLinks'
-import { runWithTimeout } from './runWithTimeout'
 import { selectNextUpload, setUploadState, type Upload, type UploadState } from './uploadQueries'
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000

@@ -1,7 +1,7 @@
 import type { Question } from '@memory-companion/domain/question'
-import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
+import type { EntityMutation, SyncedEntity } from '../sync/syncedEntity'
 
-export const questionEntity: MutableEntity<Question, EntityMutation<'question'>> = {
+export const questionEntity: SyncedEntity<Question, EntityMutation<'question'>> = {
   tableName: 'questions',
   topics: ['questions'],
   getPulledRows: (page) => page.questions,

@@ -9,9 +9,9 @@ import {
   reopenReminder,
   snoozeReminder,
 } from '@memory-companion/domain/reminderLifecycle'
-import type { EntityMutation, MutableEntity } from '../sync/syncedEntity'
+import type { EntityMutation, SyncedEntity } from '../sync/syncedEntity'
 
-export const reminderEntity: MutableEntity<Reminder, EntityMutation<'reminder'>> = {
+export const reminderEntity: SyncedEntity<Reminder, EntityMutation<'reminder'>> = {
   tableName: 'reminders',
   topics: ['reminders'],
   getPulledRows: (page) => page.reminders,

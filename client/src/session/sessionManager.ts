@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex'
 import { z } from 'zod'
 import { hasErrorCode } from '../api/apiErrors'
 import { sendJsonRequest } from '../api/sendJsonRequest'
+import { createEmitter } from '../emitter'
 import type { Platform } from '../platform'
 import { createEmailSignIn, deleteSignInRequest, type EmailSignIn } from './emailSignIn'
 import {
@@ -59,7 +60,7 @@ export interface SessionManager extends EmailSignIn {
 export async function createSessionManager(platform: Platform): Promise<SessionManager> {
   const storage = createJsonSecret(platform.secrets, 'session', storedSessionSchema)
   const revocationQueue = createRevocationQueue(platform)
-  const listeners = new Set<() => void>()
+  const stateChanges = createEmitter(platform.reportError)
   const closeController = new AbortController()
   // Serializes changes of `session`. It is never held during a network request.
   const mutex = new Mutex()
@@ -85,10 +86,6 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
     session = nextSession
   }
 
-  function notifyListeners(): void {
-    for (const listener of listeners) listener()
-  }
-
   async function startSession({
     userId,
     email,
@@ -98,7 +95,7 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
   }: Session): Promise<void> {
     const tokens = { accessToken, refreshToken }
     await mutex.runExclusive(() => storeSession({ userId, email, epoch, tokens }))
-    notifyListeners()
+    stateChanges.emit()
     await deleteSignInRequest(platform)
   }
 
@@ -108,7 +105,7 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
       // A sign-out or sign-in during the request makes its result obsolete.
       if (session?.tokens?.refreshToken !== refreshToken) return
       await storeSession({ ...session, ...result })
-      if (!result.tokens) notifyListeners()
+      if (!result.tokens) stateChanges.emit()
     })
   }
 
@@ -130,7 +127,7 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
       if (session?.tokens) await revocationQueue.enqueueToken(session.tokens.refreshToken)
       await storeSession(null)
     })
-    notifyListeners()
+    stateChanges.emit()
     await revocationQueue.flushQueue()
   }
 
@@ -138,7 +135,7 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
     return mutex.runExclusive(async () => {
       if (session?.userId !== userId) return
       await storeSession({ ...session, tokens: null, isAccountDeleted: true })
-      notifyListeners()
+      stateChanges.emit()
     })
   }
 
@@ -158,10 +155,7 @@ export async function createSessionManager(platform: Platform): Promise<SessionM
     signInWithIdentity: (credential) => signInWithIdentity(platform, credential, startSession),
     getState,
     getEpoch: () => session?.epoch ?? null,
-    subscribe(listener) {
-      listeners.add(listener)
-      return () => listeners.delete(listener)
-    },
+    subscribe: stateChanges.subscribe,
     getAccessToken: (userId) => getTokens(userId).accessToken,
     refreshAccessToken,
     signOut,

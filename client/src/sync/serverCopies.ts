@@ -1,7 +1,7 @@
 import { AppError } from '@memory-companion/domain/appError'
 import type { SqlReader, Transaction } from '../db/localDatabase'
 import { selectEntriesOfRows, type OutboxEntry } from './outboxQueries'
-import type { MutableEntity, SyncedEntity, SyncedRow } from './syncedEntity'
+import type { SyncedEntity, SyncedRow } from './syncedEntity'
 import { removeVisibleRows, storeVisibleRows } from './visibleRows'
 
 /** Does nothing if the copy exists. Without one, the visible row is still the server's. */
@@ -36,11 +36,10 @@ export async function selectServerCopies(
 /** A pulled row replaces the server's copy if there is one, and otherwise the visible row. */
 export async function storePulledRows(
   tx: Transaction,
-  entity: SyncedEntity | MutableEntity,
+  entity: SyncedEntity,
   rows: SyncedRow[],
 ): Promise<void> {
   if (rows.length === 0) return
-  if (!('applyMutation' in entity)) return storeVisibleRows(tx, entity, rows)
 
   const rowIds = rows.map(({ id }) => id)
   const serverCopies = await selectServerCopies(tx, entity, rowIds)
@@ -59,7 +58,7 @@ export async function storePulledRows(
 /** Sets each visible row to the server's copy with the row's outbox entries applied. */
 export async function recomputeRows(
   tx: Transaction,
-  entity: MutableEntity,
+  entity: SyncedEntity,
   rowIds: string[],
 ): Promise<void> {
   const rowsById = await selectServerCopies(tx, entity, rowIds)
@@ -83,7 +82,7 @@ export async function recomputeRows(
 
 /** Skips a mutation that no longer applies. It stays in the outbox until the server rejects it. */
 export function replayEntry(
-  entity: MutableEntity,
+  entity: SyncedEntity,
   row: SyncedRow | null,
   { mutation, createdAt }: OutboxEntry,
 ): SyncedRow | null {

@@ -29,8 +29,11 @@ export interface RevertedChange {
   code: ErrorCode
 }
 
-/** A kind of row that pull delivers. */
-export interface SyncedEntity<Row extends SyncedRow = SyncedRow> {
+/** A kind of row that pull delivers, and that the device changes through the outbox. */
+export interface SyncedEntity<
+  Row extends SyncedRow = SyncedRow,
+  RowMutation extends Mutation = Mutation,
+> {
   /** A table with the columns `id` and `data`. */
   tableName: string
   /** Reported whenever a visible row changes. */
@@ -40,13 +43,6 @@ export interface SyncedEntity<Row extends SyncedRow = SyncedRow> {
   onRowsStored?(tx: Transaction, rows: Row[]): Promise<void>
   /** Deletes derived data, before the deletion of `rows` whose create was rejected. */
   onRowsRemoved?(tx: Transaction, rows: Row[]): Promise<void>
-}
-
-/** A kind of row that the device also changes, through the outbox. */
-export interface MutableEntity<
-  Row extends SyncedRow = SyncedRow,
-  RowMutation extends Mutation = Mutation,
-> extends SyncedEntity<Row> {
   /** Pure. `row` is null if it does not exist. Throws an `AppError` to reject `mutation`. */
   applyMutation(row: Row | null, mutation: RowMutation, now: string): Row | null
   /**

@@ -1,7 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, Platform } from 'react-native'
+import { Platform } from 'react-native'
+import { openSystemSettings } from '../../device/permissions'
 import { useNotificationPermission } from '../../reminders/useNotificationPermission'
 import { Notice } from '../../ui/Notice'
 
@@ -20,7 +21,7 @@ export function NotificationsOffNotice({
   const isBrowser = Platform.OS === 'web'
   const action = {
     label: t('reminder.turnOn'),
-    onPress: isDenied ? () => void Linking.openSettings() : requestPermission,
+    onPress: isDenied ? () => void openSystemSettings?.() : requestPermission,
   }
   return (
     <Notice
@@ -31,7 +32,7 @@ export function NotificationsOffNotice({
         isBrowser ? 'reminder.notificationsOffInBrowser' : 'reminder.notificationsOffMessage',
       )}
       // A page cannot open the browser's settings.
-      action={isBrowser && isDenied ? undefined : action}
+      action={isDenied && !openSystemSettings ? undefined : action}
     />
   )
 }

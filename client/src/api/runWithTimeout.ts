@@ -5,14 +5,14 @@ import type { Clock } from '@memory-companion/domain/clock'
 export async function runWithTimeout<Result>(
   clock: Clock,
   timeoutMs: number,
-  signal: AbortSignal,
+  signal: AbortSignal | undefined,
   transfer: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController()
   const abortTransfer = (): void => controller.abort()
   const cancelTimer = clock.setTimer(abortTransfer, timeoutMs)
-  signal.addEventListener('abort', abortTransfer)
-  if (signal.aborted) abortTransfer()
+  signal?.addEventListener('abort', abortTransfer)
+  if (signal?.aborted) abortTransfer()
   try {
     return await transfer(controller.signal)
   } catch (cause) {
@@ -20,6 +20,6 @@ export async function runWithTimeout<Result>(
     throw new AppError('network_unavailable', 'The transfer timed out or was aborted', { cause })
   } finally {
     cancelTimer()
-    signal.removeEventListener('abort', abortTransfer)
+    signal?.removeEventListener('abort', abortTransfer)
   }
 }
