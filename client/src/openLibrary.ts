@@ -17,7 +17,7 @@ import type { CoreContext, LibraryContext } from './libraryContext'
 import { createMemories } from './memories/createMemories'
 import { MEMORY_CHANGE_LOG_SQL } from './memories/memoryChangeLog'
 import { createPhotoBatches } from './photoBatches/createPhotoBatches'
-import { recoverBatches } from './photoBatches/photoBatchQueries'
+import { deleteClosedBatches } from './photoBatches/photoBatchQueries'
 import { createPhotos } from './photos/createPhotos'
 import { createPhotoDownloader } from './photos/photoDownloader'
 import { createPhotoFiles } from './photos/photoFiles'
@@ -79,7 +79,7 @@ async function createLibrary(
   const db = createLocalDatabase(connection, changes.emit)
   await db.runTransaction((tx) => adoptSessionEpoch(tx, { userId, epoch }))
   await db.runTransaction(resumeFailedUploads)
-  await db.runTransaction(recoverBatches)
+  await db.runTransaction(deleteClosedBatches)
 
   const closeController = new AbortController()
   const coreContext: CoreContext = {

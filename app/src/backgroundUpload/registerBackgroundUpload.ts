@@ -33,6 +33,7 @@ async function runUploadTask(platform: Platform): Promise<void> {
     if (!library) return
     // The system can end the task at any time, so saved captures are sent before a batch resumes.
     await uploadPendingChanges(library)
+    await library.photoBatches.storeRemainingSources()
     await library.photoBatches.savePendingPhotos(preparePhoto)
     await uploadPendingChanges(library)
   } finally {

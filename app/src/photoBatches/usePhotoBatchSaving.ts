@@ -13,12 +13,15 @@ export function usePhotoBatchSaving(): void {
   const { platform } = useDevice()
 
   useEffect(() => {
+    function handleError(error: unknown): void {
+      if (!hasErrorCode(error, 'unauthorized', 'storage_full')) platform.reportError(error)
+    }
+
+    library.photoBatches.storeRemainingSources().catch(handleError)
     const saveLoop = createRetryLoop(
       platform.clock,
       () => library.photoBatches.savePendingPhotos(preparePhoto),
-      (error) => {
-        if (!hasErrorCode(error, 'unauthorized', 'storage_full')) platform.reportError(error)
-      },
+      handleError,
     )
     saveLoop.start()
     const unsubscribe = library.subscribe((topics) => {

@@ -3,8 +3,8 @@ import type { CaptureQueue } from '../drafts/captureQueue'
 import type { CoreContext } from '../libraryContext'
 import type { PhotoFiles } from '../photos/photoFiles'
 import { parseMutationArgs } from '../sync/parseMutationArgs'
-import type { LibraryPhotoBatches } from './photoBatch'
-import { closeBatch, selectBatches } from './photoBatchQueries'
+import type { LibraryPhotoBatches, SkipReason } from './photoBatch'
+import { closeBatch, selectBatches, selectBatchIdBySources } from './photoBatchQueries'
 import { savePendingPhotos } from './savePendingPhotos'
 import { storeSources } from './storeSources'
 
@@ -15,10 +15,26 @@ export function createPhotoBatches(
 ): LibraryPhotoBatches {
   const { db, platform } = context
   const saveMutex = new Mutex()
+  const storeRunsByBatchId = new Map<string, Promise<void>>()
+
+  /** Concurrent calls share one run, because a run deletes each source that it has copied. */
+  function storeBatchSources(id: string, readFailureReason: SkipReason): Promise<void> {
+    const run =
+      storeRunsByBatchId.get(id) ??
+      storeSources(context, photoFiles, id, readFailureReason).finally(() =>
+        storeRunsByBatchId.delete(id),
+      )
+    storeRunsByBatchId.set(id, run)
+    return run
+  }
 
   return {
     createBatch: (photos, fields) =>
       db.runTransaction(async (tx) => {
+        const sourceUris = photos.map(({ uri }) => uri)
+        const existingId = await selectBatchIdBySources(tx, sourceUris)
+        if (existingId) return existingId
+
         const id = platform.generateUuid()
         const rows = photos.map((photo) => ({ ...photo, id: platform.generateUuid() }))
         await tx.executeSql(
@@ -34,7 +50,14 @@ export function createPhotoBatches(
         return id
       }),
 
-    storeSources: (id) => storeSources(context, photoFiles, id),
+    storeSources: (id) => storeBatchSources(id, 'unreadable'),
+
+    async storeRemainingSources() {
+      for (const { id, unstoredCount } of await db.runRead(selectBatches)) {
+        if (unstoredCount > 0) await storeBatchSources(id, 'interrupted')
+      }
+    },
+
     listBatches: () => db.runRead(selectBatches),
 
     listSkippedPhotos: (id) =>

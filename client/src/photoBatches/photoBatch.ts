@@ -31,10 +31,15 @@ export interface SkippedPhoto {
 }
 
 export interface LibraryPhotoBatches {
-  /** Creates a batch with status `draft`, and returns its id. Call `storeSources` next. */
+  /**
+   * Creates a batch with status `draft`, and returns its id. Call `storeSources` next. If an open
+   * batch already has `photos`, as after a restart during a share, returns that batch's id.
+   */
   createBatch(photos: SourcePhoto[], fields: MemoryFields): Promise<string>
   /** Moves the batch's source files to durable storage, where they survive a restart. */
   storeSources(id: string): Promise<void>
+  /** Continues each `storeSources` that a restart interrupted, and skips the missing files. */
+  storeRemainingSources(): Promise<void>
   /** Oldest first, without closed batches. */
   listBatches(): Promise<PhotoBatch[]>
   listSkippedPhotos(id: string): Promise<SkippedPhoto[]>

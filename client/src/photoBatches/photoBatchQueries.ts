@@ -117,16 +117,22 @@ export async function closeBatch(tx: Transaction, id: string, now: string): Prom
   tx.markChanged('photoBatches')
 }
 
-/** Runs at start-up, when the source URIs of the previous run are no longer valid. */
-export async function recoverBatches(tx: Transaction): Promise<void> {
-  await tx.executeSql(
-    `UPDATE batch_photos SET state = 'skipped', skip_reason = 'interrupted' WHERE state = 'unstored'`,
+/** Returns the id of the open batch that has all of `sourceUris`, if there is one. */
+export async function selectBatchIdBySources(
+  reader: SqlReader,
+  sourceUris: string[],
+): Promise<string | null> {
+  const [row] = await reader.queryRows<{ id: string }>(
+    `SELECT batch.id FROM photo_batches AS batch JOIN batch_photos ON batch_id = batch.id
+     WHERE batch.state <> 'closed' AND source_uri IN (SELECT value FROM json_each(?))
+     GROUP BY batch.id HAVING count(*) = ?`,
+    [JSON.stringify(sourceUris), sourceUris.length],
   )
-  await deleteClosedBatches(tx)
+  return row?.id ?? null
 }
 
 /** Keeps each photo that the server can still reject. See `returnPhotoToBatch`. */
-async function deleteClosedBatches(tx: Transaction): Promise<void> {
+export async function deleteClosedBatches(tx: Transaction): Promise<void> {
   await tx.executeSql(
     `DELETE FROM batch_photos
      WHERE batch_id IN (SELECT id FROM photo_batches WHERE state = 'closed')

@@ -2,6 +2,7 @@ import { hasErrorCode } from '../api/apiErrors'
 import type { SqlReader } from '../db/localDatabase'
 import type { CoreContext } from '../libraryContext'
 import type { PhotoFiles } from '../photos/photoFiles'
+import type { SkipReason } from './photoBatch'
 import { finishPhoto } from './photoBatchQueries'
 
 interface UnstoredPhoto {
@@ -9,17 +10,21 @@ interface UnstoredPhoto {
   sourceUri: string
 }
 
-/** Each source is deleted right after its copy, so the batch never takes twice its size. */
+/**
+ * Each source is deleted right after its copy, so the batch never takes twice its size.
+ * `readFailureReason` is recorded for a source that cannot be read.
+ */
 export async function storeSources(
   context: CoreContext,
   photoFiles: PhotoFiles,
   batchId: string,
+  readFailureReason: SkipReason,
 ): Promise<void> {
   const { db, platform } = context
   const photos = await db.runRead((reader) => selectUnstoredPhotos(reader, batchId))
   for (const photo of photos) {
     const isInBatch = await db.runRead((reader) => hasPhotoRow(reader, photo.id))
-    if (isInBatch) await storeSource(context, photoFiles, photo)
+    if (isInBatch) await storeSource(context, photoFiles, photo, readFailureReason)
     await platform.files.deleteTemporaryFile(photo.sourceUri).catch(platform.reportError)
   }
 }
@@ -28,6 +33,7 @@ async function storeSource(
   { db, platform }: CoreContext,
   photoFiles: PhotoFiles,
   { id, sourceUri }: UnstoredPhoto,
+  readFailureReason: SkipReason,
 ): Promise<void> {
   const path = photoFiles.generatePath()
   try {
@@ -42,7 +48,7 @@ async function storeSource(
       })
     })
   } catch (error) {
-    const reason = hasErrorCode(error, 'storage_full') ? 'storageFull' : 'unreadable'
+    const reason = hasErrorCode(error, 'storage_full') ? 'storageFull' : readFailureReason
     await db.runTransaction((tx) => finishPhoto(tx, id, reason))
   }
 }

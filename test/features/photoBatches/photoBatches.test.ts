@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { readFile } from 'node:fs/promises'
+import { readFile, rm } from 'node:fs/promises'
 import type { PreparePhoto } from '@memory-companion/client/photoBatches/photoBatch'
 import { AppError } from '@memory-companion/domain/appError'
 import { expect, vi } from 'vitest'
@@ -105,14 +105,45 @@ test('a batch resumes after a restart that empties the cache', async ({ harness 
   expect(await device.memories.countMemories()).toBe(3)
 })
 
-test('a photo that a restart kept from being copied is named', async ({ harness }) => {
-  const { device, createSource } = await createScenario(harness)
+test('a photo that was not copied before a restart is saved after it', async ({ harness }) => {
+  const { device, createSource, saveBatch } = await createScenario(harness)
   const id = await device.photoBatches.createBatch([await createSource('red')], {})
-
   await device.restart()
+
+  await device.photoBatches.storeRemainingSources()
+  await saveBatch(id)
+
+  expect(await device.memories.countMemories()).toBe(1)
+})
+
+test('a photo whose source is missing after a restart is named', async ({ harness }) => {
+  const { device, createSource } = await createScenario(harness)
+  const source = await createSource('red')
+  const id = await device.photoBatches.createBatch([source], {})
+  await device.restart()
+  await rm(new URL(source.uri))
+
+  await device.photoBatches.storeRemainingSources()
 
   expect(await device.photoBatches.listSkippedPhotos(id)).toEqual([
     { name: 'red.jpg', reason: 'interrupted' },
+  ])
+})
+
+test('a share that is delivered again after a restart continues its batch', async ({ harness }) => {
+  const { device, createSource } = await createScenario(harness)
+  const sources = await Promise.all(COLORS.map(createSource))
+  await device.photoBatches.createBatch(sources, {})
+  await device.restart()
+
+  const id = await device.photoBatches.createBatch(sources, {})
+  await Promise.all([
+    device.photoBatches.storeRemainingSources(),
+    device.photoBatches.storeSources(id),
+  ])
+
+  expect(await device.photoBatches.listBatches()).toMatchObject([
+    { totalCount: 3, unstoredCount: 0, skippedCount: 0 },
   ])
 })
 
