@@ -188,4 +188,6 @@ export interface LibrarySync {
   /** Syncs automatically until `stopBackgroundSync`. */
   startBackgroundSync(): void
   stopBackgroundSync(): void
+  /** Stops the long poll and the thumbnail prefetch until the next `startBackgroundSync`. */
+  pauseDownloads(): void
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { useLibrary } from '../data/contexts'
+import { subscribeToBackground } from '../device/subscribeToBackground'
 import { subscribeToForeground } from '../device/subscribeToForeground'
 
 /** Keeps the library synced, and syncs at once whenever the app returns to the foreground. */
@@ -7,13 +8,16 @@ export function useForegroundSync(): void {
   const { sync } = useLibrary()
   useEffect(() => {
     sync.startBackgroundSync()
-    const unsubscribe = subscribeToForeground(() => {
+    const unsubscribeFromForeground = subscribeToForeground(() => {
       // A long poll does not survive suspension, and a restart also skips the backoff delay.
       sync.stopBackgroundSync()
       sync.startBackgroundSync()
     })
+    // Android keeps JavaScript running in the background, where a long poll would drain the battery.
+    const unsubscribeFromBackground = subscribeToBackground(sync.pauseDownloads)
     return () => {
-      unsubscribe()
+      unsubscribeFromForeground()
+      unsubscribeFromBackground()
       sync.stopBackgroundSync()
     }
   }, [sync])

@@ -11,11 +11,12 @@ import type { PhotoDownloader } from '../photos/photoDownloader'
 import type { PhotoFiles } from '../photos/photoFiles'
 import { prefetchThumbnails } from '../photos/prefetchThumbnails'
 import { createUploader } from '../photos/uploader'
+import { countUnsyncedItems } from './countUnsyncedItems'
 import { createPuller } from './puller'
 import { pushOutbox } from './pushOutbox'
 import { createRetryLoop } from './retryLoop'
 import type { RevertedChange } from './syncedEntity'
-import { countUnsyncedItems, selectSyncState } from './syncState'
+import { selectSyncState } from './syncState'
 import { createSyncStatusStore } from './syncStatusStore'
 
 interface SyncDependencies {
@@ -57,8 +58,11 @@ export async function createSyncEngine(
   const cleanupLoop = createRetryLoop(clock, photoFiles.deleteReleasedFiles, handleError)
   const alertLoop = createRetryLoop(clock, alertScheduler.updateAlerts, handleError)
   const localLoops = [cleanupLoop, alertLoop]
-  const networkLoops = [pushLoop, uploadLoop, pullLoop, prefetchLoop]
+  const sendLoops = [pushLoop, uploadLoop]
+  const downloadLoops = [pullLoop, prefetchLoop]
+  const networkLoops = [...sendLoops, ...downloadLoops]
   let isBackgroundSyncEnabled = false
+  let areDownloadsPaused = false
   let networkEventCount = 0
 
   async function pushChanges(signal: AbortSignal): Promise<void> {
@@ -143,7 +147,7 @@ export async function createSyncEngine(
   }
 
   function startNetworkLoops(): void {
-    for (const loop of networkLoops) loop.start()
+    for (const loop of areDownloadsPaused ? sendLoops : networkLoops) loop.start()
   }
 
   function abortNetworkLoops(): void {
@@ -156,6 +160,7 @@ export async function createSyncEngine(
   function startBackgroundSync(): void {
     if (closeSignal.aborted) return
     isBackgroundSyncEnabled = true
+    areDownloadsPaused = false
     for (const loop of localLoops) loop.start()
     if (statusStore.hasNetwork()) startNetworkLoops()
     void refreshNetworkState()
@@ -164,9 +169,16 @@ export async function createSyncEngine(
   /** A push or upload in progress continues, because users often leave the app right after Save. */
   function stopBackgroundSync(): void {
     isBackgroundSyncEnabled = false
-    for (const loop of [...networkLoops, ...localLoops]) loop.stop()
-    pullLoop.abortRun()
-    prefetchLoop.abortRun()
+    for (const loop of [...sendLoops, ...localLoops]) loop.stop()
+    pauseDownloads()
+  }
+
+  function pauseDownloads(): void {
+    areDownloadsPaused = true
+    for (const loop of downloadLoops) {
+      loop.stop()
+      loop.abortRun()
+    }
   }
 
   async function syncNow(): Promise<void> {
@@ -199,6 +211,7 @@ export async function createSyncEngine(
       subscribeToRevertedChanges: revertedChanges.subscribe,
       startBackgroundSync,
       stopBackgroundSync,
+      pauseDownloads,
     },
     retryUpload: uploader.retryUpload,
   }
