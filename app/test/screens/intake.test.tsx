@@ -3,7 +3,7 @@ import { systemClock } from '@memory-companion/domain/clock'
 import { mediaLinksRequestSchema } from '@memory-companion/domain/photo'
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task'
 import { File, Paths } from 'expo-file-system'
-import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
 import * as Sharing from 'expo-sharing'
 import { defineTask, type TaskManagerTaskBody } from 'expo-task-manager'
 import { AppState, Linking, Platform } from 'react-native'
@@ -123,15 +123,40 @@ describe('sharing in', () => {
     expect(await screen.findByDisplayValue(NOTE)).toBeVisible()
   })
 
-  test('a share that cannot be stored stays pending', async () => {
-    setSharedItems([createSharedPhoto(0)])
-    jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(0)
-    jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left on device'))
+  describe('a share that cannot be stored', () => {
+    async function shareOnFullDisk(options: Parameters<typeof renderApp>[0]) {
+      setSharedItems([createSharedPhoto(0)])
+      jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(0)
+      jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left on device'))
+      await renderApp(options)
+      await screen.findByText(/out of space/)
+    }
 
-    await renderApp({ initialUrl: SHARE_URL })
+    test('stays pending', async () => {
+      await shareOnFullDisk({ initialUrl: SHARE_URL })
 
-    await screen.findByText(/out of space/)
-    expect(getSharedPayloads()).toHaveLength(1)
+      expect(getSharedPayloads()).toHaveLength(1)
+    })
+
+    test('is cleared by signing out', async () => {
+      await shareOnFullDisk({ initialUrl: '/settings' })
+
+      await pressButton('Sign out')
+
+      await screen.findByLabelText('E-mail')
+      expect(getSharedPayloads()).toEqual([])
+    })
+
+    test('is cleared when the session expires', async () => {
+      await shareOnFullDisk({ initialUrl: SHARE_URL })
+      const body = JSON.stringify({ code: 'unauthorized', message: 'Unauthorized' })
+      jest.mocked(fetch).mockImplementation(async () => new Response(body, { status: 401 }))
+
+      act(() => setNetworkState({ isConnected: true }))
+
+      await screen.findByLabelText('E-mail')
+      expect(getSharedPayloads()).toEqual([])
+    })
   })
 
   test('an Android share whose read permission has expired is cleared', async () => {
@@ -174,6 +199,17 @@ describe('picking many photos', () => {
     ])
   })
 
+  test('a batch that was not copied before a restart is saved', async () => {
+    async function startBatch({ photoBatches }: Library) {
+      const sources = createAssets([0, 200]).map(({ uri }) => ({ uri, name: 'photo.jpg' }))
+      await photoBatches.startBatch(await photoBatches.createBatch(sources, {}), {})
+    }
+
+    await renderApp({ seed: startBatch })
+
+    expect(await screen.findByRole('button', { name: /2 photos saved/ })).toBeVisible()
+  })
+
   test('photos picked after Android destroyed the activity are recovered', async () => {
     imagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: createAssets([0, 200]) })
     const app = await renderApp({
@@ -187,6 +223,19 @@ describe('picking many photos', () => {
       { fields: { text: 'Attic' }, totalCount: 2, skippedCount: 0 },
     ])
   })
+})
+
+test('leaving the app aborts the long poll', async () => {
+  const addListener = jest.spyOn(AppState, 'addEventListener').mockClear()
+  const getPollSignal = () =>
+    jest.mocked(fetch).mock.calls.findLast(([url]) => (url as string).includes('wait=25'))?.[1]
+      ?.signal
+  await renderApp({ api: {} })
+  await waitFor(() => expect(getPollSignal()?.aborted).toBe(false))
+
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('background')))
+
+  expect(getPollSignal()?.aborted).toBe(true)
 })
 
 describe('the background task', () => {
