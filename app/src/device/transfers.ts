@@ -27,9 +27,18 @@ export async function downloadJpeg(
   }
 
   const bytes = new Uint8Array(await runTransfer(() => response.arrayBuffer()))
+  if (isTruncated(response, bytes)) {
+    throw new AppError('network_unavailable', 'Photo download ended before its Content-Length')
+  }
   // A captive portal responds with status 200 and an HTML page.
   if (!JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
     throw new AppError('invalid_image', 'Photo download returned a body that is not a JPEG')
   }
   return bytes
+}
+
+/** On Android, Expo's `fetch` resolves with the partial body after a lost connection or an abort. */
+function isTruncated({ headers }: Response, body: Uint8Array): boolean {
+  if (headers.has('content-encoding')) return false
+  return body.length < Number(headers.get('content-length'))
 }

@@ -143,6 +143,16 @@ describe('files', () => {
     expect(await readStoredFile(PATH)).toBeNull()
   })
 
+  test('a truncated download throws network_unavailable and stores nothing', async () => {
+    const headers = { 'content-length': String(JPEG.length + 1) }
+    jest.mocked(fetch).mockResolvedValue(new Response(JPEG, { headers }))
+
+    await expect(files.downloadFile(SIGNED_URL, PATH, signal)).rejects.toMatchObject({
+      code: 'network_unavailable',
+    })
+    expect(await readStoredFile(PATH)).toBeNull()
+  })
+
   test('a download without a response throws network_unavailable', async () => {
     await expect(files.downloadFile(SIGNED_URL, PATH, signal)).rejects.toMatchObject({
       code: 'network_unavailable',
