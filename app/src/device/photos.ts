@@ -34,7 +34,15 @@ export async function pickPhotos(
 
   const { granted } = await ImagePicker.requestCameraPermissionsAsync()
   if (!granted) throw new AppError('camera_denied', 'Camera permission was denied')
-  return getSourcePhotos(await ImagePicker.launchCameraAsync(PICKER_OPTIONS))
+  return getSourcePhotos(
+    await ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(rethrowCameraError),
+  )
+}
+
+/** Up to Android 9, the picker also requests the storage permission. */
+function rethrowCameraError(error: unknown): never {
+  if ((error as { code?: string }).code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error
+  throw new AppError('camera_denied', 'Storage permission was denied', { cause: error })
 }
 
 /** Returns, once, the photos that were picked after Android destroyed the activity. */

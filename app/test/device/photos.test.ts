@@ -46,6 +46,12 @@ describe('sources', () => {
     await expect(pickPhoto('camera')).rejects.toMatchObject({ code: 'camera_denied' })
   })
 
+  test("Android 9's denied storage permission throws camera_denied", async () => {
+    picker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' })
+
+    await expect(pickPhoto('camera')).rejects.toMatchObject({ code: 'camera_denied' })
+  })
+
   test('the gallery works while the camera permission is denied', async () => {
     picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false })
     picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult())
