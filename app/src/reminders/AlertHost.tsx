@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDevice } from '../data/contexts'
+import { useDevice, useLibrary } from '../data/contexts'
 import { configureNotifications, subscribeToResponses } from '../device/notificationResponses'
 import { SNOOZE_MINUTES, useAlertResponseHandler } from './useAlertResponseHandler'
 import { useDeviceTokenRegistration } from './useDeviceTokenRegistration'
@@ -8,6 +8,7 @@ import { useDeviceTokenRegistration } from './useDeviceTokenRegistration'
 /** Connects the system's notifications to the signed-in library. The system displays them. */
 export function AlertHost(): ReactElement | null {
   const { t } = useTranslation()
+  const { alerts } = useLibrary()
   const { reportError } = useDevice().platform
   const handleResponse = useAlertResponseHandler()
   useDeviceTokenRegistration()
@@ -19,6 +20,11 @@ export function AlertHost(): ReactElement | null {
       snooze: t('reminder.alertAction.snooze', { minuteCount: SNOOZE_MINUTES }),
     }).catch(reportError)
   }, [t, reportError])
+
+  // A force stop on Android cancels the alarms, but expo-notifications still lists them.
+  useEffect(() => {
+    alerts.rescheduleAlerts().catch(reportError)
+  }, [alerts, reportError])
 
   useEffect(() => subscribeToResponses(handleResponse, reportError), [handleResponse, reportError])
 

@@ -70,6 +70,25 @@ describe('scheduling', () => {
     expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1)
   })
 
+  test("a notification has the identifier that the server gives the same occurrence's push", async () => {
+    const app = await renderApp({ seed: seedReminder })
+
+    const request = await waitForScheduledRequest()
+
+    const [reminder] = await app.readLibrary(listReminders)
+    expect(request.identifier).toBe(`${reminder?.id}@${reminder?.dueAt}`)
+  })
+
+  test('an alarm that a force stop cancelled is set again at the next start', async () => {
+    const app = await renderApp({ seed: seedReminder })
+    const request = await waitForScheduledRequest()
+    await app.readLibrary(async () => notifications.cancelSystemAlarms())
+
+    await app.restartApp()
+
+    await waitFor(() => expect(notifications.hasActiveAlarm(request)).toBe(true))
+  })
+
   test('marking a reminder done cancels its notification', async () => {
     await renderApp({ initialUrl: '/reminders', seed: seedReminder })
     await waitForScheduledRequest()

@@ -9,7 +9,7 @@ import type { LocalAlert } from './notifier'
 import { planAlerts } from './planAlerts'
 
 export interface LibraryAlerts {
-  /** Schedules every local alert again. Call it after a notification or alarm permission changes. */
+  /** Schedules every local alert again. Call it at start-up, and after a permission changes. */
   rescheduleAlerts(): Promise<void>
   /** Requests the device's push token, which the next push sends to the server. */
   registerDeviceToken(): Promise<void>

@@ -14,6 +14,7 @@ export const setNotificationCategoryAsync = jest.fn()
 export const setNotificationChannelAsync = jest.fn()
 
 const scheduledRequests = new Map<string, Request>()
+const activeAlarmIds = new Set<string>()
 const displayedRequests = new Map<string, Request>()
 const responseListeners = new Set<(response: Response) => void>()
 let lastResponse: Response | null = null
@@ -28,6 +29,7 @@ export const getLastNotificationResponse = () => lastResponse
 
 export async function scheduleNotificationAsync(request: Request) {
   scheduledRequests.set(request.identifier, request)
+  activeAlarmIds.add(request.identifier)
   return request.identifier
 }
 
@@ -48,6 +50,10 @@ export function addNotificationResponseReceivedListener(listener: (response: Res
 
 export const listScheduledRequests = () => [...scheduledRequests.values()]
 export const listDisplayedRequests = () => [...displayedRequests.values()]
+export const hasActiveAlarm = ({ identifier }: Request) => activeAlarmIds.has(identifier)
+
+/** Like a force stop on Android, which leaves the stored requests. */
+export const cancelSystemAlarms = () => activeAlarmIds.clear()
 
 /** Delivers `request` with the app in the foreground, where only the handler can display it. */
 export async function deliverInForeground(request: Request) {
@@ -74,6 +80,7 @@ export function setNotificationPermission(status: 'granted' | 'denied' | 'undete
 /** Restores the default: permission granted, nothing scheduled, and no push credentials. */
 export function resetNotifications() {
   scheduledRequests.clear()
+  activeAlarmIds.clear()
   displayedRequests.clear()
   lastResponse = null
   foregroundHandler = null
