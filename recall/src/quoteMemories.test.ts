@@ -33,6 +33,12 @@ describe('quoteMemories', () => {
     expect(quoteMemories([memory], 'boiler serial')).toBe('Boiler 24 kW\nSerial\nQX7-48213')
   })
 
+  test('adds the value of a label that ends in an attribute noun', () => {
+    const memory = { ...emptyMemory, photoText: 'Serial number\nQX7-48213\nMade in Wales' }
+
+    expect(quoteMemories([memory], 'serial')).toBe('Serial number\nQX7-48213')
+  })
+
   test('crops a long text around the match', () => {
     const filler = 'Lorem ipsum dolor. '.repeat(40)
     const memory = { ...emptyMemory, text: `${filler}The stopcock is behind the bath. ${filler}` }

@@ -1,6 +1,10 @@
 import { cropPassage, findCoveringPassages } from './findBestExcerpt'
 import { findMatchRanges } from './findMatchRanges'
+import { detectLanguage } from './languages/detectLanguage'
+import type { Lexicon } from './languages/lexicon'
+import { foldText } from './text/foldText'
 import { getPassages, type MemoryContent, type Passage } from './text/getPassages'
+import type { Token } from './text/tokenizeText'
 
 const MAX_QUOTE_LENGTH = 400
 const QUOTED_FIELDS = new Set(['text', 'note', 'detail'])
@@ -36,7 +40,13 @@ function selectPhotoLines(lines: Passage[], question: string): Passage[] {
 function hasValue({ text, tokens }: Passage, question: string): boolean {
   if (text.endsWith(':')) return false
   const matchEnd = findMatchRanges(text, question).at(-1)?.end ?? 0
-  // OCR reads the edge of a label as a single letter.
-  const reliableTokens = tokens.filter(({ type, term }) => type !== 'word' || term.length > 1)
-  return reliableTokens.some(({ type, start }) => type === 'number' || start >= matchEnd)
+  const lexicon = detectLanguage(foldText(question))
+  return tokens
+    .filter((token) => canBeValue(token, lexicon))
+    .some(({ type, start }) => type === 'number' || start >= matchEnd)
+}
+
+/** False for "name" in "Wi-Fi name", and for a single letter, as which OCR reads a label's edge. */
+function canBeValue({ type, term }: Token, { optionalStems, stemWord }: Lexicon): boolean {
+  return type !== 'word' || (term.length > 1 && !optionalStems.has(stemWord(term)))
 }

@@ -1,5 +1,6 @@
 import type { Memory } from '@memory-companion/domain/memory'
 import { followReplacements } from './answering/followReplacements'
+import { mergeParkingNotes } from './answering/mergeParkingNotes'
 import { rankCandidates } from './answering/rankCandidates'
 import { retrieveMatches } from './answering/retrieveMatches'
 import { MAX_SOURCE_COUNT, selectSources } from './answering/selectSources'
@@ -122,7 +123,12 @@ async function matchQuestion(
   )
   const rankedMatches = await rankCandidates(index, [...matchesById.values()], query, dateFilter)
 
-  const selected = selectSources(matches, question)
+  const selected = await mergeParkingNotes(
+    index,
+    selectSources(matches, question),
+    question,
+    dateFilter,
+  )
   const result = {
     candidates: getMemories(rankedMatches),
     sources: getMemories(selected.sources),

@@ -6,7 +6,7 @@ import { parseSearch } from './query/parseQuery'
 import { resolveQuery, type ResolvedWord } from './query/resolveQuery'
 import { INFLECTION_QUALITY } from './query/wordVariants'
 import { createLookup, type TermGroup } from './ranking/createLookup'
-import { compareByScore, matchMemory, type MemoryMatch } from './ranking/matchMemory'
+import { coarsenScore, compareByScore, matchMemory, type MemoryMatch } from './ranking/matchMemory'
 import { MAX_TERMS_PER_PREFIX, type TermIndex, type Vocabulary } from './termIndex'
 
 export const DEFAULT_RESULT_LIMIT = 50
@@ -45,6 +45,7 @@ export async function searchMemories(
       .filter((memory) => !collectionId || memory.collectionId === collectionId)
       .map((memory) => matchMemory(memory, words))
       .filter((match) => getCoverage(match) >= minCoverage)
+      .map(coarsenScore)
       .sort(compareByScore)
       .slice(0, limit)
       .map((match) => match.memory)

@@ -12,6 +12,8 @@ const MIN_WORD_CONFIDENCE = 60
 const MIN_WORD_CHARACTER_COUNT = 3
 /** Tesseract reads the borders and logos of a label as these symbols, apart from its words. */
 const EDGE_ARTIFACT_PATTERN = /^[\s|~_“”‘’]*\s|\s[\s|~_“”‘’]*$/g
+/** It also reads a vertical border as one of these. */
+const BORDER_LETTER_PATTERN = /^[Il[\]]$/
 
 /** The type declarations omit the thread. */
 type TesseractWorker = Tesseract.Worker & { worker: WorkerThread }
@@ -24,7 +26,7 @@ export const tesseractReader: PhotoTextReader = {
       .flatMap((block) => block.paragraphs)
       .flatMap((paragraph) => paragraph.lines)
       .filter((line) => line.words.some(isReliableWord))
-      .map((line) => line.text.replace(EDGE_ARTIFACT_PATTERN, ''))
+      .map(getLineText)
   },
 }
 
@@ -79,4 +81,23 @@ async function startWorker(
 function isReliableWord({ text, confidence }: Tesseract.Word): boolean {
   const characterCount = text.match(/[\p{L}\p{N}]/gu)?.length ?? 0
   return confidence >= MIN_WORD_CONFIDENCE && characterCount >= MIN_WORD_CHARACTER_COUNT
+}
+
+function getLineText({ words }: Tesseract.Line): string {
+  return words
+    .filter((word) => !isBorder(word, words))
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(EDGE_ARTIFACT_PATTERN, '')
+}
+
+/** A real "I" has a word within two word heights of it. */
+function isBorder(word: Tesseract.Word, lineWords: Tesseract.Word[]): boolean {
+  if (!BORDER_LETTER_PATTERN.test(word.text)) return false
+  return lineWords
+    .filter((other) => other !== word)
+    .every(({ bbox }) => {
+      const gap = Math.max(bbox.x0 - word.bbox.x1, word.bbox.x0 - bbox.x1)
+      return gap > 2 * (bbox.y1 - bbox.y0)
+    })
 }

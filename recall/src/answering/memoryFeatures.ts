@@ -45,13 +45,14 @@ function statesNumber(match: MemoryMatch): boolean {
   return getDistinctSourceTokens(match).some(({ type }) => type === 'number')
 }
 
-function statesPlace(match: MemoryMatch, { placeWords }: Lexicon): boolean {
+function statesPlace(match: MemoryMatch, { placeWords, holderPattern }: Lexicon): boolean {
   const { placeName, hasPhoto, text } = match.memory
   return (
     placeName !== null ||
     hasPhoto ||
     /[:=>→]/.test(text ?? '') ||
-    getDistinctSourceTokens(match).some(({ term }) => placeWords.has(term))
+    getDistinctSourceTokens(match).some(({ term }) => placeWords.has(term)) ||
+    Boolean(holderPattern?.test(foldText(text ?? '')))
   )
 }
 

@@ -21,18 +21,21 @@ export const english = createLexicon({
   verbMarkers: 'i we you he she they',
   optionalWords: `put keep leave store stash hide go get take make use find save note write know
     remember remind tell say mention show need call do end live sit stay belong happen come look like list
-    size color colour number name brand type kind sort price cost amount date day time place
+    size color colour number name brand type kind sort price cost amount dose dosage date day time place
     location spot measurement dimension length width height detail info information idea way tip advice
     long big wide tall far often current usual normal exact correct extra one`,
   linkWords: 'of for to the my our',
   changeWords: `now new moved changed switched swapped replaced updated reset instead anymore
     old longer relocated transferred raised lowered increased decreased reduced rescheduled renewed
  shifted upped doubled halved upgraded`,
-  placeWords: 'in into inside on onto under behind above below beside by near at to',
+  placeWords: `in into inside outside on onto under underneath beneath behind above below beside
+    between opposite by near at to`,
   numberPattern: /\b(?:how (?:much|many)|what time|size|number|code|price|cost)\b/,
   ownerPattern: /\bmy (?!.*\w's)/,
   auxiliaries: 'do does did',
-  wherePattern: /\bwheres?\b/,
+  optionalPattern: /(?<=^who )borrowed(?= (?:the|my|our)\b)/,
+  wherePattern: /\bwheres?\b|^who (?:has|borrowed) (?:the|my|our)\b/,
+  holderPattern: /\b(?:borrowed|lent|loaned|gave|(?:is|are|now) with|has (?:the|my|our))\b/,
   firstTimePattern:
     /\b(?:(?:very )?first time|(?<=\b(?:i|we|my|our|the) )first(?! aid| floor| name)|originally|earliest|at first|first(?=\W*$))\b/,
   lastTimePattern:
@@ -40,7 +43,7 @@ export const english = createLexicon({
   listPattern: new RegExp(
     [
       '\\b(?:all|every\\w*|list)\\b',
-      `^(?:what|who) ${AUXILIARY}\\b`,
+      `^(?:what|who(?! has (?:the|my|our) )) ${AUXILIARY}\\b`,
       '^(?:where (?:have|has)|things)\\b',
       "^what(?:'?s| is) (?:in|inside|on)\\b",
       `^(?:what|which) (?:\\w+ )?\\w+[^s\\W]s ${AUXILIARY}\\b`,

@@ -11,17 +11,18 @@ export const german = createLexicon({
   stemWord: (word) => stemmer(word.replace(PARTICIPLE, '$1')).replace(THIRD_PERSON_ENDING, ''),
   isVerbForm: (word) => PARTICIPLE.test(word),
   stopWords: `${stopwords.join(' ')} unsere unserem unseren unserer beim viele nochmal eigentlich
-    gerade fuer ueber wurde sachen`,
+    gerade fuer fürs ueber wurde sachen`,
   questionWords: 'was welche welcher welches welchen welchem wer wem wen wo wohin wann warum wie',
   optionalWords: `liegen legen stehen stellen stecken verstecken lassen tun getan finden heißen lauten
-    brauchen geben gibt machen sagen wissen speichern notieren größe groesse farbe nummer name marke
-    sorte preis kosten datum tag uhrzeit ort maße lang groß breit oft`,
-  linkWords: 'von vom für der des den die das zum zur',
+    brauchen nehmen nimmt geben gibt machen sagen wissen speichern notieren größe groesse farbe nummer name marke
+    sorte preis kosten dosis datum tag uhrzeit ort maße lang groß breit oft`,
+  linkWords: 'von vom für fürs der des den die das zum zur',
   changeWords: 'jetzt neu neue neuer neues neuen geändert gewechselt umgeräumt verlegt statt nun',
-  placeWords: 'im ins unter hinter auf neben bei beim',
+  placeWords: 'in im ins an am vor unter hinter auf neben zwischen bei beim',
   hasClosedCompounds: true,
   numberPattern: /\bwie ?viel|(?:grosse|nummer|code|preis)\b/,
   wherePattern: /\bwo(?:hin)?\b/,
+  holderPattern: /\b(?:(?:aus)?geliehen|verliehen|gegeben)\b/,
   firstTimePattern: /\b(?:ersten? mal|zuerst)\b/,
   lastTimePattern: /\b(?:letzte[ns]? mal|zuletzt)\b/,
   listPattern: /\balles?\b|^was (?:habe|haben|hat)\b|^welche \w+ (?:haben|habe|sind|gibt)\b/,

@@ -56,9 +56,11 @@ export interface Lexicon {
   hasClosedCompounds: boolean
   /** Stop words that are not delimited by spaces. */
   particlePattern?: RegExp
-  /** Optional words that are not delimited by spaces. */
+  /** Optional words that are not delimited by spaces, or that depend on their context. */
   optionalPattern?: RegExp
   wherePattern?: RegExp
+  /** Matches a note that says who has a thing, which answers "where" as a place does. */
+  holderPattern?: RegExp
   /** Matches a question whose answer has digits. */
   numberPattern?: RegExp
   /** Matches "my", unless it introduces another owner: "my son's". */

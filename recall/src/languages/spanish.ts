@@ -15,7 +15,7 @@ export const spanish = createLexicon({
   verbMarkers: 'he ha hemos han yo le les me se',
   optionalWords: `poner puse puso pusimos guardar dejar esconder quedar llamar usar usa uso usamos llevar saber sé
     decir dijo hacer hice ir fui fuimos anotar necesitar talla tamaño color número nombre marca tipo
-    precio costar cuesta fecha día hora lugar medida`,
+    precio costar cuesta fecha día hora lugar medida dosis`,
   linkWords: 'de del la el los las mi para',
   changeWords:
     'ahora nuevo nueva nuevos nuevas cambié cambió cambiamos cambiaron moví movimos pasé',

@@ -1,3 +1,4 @@
+import { WORD_LEXICONS } from '../languages/detectLanguage'
 const VOWELS = 'aeiouy'
 /** Latin letters are confusable if they are neighbors here: on the keyboard, or in sound. */
 const CONFUSABLE_LETTERS = 'qwertyuiop asdfghjkl zxcvbnm kcsz gj fv dt pb'
@@ -66,12 +67,16 @@ function getSubstitutionCost(first: string, second: string): number {
 // It has no vowel after its first letter, or starts with consonants that start no word.
 const ABBREVIATION = /^(?:[a-z][b-df-hj-np-tv-xz]{1,4}|[b-df-hj-np-rtv-z][bcdfgkmpqtv][a-z]{1,4})$/
 
-/** True if one word is an unpronounceable contraction of the other: "appt" and "appointment". */
+/**
+ * True if one word is an unpronounceable contraction of the other: "appt" and "appointment".
+ * A preposition is not one: "at" and "airport".
+ */
 export function isAbbreviationPair(first: string, second: string): boolean {
   const [shorter, longer] = first.length < second.length ? [first, second] : [second, first]
   return (
     ABBREVIATION.test(shorter) &&
     !/\d/.test(longer) &&
+    !WORD_LEXICONS.some(({ placeWords }) => placeWords.has(shorter)) &&
     new RegExp(`^${[...shorter].join('.*')}`).test(longer)
   )
 }

@@ -2,6 +2,7 @@ import type { Memory } from '@memory-companion/domain/memory'
 import { getMemoryTime } from '../dates/getMemoryTime'
 import type { ResolvedWord } from '../query/resolveQuery'
 import { isAbbreviationPair } from '../query/spelling'
+import { INFLECTION_QUALITY } from '../query/wordVariants'
 import { getPassages, isSourceField, type Passage } from '../text/getPassages'
 import { findHits, type Hit } from './findHits'
 
@@ -34,12 +35,27 @@ const LENGTH_PENALTY = 0.1
 export function matchMemory(memory: Memory, words: ResolvedWord[]): MemoryMatch {
   const passages = getPassages(memory)
   const wordMatches = matchWords(passages, words)
-  const tokenCount = passages
+  const score = scoreWordMatches(wordMatches) / getLengthNorm(countSourceTokens(passages))
+  return { memory, time: getMemoryTime(memory), passages, wordMatches, score }
+}
+
+/** Scores inflections alike, and short memories alike, so that their dates decide the order. */
+export function coarsenScore(match: MemoryMatch): MemoryMatch {
+  const wordMatches = match.wordMatches.map((wordMatch) =>
+    wordMatch.quality >= INFLECTION_QUALITY ? { ...wordMatch, quality: 1 } : wordMatch,
+  )
+  const tokenCount = Math.max(TYPICAL_TOKEN_COUNT, countSourceTokens(match.passages))
+  return { ...match, score: scoreWordMatches(wordMatches) / getLengthNorm(tokenCount) }
+}
+
+function countSourceTokens(passages: Passage[]): number {
+  return passages
     .filter((passage) => isSourceField(passage.field))
     .reduce((sum, passage) => sum + passage.tokens.length, 0)
-  const lengthNorm = 1 + LENGTH_PENALTY * Math.log(1 + tokenCount / TYPICAL_TOKEN_COUNT)
-  const score = scoreWordMatches(wordMatches) / lengthNorm
-  return { memory, time: getMemoryTime(memory), passages, wordMatches, score }
+}
+
+function getLengthNorm(tokenCount: number): number {
+  return 1 + LENGTH_PENALTY * Math.log(1 + tokenCount / TYPICAL_TOKEN_COUNT)
 }
 
 export function matchWords(passages: Passage[], words: ResolvedWord[]): WordMatch[] {

@@ -21,6 +21,9 @@ test.each([
   ['What colour is the hallway?', 'Hallway is Egyptian Cotton'],
   ['wher is the extention lead', 'Extension lead behind the TV'],
   ['Who rang from 07700900461?', 'Electrician 07700 900461'],
+  ["What's my levothyroxine dose?", 'My levothyroxine is 75 mcg, before breakfast'],
+  ['Who borrowed my saw?', 'Lent my saw to Sam'],
+  ['Wo ist der Schlüssel fürs Fahrrad?', 'Fahrradschlüssel am Haken'],
   ['Where is my will?', 'Will is at the solicitor'],
   ['¿Dónde dejé los pasaportes?', 'Pasaporte en la maleta gris'],
   ['Wo ist der Schluessel fuer den Keller?', 'Kellerschlüssel hängt neben der Tür'],
@@ -43,6 +46,14 @@ test.each([
   ['信箱钥匙在哪里', '备用钥匙放在鞋柜第二层'],
 ])('rejects the near miss for "%s"', async (question, text) => {
   expect((await recallTexts(question, [text])).sources).toEqual([])
+})
+
+test('does not read a preposition as an abbreviation', async () => {
+  const memories = ['Parked at the airport in zone K', 'Parked at IKEA']
+
+  expect((await recallTexts('Where did I park at the airport?', memories)).sources).toEqual([
+    'Parked at the airport in zone K',
+  ])
 })
 
 test('answers from the name field', async () => {
@@ -68,6 +79,9 @@ describe('updates', () => {
     ["What is Graham's statin dose?", 'Graham statin dose 10mg', 'GP doubled the statin, 20mg'],
     ['Where are the ski goggles?', 'Ski goggles in the loft', 'Goggles are in the garage now'],
     ['What day is bin collection?', 'Bin collection on Monday', 'Bins go out on Wednesday'],
+    ['Where is the ladder?', 'Ladder in the shed', 'Tom borrowed the ladder'],
+    ['Who has the spare key?', 'Spare key under the pot', 'Spare key is with Ilse'],
+    ['Wo ist der Pass?', 'Pass liegt im Safe', 'Pass liegt in der Schublade'],
   ])('a reworded update answers "%s"', async (question, older, newer) => {
     expect(await recallTexts(question, [older, newer])).toMatchObject({
       sources: [newer],
@@ -143,6 +157,44 @@ describe('updates', () => {
     ]
 
     expect((await recallTexts('Where is the tent?', memories)).sources).toHaveLength(1)
+  })
+})
+
+describe('parking', () => {
+  test.each([
+    ['Where is my car?', 'Car is on Mill Lane', 'Parked on level 2'],
+    ['Where did I park?', 'Parked on level 2', 'Left the car on Mill Lane'],
+    ['Where did I park the car?', 'Parked the car on Mill Lane', 'Parked level 3 row F'],
+    ["Where's the car parked?", 'Car parked on Mill Lane', 'Parking: pillar 27'],
+    ['¿Dónde está el coche?', 'El coche está en la calle Mayor', 'Aparqué en la planta 3'],
+    ['Wo steht das Auto?', 'Auto steht in der Goethestraße', 'Am Bahnhof geparkt'],
+    ['Où est la voiture ?', 'Voiture devant la poste', 'Garé au niveau 3'],
+  ])('either wording supersedes the other for "%s"', async (question, older, newer) => {
+    expect(await recallTexts(question, [older, newer])).toMatchObject({
+      sources: [newer],
+      earlier: [older],
+    })
+  })
+
+  test.each([
+    ['Where is my car?', 'Parked the bike at the station'],
+    ['Where is my car?', 'Car insurance is in the red folder'],
+    ['Where is my car?', 'Sunglasses are in the car'],
+    ['Where is my car?', 'Parking permit is in the drawer'],
+    ['Where did I park?', 'Washed the car on Sunday'],
+    ['Where did I park?', 'Picnic in the park'],
+  ])('"%s" ignores the newer "%s"', async (question, newer) => {
+    const { sources } = await recallTexts(question, ['Parked on level 2', newer])
+
+    expect(sources).toEqual(['Parked on level 2'])
+  })
+
+  test('a parking note does not answer for another vehicle', async () => {
+    const memories = ['Parked the bike at the station', 'Parked on level 2']
+
+    expect((await recallTexts('Where did I park the bike?', memories)).sources).toEqual([
+      'Parked the bike at the station',
+    ])
   })
 })
 

@@ -73,6 +73,12 @@ test('ranks the typed word above newer words that start with it', async () => {
   ])
 })
 
+test('lists short notes newest first, whatever their length and inflection', async () => {
+  const notes = ['Car park B', 'Parked behind the library', 'Parked on level 2 row B at the mall']
+
+  expect(await searchTexts(notes, { query: 'park' })).toEqual([...notes].reverse())
+})
+
 test('completes a short prefix that has more completions than the index returns', async () => {
   const frequentNumbers = Array.from({ length: 60 }, (_, index) => 7000 + index).join('; and also ')
 
