@@ -11,6 +11,7 @@ import { privacyManifest } from './config/privacyManifest'
 import { createSharingPlugins, withShareExtensionName } from './config/sharing'
 import { createGoogleSignInPlugins, createSignInLinkConfig } from './config/signIn'
 import { createWidgetPlugins } from './config/widgetPlugins'
+import { withCurrentLaunchIntent } from './config/withCurrentLaunchIntent'
 import { withLegacyCameraStorage } from './config/withLegacyCameraStorage'
 import { withWidgetResources } from './config/withWidgetResources'
 import { commonMessages } from './src/locales/commonMessages'
@@ -51,6 +52,8 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     },
     android: {
       package: settings.APPLICATION_ID,
+      // A backup would contain the scheduled notifications, and restore them without their account.
+      allowBackup: false,
       googleServicesFile: settings.GOOGLE_SERVICES_JSON,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
@@ -94,5 +97,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       ...createGoogleSignInPlugins(settings.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     ],
   }
-  return withWidgetResources(withLegacyCameraStorage(withShareExtensionName(config)))
+  return withWidgetResources(
+    withCurrentLaunchIntent(withLegacyCameraStorage(withShareExtensionName(config))),
+  )
 }

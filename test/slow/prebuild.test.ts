@@ -14,6 +14,8 @@ const readEntitlements = () =>
   project.readPlist(`${IOS_APP_DIRECTORY}/MemoryCompanion.entitlements`)
 const readXcodeProject = () => project.readText(`${IOS_APP_DIRECTORY}.xcodeproj/project.pbxproj`)
 const readManifest = () => project.readXml(`${ANDROID_DIRECTORY}/AndroidManifest.xml`)
+const readMainActivity = () =>
+  project.readText(`${ANDROID_DIRECTORY}/java/com/memorycompanion/app/MainActivity.kt`)
 
 function listIosUrlSchemes() {
   return readInfoPlist().CFBundleURLTypes.flatMap((urlType: any) => urlType.CFBundleURLSchemes)
@@ -252,6 +254,18 @@ describe('with the default settings', () => {
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'com.android.vending.BILLING',
       ])
+    })
+
+    test('a restored activity discards its intent before the libraries read it', () => {
+      expect(readMainActivity()).toMatch(/fun onCreate\(.+makeMainActivity.+super\.onCreate/s)
+    })
+
+    test("a new intent becomes the activity's intent", () => {
+      expect(readMainActivity()).toMatch(/fun onNewIntent\(.+\) \{\s+setIntent\(intent\)/)
+    })
+
+    test('the app is excluded from cloud backups', async () => {
+      expect((await readManifest()).application[0].$['android:allowBackup']).toBe('false')
     })
 
     test('the storage permission ends at Android 9', async () => {
