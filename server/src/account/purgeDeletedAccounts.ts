@@ -26,6 +26,8 @@ async function purgeAccount({ db, media }: PurgeServices, userId: string): Promi
   // Without memories no job or upload can start, and without reminders none becomes due.
   await db.deleteFrom('reminders').where('userId', '=', userId).execute()
   await db.deleteFrom('memories').where('userId', '=', userId).execute()
+  // A chunk that is stored after its import is gone deletes itself.
+  await db.deleteFrom('imports').where('userId', '=', userId).execute()
   await deleteUserJobs(db, userId)
   await media.deleteDirectory(getUserDirectoryKey(userId))
   // This cascades to all other tables. It is last, so that an interrupted purge is repeated.

@@ -1,7 +1,8 @@
 import { readdir } from 'node:fs/promises'
 import { IMPORT_CHUNK_BYTES } from '@memory-companion/domain/import'
+import { purgeDeletedAccounts } from '@memory-companion/server/account/purgeDeletedAccounts'
 import { runImportJob } from '@memory-companion/server/import/runImportJob'
-import { storeChunk } from '@memory-companion/server/import/uploadChunks'
+import { getChunkKey, storeChunk } from '@memory-companion/server/import/uploadChunks'
 import { expect, vi } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
 import { createPicture, createZip } from './importFixtures'
@@ -170,6 +171,23 @@ test('deleting the account during an import leaves no file', async ({ harness, i
   await harness.runUntilIdle()
 
   expect(await listMediaFiles(harness)).toEqual([])
+})
+
+test('a chunk that arrives during the purge of its account leaves no file', async ({ harness }) => {
+  const { services } = harness
+  const user = await harness.createUser()
+  const files = [{ name: 'a.txt', size: 4 }]
+  const { body: status } = await user.request('POST', '/v1/imports', { files })
+  const key = { userId: user.id, id: status.id }
+  await user.request('DELETE', '/v1/account')
+
+  async function deleteDirectory(directoryKey: string) {
+    await services.media.deleteDirectory(directoryKey)
+    await Promise.allSettled([storeChunk(services, key, 0, Buffer.alloc(4))])
+  }
+  await purgeDeletedAccounts({ ...services, media: { ...services.media, deleteDirectory } })
+
+  expect(await services.media.hasFile(getChunkKey(key, 0))).toBe(false)
 })
 
 test('the upload is deleted when the import is done', async ({ harness, importer }) => {
