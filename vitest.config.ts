@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os'
 import { defineConfig } from 'vitest/config'
 
-// A harness opens up to 12 connections, and PostgreSQL accepts 100 by default.
+// A harness opens up to 18 connections, and PostgreSQL accepts 100 by default.
 const MAX_WORKER_COUNT = 4
 
 const sharedOptions = {

@@ -25,7 +25,7 @@ export const importReportMessages = defineMessages({
       invalid_date: 'Only the date, as it isn’t written like 2024-12-31',
       too_large:
         'Over {{noteMegabytes, number}} MB for a note, or {{pictureMegabytes, number}} MB or {{megapixels, number}} megapixels for a picture',
-      missing_picture: 'The picture isn’t among the files you chose',
+      missing_picture: 'The picture is missing, or isn’t in the folder its note names',
       invalid_picture: 'The picture can’t be opened',
       unsupported_attachment: 'An attachment that isn’t a JPEG, PNG, GIF or WebP picture',
     },
@@ -64,7 +64,7 @@ export const importReportMessages = defineMessages({
       invalid_date: 'Solo la fecha, que no está escrita como 2024-12-31',
       too_large:
         'Más de {{noteMegabytes, number}} MB por nota, o {{pictureMegabytes, number}} MB o {{megapixels, number}} megapíxeles por imagen',
-      missing_picture: 'La imagen no está entre los archivos elegidos',
+      missing_picture: 'Falta la imagen, o no está en la carpeta que indica su nota',
       invalid_picture: 'No se puede abrir la imagen',
       unsupported_attachment: 'Un adjunto que no es una imagen JPEG, PNG, GIF o WebP',
     },
@@ -103,7 +103,7 @@ export const importReportMessages = defineMessages({
       invalid_date: 'Nur das Datum, da es nicht wie 2024-12-31 geschrieben ist',
       too_large:
         'Über {{noteMegabytes, number}} MB pro Notiz oder {{pictureMegabytes, number}} MB bzw. {{megapixels, number}} Megapixel pro Bild',
-      missing_picture: 'Das Bild fehlt in den gewählten Dateien',
+      missing_picture: 'Das Bild fehlt oder liegt nicht in dem Ordner, den seine Notiz nennt',
       invalid_picture: 'Das Bild lässt sich nicht öffnen',
       unsupported_attachment: 'Ein Anhang, der kein JPEG-, PNG-, GIF- oder WebP-Bild ist',
     },
@@ -143,7 +143,7 @@ export const importReportMessages = defineMessages({
       invalid_date: 'Seulement la date, qui n’est pas écrite comme 2024-12-31',
       too_large:
         'Plus de {{noteMegabytes, number}} Mo par note, ou de {{pictureMegabytes, number}} Mo ou {{megapixels, number}} mégapixels par image',
-      missing_picture: 'L’image n’est pas parmi les fichiers choisis',
+      missing_picture: 'L’image manque, ou n’est pas dans le dossier indiqué par sa note',
       invalid_picture: 'Impossible d’ouvrir l’image',
       unsupported_attachment: 'Une pièce jointe autre qu’une image JPEG, PNG, GIF ou WebP',
     },

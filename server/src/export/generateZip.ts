@@ -18,8 +18,8 @@ export type ZipEntry = { path: string } & ({ bytes: Uint8Array } | { textChunks:
 
 /**
  * Yields a ZIP archive, and reads each entry only when the consumer reaches it. Only the encoded
- * central directory is retained, at about 100 bytes an entry. zip.js retains 2.5 KB an entry,
- * which is 250 MB for 100,000 photos.
+ * central directory is retained, at about 100 bytes an entry. docs/export.md says why this is not
+ * a library.
  */
 export async function* generateZip(
   entries: AsyncIterable<ZipEntry> | Iterable<ZipEntry>,
