@@ -3,15 +3,15 @@ import Upload from 'lucide-react-native/icons/upload'
 import UserX from 'lucide-react-native/icons/user-x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { CardSection } from '../../ui/CardSection'
 import { DisclosureRow } from '../../ui/DisclosureRow'
-import { SettingsSection } from '../settings/SettingsSection'
 import { DELETE_ACCOUNT_PATH } from './deleteAccountPath'
 import { ExportRow } from './ExportRow'
 
 export function DataSection(): ReactElement {
   const { t } = useTranslation()
   return (
-    <SettingsSection title={t('export.sectionTitle')}>
+    <CardSection title={t('export.sectionTitle')}>
       <DisclosureRow
         icon={Upload}
         label={t('import.title')}
@@ -25,6 +25,6 @@ export function DataSection(): ReactElement {
         label={t('accountDeletion.title')}
         onPress={() => router.navigate(DELETE_ACCOUNT_PATH)}
       />
-    </SettingsSection>
+    </CardSection>
   )
 }

@@ -6,12 +6,12 @@ import { StyleSheet } from 'react-native'
 import { useLibrary } from '../../data/contexts'
 import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
+import { CardSection } from '../../ui/CardSection'
 import { ListRow } from '../../ui/ListRow'
 import { Screen } from '../../ui/Screen'
 import { ScreenBody } from '../../ui/ScreenBody'
 import { StackHeader } from '../../ui/StackHeader'
 import { Text } from '../../ui/Text'
-import { SettingsSection } from '../settings/SettingsSection'
 import { BillingNotice } from './BillingNotice'
 import { DeleteAccountDialog } from './DeleteAccountDialog'
 import { ExportRow } from './ExportRow'
@@ -38,9 +38,9 @@ export function DeleteAccountScreen(): ReactElement {
           />
         </Card>
         <BillingNotice />
-        <SettingsSection title={t('accountDeletion.exportFirst')}>
+        <CardSection title={t('accountDeletion.exportFirst')}>
           <ExportRow />
-        </SettingsSection>
+        </CardSection>
         <Button
           variant="danger"
           style={styles.submit}

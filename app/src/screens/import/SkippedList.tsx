@@ -2,10 +2,10 @@ import type { ImportSummary } from '@memory-companion/domain/import'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { CardSection } from '../../ui/CardSection'
 import { Text } from '../../ui/Text'
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme'
 import { Touchable } from '../../ui/Touchable'
-import { SettingsSection } from '../settings/SettingsSection'
 import { LIMIT_VALUES } from './limitValues'
 
 const INITIAL_NAME_COUNT = 3
@@ -23,11 +23,11 @@ export function SkippedList({
   if (groups.length === 0) return null
   return (
     <View style={styles.list}>
-      <SettingsSection title={title}>
+      <CardSection title={title}>
         {groups.map((group) => (
           <SkippedGroupRow key={group.reason} {...group} />
         ))}
-      </SettingsSection>
+      </CardSection>
     </View>
   )
 }

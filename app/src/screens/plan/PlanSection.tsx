@@ -5,10 +5,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUpgradeAvailability } from '../../billing/useUpgradeAvailability'
 import { useAccount } from '../../data/libraryQueries'
+import { CardSection } from '../../ui/CardSection'
 import { Icon } from '../../ui/Icon'
 import { ListRow } from '../../ui/ListRow'
 import { Text } from '../../ui/Text'
-import { SettingsSection } from '../settings/SettingsSection'
 import { getPlanStatus } from './getPlanStatus'
 import { useMemoryCount } from './useMemoryCount'
 
@@ -23,7 +23,7 @@ export function PlanSection(): ReactElement | null {
   const limit = account.limits.maxMemories
   const usage = limit === null ? undefined : t('plan.memoryUsage', { usedCount, limit })
   return (
-    <SettingsSection title={t('plan.title')}>
+    <CardSection title={t('plan.title')}>
       <ListRow
         icon={Flower}
         label={t(`plan.name.${account.plan}`)}
@@ -39,6 +39,6 @@ export function PlanSection(): ReactElement | null {
         }
         onPress={() => router.navigate('/plan')}
       />
-    </SettingsSection>
+    </CardSection>
   )
 }

@@ -5,17 +5,17 @@ import { useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAccount } from '../../data/libraryQueries'
 import { OpenShortcutsContext } from '../../shortcuts/OpenShortcutsContext'
+import { CardSection } from '../../ui/CardSection'
 import { DisclosureRow } from '../../ui/DisclosureRow'
 import { AiConsentRow } from './AiConsentRow'
 import { LanguageRow } from './LanguageRow'
-import { SettingsSection } from './SettingsSection'
 
 export function GeneralSection(): ReactElement {
   const { t } = useTranslation()
   const account = useAccount().data
   const openShortcuts = useContext(OpenShortcutsContext)
   return (
-    <SettingsSection title={t('settings.general')}>
+    <CardSection title={t('settings.general')}>
       <LanguageRow />
       {account && <AiConsentRow account={account} />}
       <DisclosureRow
@@ -26,6 +26,6 @@ export function GeneralSection(): ReactElement {
       {openShortcuts && (
         <DisclosureRow icon={Keyboard} label={t('web.shortcutsTitle')} onPress={openShortcuts} />
       )}
-    </SettingsSection>
+    </CardSection>
   )
 }

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { usePermission } from '../../data/usePermission'
 import { cameraPermission, locationPermission } from '../../device/permissions'
 import { useNotificationPermission } from '../../reminders/useNotificationPermission'
+import { CardSection } from '../../ui/CardSection'
 import { PermissionRow } from './PermissionRow'
-import { SettingsSection } from './SettingsSection'
 
 export function PermissionsSection(): ReactElement {
   const { t } = useTranslation()
@@ -15,10 +15,10 @@ export function PermissionsSection(): ReactElement {
   const location = usePermission('location', locationPermission)
   const notifications = useNotificationPermission()
   return (
-    <SettingsSection title={t('settings.permissions')}>
+    <CardSection title={t('settings.permissions')}>
       <PermissionRow name="camera" icon={Camera} {...camera} />
       <PermissionRow name="location" icon={MapPin} {...location} />
       <PermissionRow name="notifications" icon={Bell} {...notifications} />
-    </SettingsSection>
+    </CardSection>
   )
 }

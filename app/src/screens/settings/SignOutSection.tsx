@@ -3,9 +3,9 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useClient, useLibrary } from '../../data/contexts'
+import { CardSection } from '../../ui/CardSection'
 import { ConfirmDialog } from '../../ui/ConfirmDialog'
 import { ListRow } from '../../ui/ListRow'
-import { SettingsSection } from './SettingsSection'
 
 /** Signing out deletes the local data, so it needs a confirmation if any of it is unsynced. */
 export function SignOutSection(): ReactElement {
@@ -22,14 +22,14 @@ export function SignOutSection(): ReactElement {
   const unsyncedCount = unsyncedCheck.data ?? 0
   return (
     <>
-      <SettingsSection title={t('settings.account')}>
+      <CardSection title={t('settings.account')}>
         <ListRow
           icon={LogOut}
           label={t('settings.signOut')}
           description={email}
           onPress={() => unsyncedCheck.mutate()}
         />
-      </SettingsSection>
+      </CardSection>
       {unsyncedCount > 0 && (
         <ConfirmDialog
           title={t('settings.signOutTitle')}

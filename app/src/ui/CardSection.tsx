@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card } from '../../ui/Card'
-import { Text } from '../../ui/Text'
-import { spacing } from '../../ui/theme'
+import { Card } from './Card'
+import { Text } from './Text'
+import { spacing } from './theme'
 
 /** A heading above a card. Each child is one row of the card. */
-export function SettingsSection({
+export function CardSection({
   title,
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
