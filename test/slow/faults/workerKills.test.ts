@@ -26,7 +26,12 @@ async function measureSecondsUntil(condition: () => boolean | Promise<boolean>) 
 
 test.concurrent(
   `${MODEL_CALL_KILL_COUNT} kills of a worker during a model call lose no job`,
-  async ({ deployment, expect }) => {
+  async ({ deployment, pool, expect }) => {
+    // A later kill can end the second attempt before its model call, so the database is queried.
+    async function hasRetryStarted(text: string) {
+      const query = 'SELECT FROM memories WHERE text = $1 AND organize_attempt_count > 1'
+      return (await pool.query(query, [text])).rows.length > 0
+    }
     const { model } = deployment
     const countCalls = (text: string) =>
       model.requests.filter(({ data }) => data.memory.text === text).length
@@ -55,7 +60,7 @@ test.concurrent(
       await worker.stop('SIGKILL')
       const delays = unansweredTexts
         .splice(0)
-        .map((text) => measureSecondsUntil(() => countCalls(text) > 1))
+        .map((text) => measureSecondsUntil(() => hasRetryStarted(text)))
       rounds.push({ user, savedIds, delays })
     }
 
