@@ -56,6 +56,21 @@ export default defineConfig(
     },
   },
   {
+    // This code runs on Hermes, but its tests run on Node.
+    files: ['{app,client,domain,recall}/src/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes does not implement it.',
+        },
+      ],
+    },
+  },
+  {
     files: ['app/src/**/*.tsx'],
     ignores: TEST_FILES,
     extends: [i18next.configs['flat/recommended']],

@@ -71,3 +71,22 @@ test("dates follow the interface's language", async () => {
 
   expect(formatDate('2026-03-09T16:20')).toBe('9. März 2026')
 })
+
+test("each language has its plural rules with only Hermes's Intl", () => {
+  const listCategories = () =>
+    LANGUAGES.map((language) =>
+      [0, 1, 2].map((count) => new Intl.PluralRules(language).select(count)),
+    )
+  const expectedCategories = listCategories()
+  const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl
+  const hermesIntl = { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales }
+  const replacedIntl = jest.replaceProperty(globalThis, 'Intl', hermesIntl as typeof Intl)
+
+  try {
+    jest.isolateModules(() => jest.requireActual('../../src/locales/pluralRulesPolyfill'))
+
+    expect(listCategories()).toEqual(expectedCategories)
+  } finally {
+    replacedIntl.restore()
+  }
+})

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { useState } from 'react'
 import { Platform } from 'react-native'
 import { DateTimeField, type DateTimeFieldProps } from '../../src/ui/DateTimeField'
+import { TextField } from '../../src/ui/TextField'
 
 const { mockAndroidDialogDateChange, mockAndroidDialogDismissal } = jest.requireActual<{
   mockAndroidDialogDateChange: (date: Date) => void
@@ -69,4 +70,27 @@ test('opening an empty field selects the first allowed day only on iOS, whose pi
 
   const expected = Platform.select({ ios: 'Jan 5, 2999', android: 'Choose' })
   expect(getField()).toHaveAccessibilityValue({ text: expected })
+})
+
+describe.each([
+  { name: 'a text field', field: <TextField label="Due" error="Too late" /> },
+  {
+    name: 'a date field',
+    field: (
+      <DateTimeField label="Due" error="Too late" mode="date" value={null} onChange={jest.fn()} />
+    ),
+  },
+])('the frame of $name', ({ field }) => {
+  test('shows the error', () => {
+    render(field)
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Too late')
+  })
+
+  test('gives a screen reader the label only on the control', () => {
+    render(field)
+
+    expect(screen.getByLabelText('Due')).toBeOnTheScreen()
+    expect(screen.queryByText('Due')).toBeNull()
+  })
 })
