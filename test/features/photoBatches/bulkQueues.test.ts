@@ -14,11 +14,8 @@ const BACKLOG_SIZE = 5000
 const BULK_NOTE = { text: 'Imported note', isBulk: true }
 const BULK_PHOTO = { photo: {}, isBulk: true }
 
-/** Creates a user with `capture` and `copyCount` copies of its row. */
-async function createBacklog(harness: Harness, capture: object, copyCount = BACKLOG_SIZE) {
-  const user = await harness.createUser({ plan: 'paid' })
-  const id = await user.saveMemory(capture)
-  await harness.services.pool.query(
+async function copyMemory({ services }: Harness, id: string, copyCount: number) {
+  await services.pool.query(
     `INSERT INTO memories
      SELECT copy.* FROM memories original, generate_series(1, $2) number,
        jsonb_populate_record(original, jsonb_build_object(
@@ -27,6 +24,13 @@ async function createBacklog(harness: Harness, capture: object, copyCount = BACK
      WHERE original.id = $1`,
     [id, copyCount],
   )
+}
+
+/** Creates a user with `capture` and `copyCount` copies of its row. */
+async function createBacklog(harness: Harness, capture: object, copyCount = BACKLOG_SIZE) {
+  const user = await harness.createUser({ plan: 'paid' })
+  const id = await user.saveMemory(capture)
+  await copyMemory(harness, id, copyCount)
   return { user, id }
 }
 
@@ -135,8 +139,10 @@ test('the sweeps read a few blocks of a backlog of 10,000', async ({ harness }) 
   await createBacklog(harness, BULK_NOTE)
   await createBacklog(harness, BULK_PHOTO)
   // Finished ordinary memories make the planner overestimate the pending ordinary ones.
-  await createBacklog(harness, { text: 'Typed note' })
-  await pool.query(`UPDATE memories SET ai_state = 'done' WHERE NOT is_bulk`)
+  const { id } = await createBacklog(harness, { text: 'Typed note' }, 0)
+  // Updating the copies would leave dead rows, which VACUUM keeps while autovacuum has a snapshot.
+  await pool.query(`UPDATE memories SET ai_state = 'done' WHERE id = $1`, [id])
+  await copyMemory(harness, id, BACKLOG_SIZE)
   await pool.query('VACUUM ANALYZE memories')
   const blockCountQuery = sql<{ blockCount: number }>`
     SELECT sum(pg_stat_get_xact_blocks_fetched(oid))::integer AS block_count
