@@ -11,6 +11,8 @@ const sharedOptions = {
   hookTimeout: 60_000,
   // A loaded machine exceeds the default of one second.
   expect: { poll: { timeout: 30_000 } },
+  // The S3 client warns that its later versions will drop Node 20.
+  env: { AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true' },
 }
 
 export default defineConfig({

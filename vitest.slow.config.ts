@@ -1,13 +1,18 @@
 import { defineConfig } from 'vitest/config'
 
-const timeouts = { testTimeout: 600_000, hookTimeout: 600_000 }
+const sharedOptions = {
+  testTimeout: 600_000,
+  hookTimeout: 600_000,
+  // The S3 client warns that its later versions will drop Node 20.
+  env: { AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true' },
+}
 
 export default defineConfig({
   test: {
     projects: [
       {
         test: {
-          ...timeouts,
+          ...sharedOptions,
           name: 'build',
           include: ['test/slow/*.test.ts'],
           globalSetup: 'test/slow/support/globalSetup.ts',
@@ -17,7 +22,7 @@ export default defineConfig({
       },
       {
         test: {
-          ...timeouts,
+          ...sharedOptions,
           name: 'faults',
           include: ['test/slow/faults/*.test.ts'],
           globalSetup: 'test/slow/faults/support/globalSetup.ts',

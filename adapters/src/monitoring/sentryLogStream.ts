@@ -30,6 +30,8 @@ interface LogEntry {
 interface SentryLogStream {
   write(line: string): void
   flushReports(): Promise<void>
+  /** Flushes, and removes the client's listeners from `process`. */
+  close(): Promise<void>
 }
 
 /**
@@ -54,6 +56,9 @@ export function createSentryLogStream(dsn: string): SentryLogStream {
     },
     async flushReports() {
       await client.flush(FLUSH_TIMEOUT_MS)
+    },
+    async close() {
+      await client.close(FLUSH_TIMEOUT_MS)
     },
   }
 }

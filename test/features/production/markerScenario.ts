@@ -41,6 +41,7 @@ export async function reportLog(harness: Harness) {
   const sentry = await startSentryServer()
   onTestFinished(sentry.close)
   const stream = createSentryLogStream(sentry.dsn)
+  onTestFinished(stream.close)
   for (const line of harness.logLines) {
     stream.write(line)
     await stream.flushReports()
