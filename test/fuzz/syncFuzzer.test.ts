@@ -41,7 +41,7 @@ describe('a quick run that loses and duplicates nothing', () => {
   })
 })
 
-describe('a planted server fault', () => {
+describe('a planted server fault', { timeout: QUICK_RUN_TIMEOUT_MS }, () => {
   /** The server applies the result of `rewriteBatch` in place of each pushed batch. */
   function runWithFault(rewriteBatch: (mutations: Mutation[]) => object[]) {
     function plantFault(transport: Transport): Transport {
