@@ -122,3 +122,15 @@ test('an unsupported file is rejected with a message', async ({ page }) => {
   await expect(page.getByText('Only photos and short texts')).toBeVisible()
   await expect(page).toHaveURL('/')
 })
+
+test('a file dropped on the Import screen is previewed as an import', async ({ page }) => {
+  await getButton(page, 'Settings').click()
+  await getButton(page, /^Import/).click()
+  await expect(getButton(page, 'Choose files')).toBeVisible()
+  const dropContent = await startDrag(page, { files: { 'Roses.md': 'Prune the roses in March' } })
+  await expect(getVisibleText(page, 'Drop to import')).toBeVisible()
+
+  await dropContent()
+
+  await expect(getButton(page, 'Import 1 memory')).toBeVisible()
+})

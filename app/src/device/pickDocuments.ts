@@ -1,5 +1,5 @@
 import type { PickedFile } from '@memory-companion/client/imports/generateChunks'
-import { getDocumentAsync } from 'expo-document-picker'
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker'
 import { openDocument } from './openDocument'
 
 export interface PickedDocument extends PickedFile {
@@ -15,10 +15,14 @@ export async function pickDocuments(): Promise<PickedDocument[]> {
     copyToCacheDirectory: true,
     base64: false,
   })
-  return (assets ?? []).map((asset) => ({
+  return (assets ?? []).map(createPickedDocument)
+}
+
+export function createPickedDocument(asset: DocumentPickerAsset): PickedDocument {
+  return {
     ...openDocument(asset),
     uri: asset.uri,
     name: asset.name,
     modifiedAt: asset.lastModified > 0 ? new Date(asset.lastModified).toISOString() : undefined,
-  }))
+  }
 }

@@ -1,6 +1,8 @@
 import type { Library } from '@memory-companion/client/library'
 import { useMutation } from '@tanstack/react-query'
+import { usePathname } from 'expo-router'
 import ImagePlus from 'lucide-react-native/icons/image-plus'
+import Upload from 'lucide-react-native/icons/upload'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -21,13 +23,22 @@ export function PasteAndDropHost(): ReactElement | null {
   const { mutate: openContent } = useMutation({
     mutationFn: (content: TransferredContent) => openTransferredContent(library, content),
   })
-  const { isDraggingOver } = usePasteAndDrop(openContent)
+  const { dragType } = usePasteAndDrop(openContent)
+  const isImportDrag = usePathname() === '/import' && dragType === 'files'
 
-  if (!isDraggingOver) return null
+  if (!dragType) return null
   return (
     <View style={styles.scrim}>
       <View style={styles.card}>
-        <EmptyState icon={ImagePlus} title={t('web.dropTitle')} message={t('web.dropMessage')} />
+        {isImportDrag ? (
+          <EmptyState
+            icon={Upload}
+            title={t('web.importDropTitle')}
+            message={t('web.importDropMessage')}
+          />
+        ) : (
+          <EmptyState icon={ImagePlus} title={t('web.dropTitle')} message={t('web.dropMessage')} />
+        )}
       </View>
     </View>
   )

@@ -2,11 +2,14 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { isFormField, isModalOpen } from '../ui/documentState'
 import { isTextPasteIntoField, readDataTransfer, type TransferredContent } from './readDataTransfer'
 
+type DragType = 'files' | 'text'
+
 /** Receives what the user pastes or drops anywhere in the browser window. */
 export function usePasteAndDrop(onContent: (content: TransferredContent) => void): {
-  isDraggingOver: boolean
+  /** Null unless an acceptable drag is over the window. */
+  dragType: DragType | null
 } {
-  const [isDraggingOver, setIsDraggingOver] = useState(false)
+  const [dragType, setDragType] = useState<DragType | null>(null)
   const emitContent = useEffectEvent(onContent)
 
   useEffect(() => {
@@ -32,16 +35,17 @@ export function usePasteAndDrop(onContent: (content: TransferredContent) => void
 
     function handleDragOver(event: DragEvent): void {
       const canAccept = canAcceptDrag(event)
-      setIsDraggingOver(canAccept)
+      const type = hasFiles(event) ? 'files' : 'text'
+      setDragType(canAccept ? type : null)
       if (canAccept || hasFiles(event)) event.preventDefault()
     }
 
     function handleDragLeave({ relatedTarget }: DragEvent): void {
-      if (relatedTarget === null) setIsDraggingOver(false)
+      if (relatedTarget === null) setDragType(null)
     }
 
     function handleDrop(event: DragEvent): void {
-      setIsDraggingOver(false)
+      setDragType(null)
       if (canAcceptDrag(event)) receiveTransfer(event, event.dataTransfer)
       // By default the browser navigates to a dropped file.
       if (hasFiles(event)) event.preventDefault()
@@ -62,7 +66,7 @@ export function usePasteAndDrop(onContent: (content: TransferredContent) => void
     return () => controller.abort()
   }, [])
 
-  return { isDraggingOver }
+  return { dragType }
 }
 
 function hasFiles({ dataTransfer }: DragEvent): boolean {

@@ -4,6 +4,9 @@ export const webMessages = defineMessages({
   en: {
     dropTitle: 'Drop to capture',
     dropMessage: 'A photo, several photos or some text.',
+    importDropTitle: 'Drop to import',
+    importDropMessage: 'You see a preview before anything is saved.',
+    importIsRunning: 'An import is running. Let it finish or stop it first.',
     unsupportedFiles:
       'Only photos and short texts can be added here. For notes, use Import in Settings.',
     pasteHint: 'You can also paste or drop a photo or text anywhere to capture it.',
@@ -20,6 +23,9 @@ export const webMessages = defineMessages({
   es: {
     dropTitle: 'Suelta para capturar',
     dropMessage: 'Una foto, varias fotos o un texto.',
+    importDropTitle: 'Suelta para importar',
+    importDropMessage: 'Verás una vista previa antes de guardar nada.',
+    importIsRunning: 'Hay una importación en curso. Espera a que termine o detenla.',
     unsupportedFiles:
       'Aquí solo puedes añadir fotos y textos cortos. Para notas, usa Importar en Ajustes.',
     pasteHint: 'También puedes pegar o soltar una foto o un texto en cualquier parte.',
@@ -36,6 +42,9 @@ export const webMessages = defineMessages({
   de: {
     dropTitle: 'Zum Merken ablegen',
     dropMessage: 'Ein Foto, mehrere Fotos oder Text.',
+    importDropTitle: 'Zum Importieren ablegen',
+    importDropMessage: 'Vor dem Speichern siehst du eine Vorschau.',
+    importIsRunning: 'Ein Import läuft. Warte, bis er fertig ist, oder stoppe ihn.',
     unsupportedFiles:
       'Hier gehen nur Fotos und kurze Texte. Notizen importierst du in den Einstellungen.',
     pasteHint: 'Du kannst auch überall ein Foto oder Text einfügen oder ablegen.',
@@ -52,6 +61,9 @@ export const webMessages = defineMessages({
   fr: {
     dropTitle: 'Déposez pour capturer',
     dropMessage: 'Une photo, plusieurs photos ou du texte.',
+    importDropTitle: 'Déposez pour importer',
+    importDropMessage: 'Vous verrez un aperçu avant tout enregistrement.',
+    importIsRunning: 'Un import est en cours. Attendez la fin ou arrêtez-le.',
     unsupportedFiles:
       'Seuls les photos et les textes courts sont acceptés ici. Importez vos notes depuis les réglages.',
     pasteHint: 'Vous pouvez aussi coller ou déposer une photo ou du texte n’importe où.',

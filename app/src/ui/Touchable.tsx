@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
+import { getSpaceKeyProps } from './getSpaceKeyProps'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
@@ -18,6 +19,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
       role="button"
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...getSpaceKeyProps(props.role)}
       {...props}
     />
   )

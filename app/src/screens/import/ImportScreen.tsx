@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDocumentDrop } from '../../incoming/useDocumentDrop'
 import { Button } from '../../ui/Button'
 import { QueryFallback } from '../../ui/QueryFallback'
 import { Screen } from '../../ui/Screen'
 import { StackHeader } from '../../ui/StackHeader'
+import { showToast } from '../../ui/toast'
 import { ImportProgress } from './ImportProgress'
 import { ImportStatusView } from './ImportStatusView'
 import { SourceList } from './SourceList'
@@ -26,6 +28,13 @@ function ImportContent(): ReactElement {
   const upload = useImportUpload()
   const status = query.data
 
+  // A new import discards the previous one, so it must not start while that one is running.
+  useDocumentDrop((documents) => {
+    const isRunning = upload.isPending || status?.state === 'importing'
+    if (isRunning) showToast(t('web.importIsRunning'))
+    else upload.startUpload(documents)
+  })
+
   if (upload.progress !== null) {
     return (
       <ImportProgress
@@ -41,7 +50,11 @@ function ImportContent(): ReactElement {
   // An upload that this screen is not running was abandoned. The next one replaces it.
   if (status === null || status.state === 'uploading') {
     return (
-      <SourceList error={upload.error} isPicking={upload.isPending} onPick={upload.pickAndUpload} />
+      <SourceList
+        error={upload.error}
+        isPicking={upload.isPending}
+        onPick={() => upload.startUpload()}
+      />
     )
   }
   return <ImportStatusView status={status} />

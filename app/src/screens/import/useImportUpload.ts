@@ -13,8 +13,14 @@ interface ImportUpload {
   /** Also true while the picker is open, or is copying the files. */
   isPending: boolean
   error: Error | null
-  pickAndUpload: () => void
+  /** Opens the file picker unless `droppedDocuments` is given. */
+  startUpload: (droppedDocuments?: PickedDocument[]) => void
   cancelUpload: () => void
+}
+
+interface UploadRequest {
+  signal: AbortSignal
+  droppedDocuments?: PickedDocument[]
 }
 
 /** Unmounting the calling component cancels the upload. */
@@ -32,8 +38,8 @@ export function useImportUpload(): ImportUpload {
 
   const upload = useMutation({
     meta: { showsErrorInline: true },
-    async mutationFn(signal: AbortSignal) {
-      const documents = await pickDocuments()
+    async mutationFn({ signal, droppedDocuments }: UploadRequest) {
+      const documents = droppedDocuments ?? (await pickDocuments())
       try {
         if (documents.length > 0) await uploadDocuments(documents, signal)
       } catch (error) {
@@ -50,10 +56,10 @@ export function useImportUpload(): ImportUpload {
     progress: upload.isPending ? progress : null,
     isPending: upload.isPending,
     error: upload.error,
-    pickAndUpload() {
+    startUpload(droppedDocuments) {
       controllerRef.current = new AbortController()
       setProgress(null)
-      upload.mutate(controllerRef.current.signal)
+      upload.mutate({ signal: controllerRef.current.signal, droppedDocuments })
     },
     cancelUpload() {
       controllerRef.current?.abort()
