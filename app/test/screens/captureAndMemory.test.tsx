@@ -31,12 +31,29 @@ async function typeText(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Text'), text)
 }
 
+async function openCaptureFromTabBar() {
+  await screen.findByText('Nothing saved yet')
+  const [, tabBarButton] = screen.getAllByRole('button', { name: 'Capture' })
+  fireEvent.press(tabBarButton)
+}
+
 async function saveCapture() {
   await pressButton('Save Memory')
   await screen.findByText(OFFLINE_TOAST)
 }
 
 describe('Capture', () => {
+  test('from Home, a note takes two taps and the typing', async () => {
+    const app = await renderApp()
+
+    await openCaptureFromTabBar()
+    expect(await screen.findByLabelText('Text')).toHaveProp('autoFocus', true)
+    await typeText(NOTE)
+    await saveCapture()
+
+    expect(await app.readLibrary(listMemories)).toMatchObject([{ text: NOTE }])
+  })
+
   test('a saved note shows on Home as pending', async () => {
     await renderApp({ initialUrl: '/capture' })
     await typeText(NOTE)
@@ -69,10 +86,11 @@ describe('Capture', () => {
     expect(await app.readLibrary(listMemories)).toHaveLength(1)
   })
 
-  test('a camera photo is saved without text', async () => {
-    const app = await renderApp({ initialUrl: '/capture' })
+  test('from Home, a photo takes three taps and the shutter', async () => {
+    const app = await renderApp()
     imagePicker.launchCameraAsync.mockResolvedValue(createPickerResult())
 
+    await openCaptureFromTabBar()
     await pressButton('Camera')
     await screen.findByText('Change photo')
     await saveCapture()
