@@ -1,10 +1,11 @@
 import { z } from 'zod'
+import type { Plan } from './account'
 import { createRequiredTextSchema, timestampSchema } from './fieldSchemas'
 
 export const IMPORT_LIMITS = {
   fileCount: 1000,
-  /** With `entryCount`, this admits our own export of 100,000 photos of 400 kB. */
-  uploadBytes: 45_000_000_000,
+  /** With `entryCount`, the paid plan admits our own export of 100,000 photos of 400 kB. */
+  uploadBytes: { free: 4_000_000_000, paid: 45_000_000_000 },
   /** The entries of all archives together, including directories. */
   entryCount: 110_000,
   /** What the archives may inflate to, beyond the size of the upload. */
@@ -32,8 +33,10 @@ export function sumFileSizes(files: { size: number }[]): number {
   return files.reduce((total, { size }) => total + size, 0)
 }
 
-export function exceedsUploadLimits(files: ImportFile[]): boolean {
-  return files.length > IMPORT_LIMITS.fileCount || sumFileSizes(files) > IMPORT_LIMITS.uploadBytes
+export function exceedsUploadLimits(files: ImportFile[], plan: Plan): boolean {
+  return (
+    files.length > IMPORT_LIMITS.fileCount || sumFileSizes(files) > IMPORT_LIMITS.uploadBytes[plan]
+  )
 }
 
 const skipReasonSchema = z.enum([

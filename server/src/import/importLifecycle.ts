@@ -24,16 +24,17 @@ import {
 import { getUploadDirectoryKey } from './uploadChunks'
 
 /** Discards the account's previous import, if any. */
-export function createImport(
+export async function createImport(
   services: UserWriteServices,
   userId: string,
   files: ImportFile[],
 ): Promise<ImportRow> {
-  if (exceedsUploadLimits(files)) {
+  const { plan } = await getAccount(services, userId)
+  if (exceedsUploadLimits(files, plan)) {
     const { fileCount, uploadBytes } = IMPORT_LIMITS
     throw new AppError(
       'payload_too_large',
-      `files exceeds ${fileCount} files or ${uploadBytes} bytes`,
+      `files exceeds ${fileCount} files or ${uploadBytes[plan]} bytes`,
     )
   }
   return withUserWrite(services, userId, async ({ tx, now }) => {

@@ -18,7 +18,7 @@ async function createZipWithDeclaredSize(text: string, declaredSize: number) {
 }
 
 test.for([
-  { limit: 'size', files: [{ name: 'a.zip', size: IMPORT_LIMITS.uploadBytes + 1 }] },
+  { limit: 'size', files: [{ name: 'a.zip', size: IMPORT_LIMITS.uploadBytes.free + 1 }] },
   { limit: 'count', files: Array(IMPORT_LIMITS.fileCount + 1).fill({ name: 'a.txt', size: 1 }) },
 ])(
   'files past the $limit limit are rejected before their upload',
@@ -30,6 +30,15 @@ test.for([
     expect(body.code).toBe('payload_too_large')
   },
 )
+
+test("a paid account may upload more than the free plan's limit", async ({ harness }) => {
+  const user = await harness.createUser({ plan: 'paid' })
+  const files = [{ name: 'a.zip', size: IMPORT_LIMITS.uploadBytes.free + 1 }]
+
+  const { body } = await user.request('POST', '/v1/imports', { files })
+
+  expect(body.state).toBe('uploading')
+})
 
 test('the entry count is checked before any entry is read', async ({ importer }) => {
   const archive = encodeEndRecords({ entryCount: IMPORT_LIMITS.entryCount + 1, offset: 0, size: 0 })

@@ -52,6 +52,7 @@ function ImportContent(): ReactElement {
     return (
       <SourceList
         error={upload.error}
+        maxUploadBytes={upload.maxUploadBytes}
         isPicking={upload.isPending}
         onPick={() => upload.startUpload()}
       />

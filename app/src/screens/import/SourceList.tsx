@@ -24,13 +24,20 @@ const SOURCES = [
 
 interface SourceListProps {
   error: Error | null
+  maxUploadBytes: number
   isPicking: boolean
   onPick: () => void
 }
 
 /** Says how to get the files from each app, and opens the picker. */
-export function SourceList({ error, isPicking, onPick }: SourceListProps): ReactElement {
+export function SourceList({
+  error,
+  maxUploadBytes,
+  isPicking,
+  onPick,
+}: SourceListProps): ReactElement {
   const { t } = useTranslation()
+  const limitValues = { ...LIMIT_VALUES, uploadGigabytes: maxUploadBytes / 1e9 }
   return (
     <>
       <ScreenBody isTextOnly>
@@ -49,7 +56,7 @@ export function SourceList({ error, isPicking, onPick }: SourceListProps): React
           ))}
         </Card>
         <Text variant="caption" color="muted">
-          {t('import.limits', LIMIT_VALUES)}
+          {t('import.limits', limitValues)}
         </Text>
       </ScreenBody>
       <ScreenFooter>
@@ -57,7 +64,7 @@ export function SourceList({ error, isPicking, onPick }: SourceListProps): React
           <ErrorText
             message={
               hasErrorCode(error, 'payload_too_large')
-                ? t('import.selectionTooLarge', LIMIT_VALUES)
+                ? t('import.selectionTooLarge', limitValues)
                 : getErrorMessage(error)
             }
           />

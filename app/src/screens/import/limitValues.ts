@@ -5,7 +5,6 @@ export const LIMIT_VALUES = {
   fileCount: IMPORT_LIMITS.fileCount,
   entryCount: IMPORT_LIMITS.entryCount,
   itemCount: IMPORT_LIMITS.itemCount,
-  uploadGigabytes: IMPORT_LIMITS.uploadBytes / 1e9,
   uncompressedGigabytes: IMPORT_LIMITS.uncompressedBytes / 1e9,
   noteMegabytes: IMPORT_LIMITS.noteBytes / 1e6,
   pictureMegabytes: IMPORT_LIMITS.pictureBytes / 1e6,

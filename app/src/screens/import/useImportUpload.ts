@@ -1,8 +1,9 @@
 import { AppError } from '@memory-companion/domain/appError'
-import { exceedsUploadLimits } from '@memory-companion/domain/import'
+import { exceedsUploadLimits, IMPORT_LIMITS } from '@memory-companion/domain/import'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useRef, useState } from 'react'
 import { useLibrary } from '../../data/contexts'
+import { useAccount } from '../../data/libraryQueries'
 import { deleteTemporaryFile } from '../../device/deleteTemporaryFile'
 import { pickDocuments, type PickedDocument } from '../../device/pickDocuments'
 import { useImportStatusSetter } from './useCurrentImport'
@@ -13,6 +14,7 @@ interface ImportUpload {
   /** Also true while the picker is open, or is copying the files. */
   isPending: boolean
   error: Error | null
+  maxUploadBytes: number
   /** Opens the file picker unless `droppedDocuments` is given. */
   startUpload: (droppedDocuments?: PickedDocument[]) => void
   cancelUpload: () => void
@@ -26,12 +28,13 @@ interface UploadRequest {
 /** Unmounting the calling component cancels the upload. */
 export function useImportUpload(): ImportUpload {
   const { imports } = useLibrary()
+  const plan = useAccount().data?.plan ?? 'free'
   const setStatus = useImportStatusSetter()
   const controllerRef = useRef<AbortController>(null)
   const [progress, setProgress] = useState<number | null>(null)
 
   async function uploadDocuments(documents: PickedDocument[], signal: AbortSignal): Promise<void> {
-    if (exceedsUploadLimits(documents)) throw new AppError('payload_too_large')
+    if (exceedsUploadLimits(documents, plan)) throw new AppError('payload_too_large')
     setProgress(0)
     await setStatus(await imports.createImport(documents, { signal, onProgress: setProgress }))
   }
@@ -56,6 +59,7 @@ export function useImportUpload(): ImportUpload {
     progress: upload.isPending ? progress : null,
     isPending: upload.isPending,
     error: upload.error,
+    maxUploadBytes: IMPORT_LIMITS.uploadBytes[plan],
     startUpload(droppedDocuments) {
       controllerRef.current = new AbortController()
       setProgress(null)

@@ -43,6 +43,6 @@ test('an archive of 40 GB is within the limits, and its last entry is read', asy
 
   const { fileLists } = await listSourceGroups([file], readRange)
 
-  expect(exceedsUploadLimits([file])).toBe(false)
+  expect(exceedsUploadLimits([file], 'paid')).toBe(false)
   expect(await readText(fileLists.flat().at(-1)!, 100)).toBe('Spare key')
 })
