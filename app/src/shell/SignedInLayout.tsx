@@ -16,6 +16,7 @@ import { ShortcutProvider } from '../shortcuts/ShortcutProvider'
 import { SheetProvider } from '../ui/SheetProvider'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
 import { RailLayout } from './RailLayout'
+import { ScreenFocusScope } from './ScreenFocusScope'
 import { SignInRedirect } from './SignInRedirect'
 import { useAccountLanguage } from './useAccountLanguage'
 import { useForegroundSync } from './useForegroundSync'
@@ -61,7 +62,10 @@ function SignedInStack(): ReactElement {
     <SheetProvider>
       <OfflineBannerLayout>
         <RailLayout>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <ScreenFocusScope>{children}</ScreenFocusScope>}
+          >
             <Stack.Screen name="(tabs)" />
             {/* A native modal presentation would cover the sheets and toasts. */}
             <Stack.Screen name="capture" options={{ animation: 'slide_from_bottom' }} />

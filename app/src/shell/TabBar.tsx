@@ -3,7 +3,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard'
 import Plus from 'lucide-react-native/icons/plus'
 import { useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { OpenShortcutsContext } from '../shortcuts/OpenShortcutsContext'
 import { Icon } from '../ui/Icon'
@@ -28,6 +28,11 @@ export function TabBar({ selectedPath, isRail = false }: TabBarProps): ReactElem
   const openShortcuts = useContext(OpenShortcutsContext)
   const itemStyle = [styles.item, isRail ? styles.railItem : styles.barItem]
 
+  function openCapture(): void {
+    // Navigating to the open Capture would clear its parameters, such as `draftId`.
+    if (selectedPath !== '/capture') router.navigate('/capture')
+  }
+
   function renderTab(tabName: TabName): ReactElement {
     const { path, icon, labelKey } = TABS[tabName]
     const isSelected = path === selectedPath
@@ -45,18 +50,11 @@ export function TabBar({ selectedPath, isRail = false }: TabBarProps): ReactElem
     )
   }
 
-  return (
-    <View
-      role="navigation"
-      style={
-        isRail
-          ? [styles.rail, { paddingTop: insets.top + spacing.lg, paddingLeft: insets.left }]
-          : [styles.bar, { paddingBottom: insets.bottom }]
-      }
-    >
+  const items = (
+    <>
       {renderTab('index')}
       {renderTab('search')}
-      <Touchable style={itemStyle} onPress={() => router.navigate('/capture')}>
+      <Touchable style={itemStyle} onPress={openCapture}>
         <View style={[styles.captureCircle, !isRail && styles.raised]}>
           <Icon icon={Plus} color="onAccent" size={28} />
         </View>
@@ -70,6 +68,38 @@ export function TabBar({ selectedPath, isRail = false }: TabBarProps): ReactElem
           <TabLabel color="muted">{t('web.shortcuts')}</TabLabel>
         </Touchable>
       )}
+    </>
+  )
+
+  if (!isRail) {
+    const padding = {
+      paddingBottom: insets.bottom,
+      paddingLeft: insets.left,
+      paddingRight: insets.right,
+    }
+    return (
+      <View role="navigation" style={[styles.bar, padding]}>
+        {items}
+      </View>
+    )
+  }
+  const padding = {
+    paddingTop: insets.top + spacing.lg,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  }
+  return (
+    <View role="navigation" style={styles.rail}>
+      {/* A phone in landscape can be shorter than the rail. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        alwaysBounceVertical={false}
+        scrollsToTop={false}
+        contentContainerStyle={[styles.railContent, padding]}
+      >
+        {items}
+      </ScrollView>
     </View>
   )
 }
@@ -87,11 +117,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: 1,
   },
   rail: {
-    gap: spacing.sm,
     backgroundColor: colors.surface,
     borderRightColor: colors.line,
     borderRightWidth: 1,
   },
+  railContent: { flexGrow: 1, gap: spacing.sm },
   item: {
     minHeight: 60,
     alignItems: 'center',

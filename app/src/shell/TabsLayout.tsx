@@ -1,12 +1,17 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
 import { useIsWideLayout } from '../ui/useIsWideLayout'
+import { ScreenFocusScope } from './ScreenFocusScope'
 import { TabBar } from './TabBar'
 import { TABS, type TabName } from './tabs'
 
 export function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />} />
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenFocusScope>{children}</ScreenFocusScope>}
+      tabBar={(props) => <BottomBar {...props} />}
+    />
   )
 }
 

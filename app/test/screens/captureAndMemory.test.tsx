@@ -33,8 +33,8 @@ async function typeText(text: string) {
 
 async function openCaptureFromTabBar() {
   await screen.findByText('Nothing saved yet')
-  const [, tabBarButton] = screen.getAllByRole('button', { name: 'Capture' })
-  fireEvent.press(tabBarButton)
+  // The first button is the empty state's.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Capture' })[1]!)
 }
 
 async function saveCapture() {
