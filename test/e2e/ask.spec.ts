@@ -63,6 +63,20 @@ test('a moved item shows as "Latest" and "Earlier" cards with their dates', asyn
   ])
 })
 
+test('only one earlier card shows until the others are requested', async ({
+  signedInPage: page,
+  user,
+}) => {
+  for (const level of [1, 2, 3, 4]) await user.saveMemory({ text: `Parked on level ${level}` })
+  await openAsk(page)
+  const row = await askQuestion(page, 'Where did I park?')
+  await expect(row.getByText('Earlier')).toHaveCount(1)
+
+  await row.getByRole('button', { name: 'Show older ones' }).click()
+
+  await expect(row.getByText('Earlier')).toHaveCount(3)
+})
+
 test('offline, Ask answers from the local library under the banner', async ({
   signedInPage: page,
   context,

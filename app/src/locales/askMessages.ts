@@ -16,6 +16,7 @@ export const askMessages = defineMessages({
     redacted: 'This answer was removed because a memory it used was deleted.',
     latest: 'Latest',
     earlier: 'Earlier',
+    showOlder: 'Show older ones',
     limitMessage: 'Resets at midnight.',
   },
   es: {
@@ -33,6 +34,7 @@ export const askMessages = defineMessages({
     redacted: 'Esta respuesta se borró porque se eliminó un recuerdo que usaba.',
     latest: 'Más reciente',
     earlier: 'Anterior',
+    showOlder: 'Ver más antiguos',
     limitMessage: 'Se renueva a medianoche.',
   },
   de: {
@@ -50,6 +52,7 @@ export const askMessages = defineMessages({
     redacted: 'Diese Antwort wurde entfernt, weil ein verwendeter Eintrag gelöscht wurde.',
     latest: 'Aktuell',
     earlier: 'Früher',
+    showOlder: 'Ältere zeigen',
     limitMessage: 'Gilt bis Mitternacht.',
   },
   fr: {
@@ -67,6 +70,7 @@ export const askMessages = defineMessages({
     redacted: 'Cette réponse a été effacée, car un souvenir qu’elle citait a été supprimé.',
     latest: 'Le plus récent',
     earlier: 'Avant',
+    showOlder: 'Voir les plus anciens',
     limitMessage: 'Remise à zéro à minuit.',
   },
 })

@@ -30,7 +30,7 @@ export function StackHeader({
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigateBack} />
         )}
       </View>
-      <Text role="heading" variant="title" style={styles.title}>
+      <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       <View style={[styles.side, styles.trailing]}>{children}</View>

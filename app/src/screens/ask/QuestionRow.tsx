@@ -1,5 +1,7 @@
 import type { Question } from '@memory-companion/domain/question'
+import { useRecyclingState } from '@shopify/flash-list'
 import { router } from 'expo-router'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -17,11 +19,15 @@ import { ReportAnswerButton } from './ReportAnswerButton'
 /** An answer of more than about one line is set in smaller type. */
 const MAX_SHORT_ANSWER_LENGTH = 32
 
+/** More cards would push the answer off a phone's screen while the keyboard is open. */
+const INITIAL_EARLIER_COUNT = 1
+
 /** A question with its answer and the memories that the answer cites. */
 export function QuestionRow({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation()
   const { text, answer, answerType, citedMemoryIds, earlierMemoryIds } = question
   const hasSources = citedMemoryIds.length > 0
+  const [earlierCount, setEarlierCount] = useRecyclingState(INITIAL_EARLIER_COUNT, [question.id])
   return (
     <RowLayout questionText={text}>
       <View style={styles.answer}>
@@ -43,9 +49,19 @@ export function QuestionRow({ question }: { question: Question }): ReactElement 
           variant={index === 0 && earlierMemoryIds.length > 0 ? 'latest' : undefined}
         />
       ))}
-      {earlierMemoryIds.map((id) => (
+      {earlierMemoryIds.slice(0, earlierCount).map((id) => (
         <SourceCard key={id} memoryId={id} query={text} variant="earlier" />
       ))}
+      {earlierCount < earlierMemoryIds.length && (
+        <ChipGroup>
+          <Chip
+            variant="plain"
+            label={t('ask.showOlder')}
+            trailingIcon={ChevronDown}
+            onPress={() => setEarlierCount(earlierMemoryIds.length)}
+          />
+        </ChipGroup>
+      )}
       {answerType === 'notFound' && (
         <ChipGroup>
           <Chip icon={Plus} label={t('ask.saveNow')} onPress={() => router.push('/capture')} />

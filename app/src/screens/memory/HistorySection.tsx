@@ -21,7 +21,8 @@ export function HistorySection({ memoryId, direction }: HistorySectionProps): Re
     queryFn: () => search.getMemoryHistory(memoryId),
     meta: { topics: ['memories'] },
   })
-  const memories = history?.[direction] ?? []
+  // The later section is above the rest of the screen, and only its newest memory is current.
+  const memories = (direction === 'later' ? history?.later.slice(0, 1) : history?.earlier) ?? []
   if (memories.length === 0) return null
   return (
     <View style={styles.section}>
