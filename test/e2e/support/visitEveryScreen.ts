@@ -4,7 +4,7 @@ import type { Harness } from '../../harness/createHarness'
 import type { TestUser } from '../../harness/createTestUser'
 import { DAYTIME_ZONE } from '../../harness/daytimeZone'
 import { getField } from './memoryActions'
-import { openSignedIn } from './openSignedIn'
+import { storeSession } from './storeSession'
 import { expect, test } from './test'
 
 /** One state of a screen. Without `path` it continues from the state before it. */
@@ -18,13 +18,20 @@ interface ScreenState {
   expectedText: string
 }
 
+interface ScreenGroup {
+  name: string
+  /** Null if the user is signed out. */
+  library: 'empty' | 'filled' | null
+  states: ScreenState[]
+}
+
 const EMAIL = 'noor@example.com'
 const NOTE_ID = randomUUID()
 const PHOTO_ID = randomUUID()
 const COLLECTION_ID = randomUUID()
 const REMINDER_ID = randomUUID()
 
-// To cover a new screen, add a line to one of these three lists.
+// To cover a new screen, add a line to one of these lists.
 const SIGNED_OUT_STATES: ScreenState[] = [
   { path: '/sign-in/link', expectedText: 'Link' },
   { path: '/delete-account', expectedText: 'Dein Konto bei Memory Companion löschen' },
@@ -33,7 +40,7 @@ const SIGNED_OUT_STATES: ScreenState[] = [
 ]
 
 const EMPTY_LIBRARY_STATES: ScreenState[] = [
-  { expectedText: 'Noch nichts gespeichert' },
+  { path: '/', expectedText: 'Noch nichts gespeichert' },
   { button: 'Ansehen', expectedText: 'Nicht erlauben' },
   { button: 'Abbrechen', expectedText: 'Noch nichts gespeichert' },
   { button: 'Suche', expectedText: 'Finde alles Gemerkte' },
@@ -45,15 +52,12 @@ const EMPTY_LIBRARY_STATES: ScreenState[] = [
   { path: '/unknown', expectedText: 'Hier ist nichts' },
 ]
 
-const FILLED_LIBRARY_STATES: ScreenState[] = [
+const MEMORY_STATES: ScreenState[] = [
   { path: '/', expectedText: 'Pass im Safe' },
   { button: 'Termine', expectedText: 'Pass holen' },
   { button: 'Optionen für Pass holen', expectedText: 'Löschen' },
   { path: `/reminder/${REMINDER_ID}`, expectedText: 'Aufgabe bearbeiten' },
   { path: '/reminder/new', expectedText: 'In einer Stunde' },
-  { path: '/capture', expectedText: 'Eintrag speichern' },
-  { input: ['Text', 'Zelt im Keller'], expectedText: 'Entwurf verwerfen' },
-  { button: 'Eintrag speichern', expectedText: 'Platz schaffen' },
   { path: '/browse', expectedText: 'Katze' },
   { path: `/memory/${PHOTO_ID}`, expectedText: 'Keine Zusammenfassung' },
   { button: /^Optionen$/, expectedText: 'In ein Album verschieben' },
@@ -65,6 +69,9 @@ const FILLED_LIBRARY_STATES: ScreenState[] = [
   { path: '/ask', expectedText: 'Wonach suchst du?' },
   { input: ['Frage', 'Wo ist der Pass?'], button: 'Senden', expectedText: 'Notiz ·' },
   { button: 'Antwort melden', expectedText: 'Sie ist falsch' },
+]
+
+const MANAGEMENT_STATES: ScreenState[] = [
   { path: '/collections', expectedText: '2 Einträge' },
   { button: 'Haus', expectedText: 'Pass im Safe' },
   { button: 'Einträge hinzufügen', expectedText: 'Heute · Haus' },
@@ -73,6 +80,9 @@ const FILLED_LIBRARY_STATES: ScreenState[] = [
   { button: 'Löschen', expectedText: 'Album löschen?' },
   { path: '/recently-deleted', expectedText: 'Alter Zettel' },
   { button: 'wiederherstellen', expectedText: 'Dein Tarif ist voll' },
+  { path: '/capture', expectedText: 'Eintrag speichern' },
+  { input: ['Text', 'Zelt im Keller'], expectedText: 'Entwurf verwerfen' },
+  { button: 'Eintrag speichern', expectedText: 'Platz schaffen' },
   { path: '/plan', expectedText: 'Zu Plus wechseln' },
   { path: '/import', expectedText: 'Bring deine Notizen mit' },
   { path: '/delete-account', expectedText: 'Alles wird gelöscht' },
@@ -85,6 +95,14 @@ const FILLED_LIBRARY_STATES: ScreenState[] = [
   { button: 'Abmelden', expectedText: 'Trotzdem abmelden' },
 ]
 
+/** Each group is independent of the others, so that they can run in parallel. */
+export const SCREEN_GROUPS: ScreenGroup[] = [
+  { name: 'signed-out screens', library: null, states: SIGNED_OUT_STATES },
+  { name: 'empty screens', library: 'empty', states: EMPTY_LIBRARY_STATES },
+  { name: 'memory and reminder screens', library: 'filled', states: MEMORY_STATES },
+  { name: 'collection and account screens', library: 'filled', states: MANAGEMENT_STATES },
+]
+
 /** Pass to `test.use`. German at 320 px is the tightest layout. */
 export const VISIT_OPTIONS = {
   viewport: { width: 320, height: 568 },
@@ -94,27 +112,22 @@ export const VISIT_OPTIONS = {
   harnessOptions: { planLimits: { free: { maxMemories: 2, maxQuestionsPerDay: 20 } } },
 } as const
 
-/** Opens each state of each screen, and calls `checkState` on it. */
+/** Opens each state of each screen in a group, and calls `checkState` on it. */
 export async function visitEveryScreen(
   { page, harness, user }: { page: Page; harness: Harness; user: TestUser },
+  { library, states }: ScreenGroup,
   checkState: () => Promise<void>,
 ) {
-  async function visitStates(states: ScreenState[]) {
-    for (const state of states) {
-      await test.step(state.expectedText, async () => {
-        await openState(page, state)
-        await checkState()
-      })
-    }
-  }
-
   test.slow()
   harness.ai.externalName = 'Example AI'
-  await visitStates(SIGNED_OUT_STATES)
-  await openSignedIn(page, { harness, email: EMAIL })
-  await visitStates(EMPTY_LIBRARY_STATES)
-  await fillLibrary(user)
-  await visitStates(FILLED_LIBRARY_STATES)
+  if (library === 'filled') await fillLibrary(user)
+  if (library) await storeSession(page, harness.url, await harness.signIn(EMAIL))
+  for (const state of states) {
+    await test.step(state.expectedText, async () => {
+      await openState(page, state)
+      await checkState()
+    })
+  }
 }
 
 async function openState(page: Page, { path, input, button, expectedText }: ScreenState) {
