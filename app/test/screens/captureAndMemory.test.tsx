@@ -144,7 +144,7 @@ describe('Capture', () => {
 
     await pressButton('Close')
     await screen.findByText('Nothing saved yet')
-    await waitFor(() => expect(screen.queryByText('Drafts')).toBeNull())
+    await waitFor(() => expect(screen.queryByText('Drafts')).not.toBeOnTheScreen())
 
     expect(await app.readLibrary(listDrafts)).toEqual([])
   })

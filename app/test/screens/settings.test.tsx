@@ -31,7 +31,8 @@ const PERMISSIONS = [
 ]
 
 function waitUntilAllGranted() {
-  return waitFor(() => expect(screen.getAllByText('On')).toHaveLength(PERMISSIONS.length))
+  // `toHaveLength` would print the elements at each failed attempt, which takes seconds.
+  return waitFor(() => expect(screen.getAllByText('On').length).toBe(PERMISSIONS.length))
 }
 
 describe.each(PERMISSIONS)('$label', ({ label, getPermission, requestPermission }) => {

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup'
 import { Paths } from 'expo-file-system'
 import * as ExpoLinking from 'expo-linking'
-import { NativeModules } from 'react-native'
+import { NativeModules, Platform } from 'react-native'
 import { androidWidgetModule } from './fakes/androidWidgetModule'
 import { resetImagePicker } from './fakes/expoImagePicker'
 import { resetLocation } from './fakes/expoLocation'
@@ -37,6 +37,10 @@ jest.mock('expo-sqlite', () => jest.requireActual<object>('./fakes/expoSqlite'))
 jest.mock('expo-widgets', () => jest.requireActual<object>('./fakes/expoWidgets'))
 jest.mock('react-native-compressor', () => jest.requireActual<object>('./fakes/compressor'))
 NativeModules.AndroidWidget = androidWidgetModule
+
+// Babel turns the widget's layout into a string, which runs with the extension's own copy of these.
+jest.mock('@expo/ui/swift-ui', () => ({}))
+jest.mock('@expo/ui/swift-ui/modifiers', () => ({}))
 
 // The mocks that these packages publish.
 jest.mock('react-native-worklets', () =>
@@ -82,6 +86,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // expo-router's testing library copies this module. A spy made before that is in both copies.
 jest.spyOn(ExpoLinking, 'getLinkingURL')
+
+// Babel inlines this value, but does not transform expo-router, which reads it.
+process.env.EXPO_OS = Platform.OS
+
+// React captures a stack for every element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10
 
 beforeEach(() => {
   for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete()
