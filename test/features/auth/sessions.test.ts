@@ -27,6 +27,14 @@ function createForgedTokens(validToken: string) {
   ]
 }
 
+test("an access token is a JWT whose sub is the user's id", async ({ harness }) => {
+  const { accessToken, userId } = await harness.signIn(EMAIL)
+
+  const [, payload = ''] = accessToken.split('.')
+
+  expect(JSON.parse(Buffer.from(payload, 'base64url').toString())).toMatchObject({ sub: userId })
+})
+
 test('a forged access token is rejected', async ({ harness }) => {
   const { accessToken } = await harness.signIn(EMAIL)
 

@@ -19,6 +19,24 @@ async function createPadlockAccount(harness: Harness, { keepFromAi = false } = {
   return { user, memoryId, askQuestion, askSpy: vi.spyOn(harness.ai, 'ask') }
 }
 
+test("the provider receives the question with each candidate's summary and context", async ({
+  harness,
+}) => {
+  const user = await harness.createUser()
+  const context = { note: 'Side door', placeName: 'Garden', personName: 'Ilse', detail: 'Brass' }
+  vi.spyOn(harness.ai, 'organize').mockResolvedValue({ summary: 'Lock code', tags: ['shed'] })
+  const askSpy = vi.spyOn(harness.ai, 'ask')
+  const id = await user.saveMemory({ text: PADLOCK_TEXT, ...context })
+  await harness.runUntilIdle()
+
+  await user.request('POST', '/v1/ask', { text: 'What is the padlock code?' })
+
+  expect(askSpy.mock.lastCall?.slice(0, 2)).toMatchObject([
+    { text: 'What is the padlock code?' },
+    [{ id, text: PADLOCK_TEXT, aiSummary: 'Lock code', tags: ['shed'], ...context }],
+  ])
+})
+
 test('cited ids outside the candidates are dropped', async ({ harness }) => {
   const { memoryId, askQuestion, askSpy } = await createPadlockAccount(harness)
   const otherUserMemoryId = await (await harness.createUser()).saveMemory({ text: PADLOCK_TEXT })

@@ -13,6 +13,29 @@ describe.each(SIDE_NAMES)('on the %s', (sideName) => {
     expect(await side.askQuestion('Where is the saxophone?')).toMatchObject(NOT_FOUND)
   })
 
+  test("search finds a memory by the model's summary and tags", async ({ harness }) => {
+    const side = await createSide(harness, sideName, [
+      { text: 'Second shelf', aiSummary: 'A striped hammock', tags: ['camping'] },
+      { text: 'Umbrella by the door' },
+    ])
+    const [hammockId] = side.ids
+
+    expect(await side.searchIds('hammock')).toEqual([hammockId])
+    expect(await side.searchIds('camping')).toEqual([hammockId])
+  })
+
+  test('search is filtered by kind and by collection', async ({ harness }) => {
+    const collectionId = randomUUID()
+    const side = await createSide(harness, sideName, [
+      { text: 'Blue paint', kind: 'product' },
+      { text: 'Blue tent', collectionId },
+    ])
+    const [paintId, tentId] = side.ids
+
+    expect(await side.searchIds('blue', { kind: 'product' })).toEqual([paintId])
+    expect(await side.searchIds('blue', { collectionId })).toEqual([tentId])
+  })
+
   test('a deleted memory leaves new and past answers', async ({ harness }) => {
     const side = await createSide(harness, sideName, [{ text: 'Shed padlock is 4417' }])
     expect((await side.askQuestion('What is the shed padlock code?')).answer).toContain('4417')

@@ -24,6 +24,15 @@ test('a paid user has the limit of the paid plan', async ({ createHarness }) => 
   expect([await getAskStatus(user), await getAskStatus(user)]).toEqual([200, 200])
 })
 
+test('a paid user gets 200 questions a day by default', async ({ harness }) => {
+  const user = await harness.createUser({ plan: 'paid' })
+  // The first question opens the quota period.
+  await getAskStatus(user)
+  await harness.services.db.updateTable('users').set({ questionsToday: 199 }).execute()
+
+  expect([await getAskStatus(user), await getAskStatus(user)]).toEqual([200, 429])
+})
+
 test('the quota resets at local midnight', async ({ createHarness }) => {
   const harness = await createHarness(ONE_QUESTION_A_DAY)
   const user = await harness.createUser({ timeZone: 'America/Denver' })

@@ -3,6 +3,26 @@ import { expect } from 'vitest'
 import { test } from '../../harness/test'
 import { buildCapture, pullMemory, pullPage, saveCollection } from './support/syncRequests'
 
+const REQUIRED_COLUMNS_BY_TABLE = {
+  users: `id email created_at plan plan_expires_at questions_today questions_day
+    deletion_requested_at`,
+  memories: `id user_id kind text note place_name lat lng person_name detail photo_key thumb_key
+    ai_state ai_summary tags collection_id created_at updated_at deleted_at`,
+  collections: 'id user_id name created_at',
+  reminders: 'id user_id memory_id title kind due_at done push_scheduled',
+  questions: 'id user_id text answer cited_memory_ids created_at',
+  device_tokens: 'id user_id token platform',
+}
+
+test('the migrations create every column of the data model', async ({ harness }) => {
+  for (const [table, columns] of Object.entries(REQUIRED_COLUMNS_BY_TABLE)) {
+    const { fields } = await harness.services.pool.query(`SELECT * FROM ${table} LIMIT 0`)
+
+    const columnNames = fields.map(({ name }) => name)
+    expect(columnNames, table).toEqual(expect.arrayContaining(columns.split(/\s+/)))
+  }
+})
+
 test('every field of a capture is stored as sent', async ({ harness }) => {
   const user = await harness.createUser()
   const fields = {
