@@ -12,7 +12,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // The report lists a test that passes only on its retry as flaky.
   retries: process.env.CI ? 1 : 0,
-  workers: 2,
+  // A test waits for part of its time, so two workers would leave two cores partly idle.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

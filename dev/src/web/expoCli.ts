@@ -10,6 +10,7 @@ import { addPwaFiles } from '@memory-companion/production/build/addPwaFiles'
 import { EXPO_OFFLINE_ENVIRONMENT } from '@memory-companion/production/build/expoOfflineEnvironment'
 import { ROOT_DIRECTORY } from '../startup/settings'
 import { SetupError } from '../startup/setupError'
+import { minifyScripts } from './minifyScripts'
 
 const PROJECT_DIRECTORY = join(ROOT_DIRECTORY, 'dev/app')
 const READY_LINE_PATTERN = /^Waiting on (http\S+)/
@@ -35,6 +36,7 @@ export function startMetro({
     // app/tsconfig.json covers dev/app. Expo would generate a second one.
     EXPO_NO_TYPESCRIPT_SETUP: '1',
   })
+  expo.stderr.pipe(process.stderr)
   const exited = once(expo, 'exit')
   process.once('exit', () => expo.kill())
 
@@ -64,22 +66,29 @@ export function startMetro({
 
 /** Writes the web build of `dev/app` to `outputDirectory`. */
 export async function exportWebApp(outputDirectory: string): Promise<void> {
-  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', outputDirectory])
-  const [output] = await Promise.all([text(expo.stdout), once(expo, 'exit')])
+  // Metro's minifier takes 40% of an export with an empty cache. esbuild takes a second or two.
+  const options = ['--platform', 'web', '--no-minify', '--output-dir', outputDirectory]
+  const expo = spawnExpo(['export', ...options])
+  const [stdout, stderr] = await Promise.all([
+    text(expo.stdout),
+    text(expo.stderr),
+    once(expo, 'exit'),
+  ])
   if (expo.exitCode !== 0) {
-    throw new Error(`expo export exited with code ${expo.exitCode}:\n${output}`)
+    throw new Error(`expo export exited with code ${expo.exitCode}:\n${stdout}${stderr}`)
   }
+  await minifyScripts(outputDirectory)
   await addPwaFiles(outputDirectory)
 }
 
 function spawnExpo(
   args: string[],
   environment: Record<string, string> = {},
-): ChildProcessByStdio<null, Readable, null> {
+): ChildProcessByStdio<null, Readable, Readable> {
   const cliPath = createRequire(join(PROJECT_DIRECTORY, 'package.json')).resolve('expo/bin/cli')
   return spawn(process.execPath, [cliPath, ...args], {
     cwd: PROJECT_DIRECTORY,
     env: { ...EXPO_OFFLINE_ENVIRONMENT, ...process.env, ...environment },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   })
 }

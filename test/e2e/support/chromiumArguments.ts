@@ -14,6 +14,20 @@ const NETWORK_FEATURES = [
 /** Playwright needs these off to observe navigations reliably. */
 const NAVIGATION_FEATURES = ['AvoidUnnecessaryBeforeUnloadCheckSync', 'PaintHolding']
 
-const DISABLED_FEATURES = [...ADDRESS_BAR_FEATURES, ...NETWORK_FEATURES, ...NAVIGATION_FEATURES]
+/** Each browser context would start a second renderer process that it never uses. */
+const PROCESS_FEATURES = ['SpareRendererForSitePerProcess']
 
-export const CHROMIUM_ARGUMENTS = [`--disable-features=${DISABLED_FEATURES.join(',')}`]
+const DISABLED_FEATURES = [
+  ...ADDRESS_BAR_FEATURES,
+  ...PROCESS_FEATURES,
+  ...NETWORK_FEATURES,
+  ...NAVIGATION_FEATURES,
+]
+
+/** A page lives for seconds, so optimizing WebAssembly and collecting a small heap are wasted work. */
+const V8_FLAGS = ['--liftoff-only', '--min-semi-space-size=32', '--initial-old-space-size=128']
+
+export const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  `--js-flags=${V8_FLAGS.join(' ')}`,
+]
