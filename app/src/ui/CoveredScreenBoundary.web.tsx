@@ -7,13 +7,17 @@ import { Activity, useEffect, useState, type PropsWithChildren, type ReactNode }
  */
 export function CoveredScreenBoundary({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused()
+  const [hasResumed, setHasResumed] = useState(isFocused)
   const [renderedChildren, setRenderedChildren] = useState(children)
 
-  // A FlashList throws if its data shrinks before its effects have resumed. They run before this one.
+  // The effects of `children` run before this one.
   useEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- The delay is intended.
-    if (isFocused) setRenderedChildren(children)
-  }, [isFocused, children])
+    setHasResumed(isFocused)
+  }, [isFocused])
+
+  // A FlashList throws if its data shrinks before its effects have resumed.
+  if (isFocused && hasResumed && children !== renderedChildren) setRenderedChildren(children)
 
   return <Activity mode={isFocused ? 'visible' : 'hidden'}>{renderedChildren}</Activity>
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { typography, useTheme, type ColorName } from './theme'
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
+import { createStyleHook, typography, type ColorName } from './theme'
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography
@@ -13,6 +13,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme()
-  return <NativeText style={[typography[variant], { color: colors[color] }, style]} {...props} />
+  const colorStyles = useColorStyles()
+  return <NativeText style={[variantStyles[variant], colorStyles[color], style]} {...props} />
 }
+
+const variantStyles = StyleSheet.create(typography)
+const useColorStyles = createStyleHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+)
