@@ -16,7 +16,7 @@ export default defineConfig({
           name: 'build',
           include: ['test/slow/*.test.ts'],
           globalSetup: 'test/slow/support/globalSetup.ts',
-          fileParallelism: false,
+          maxWorkers: 2,
           sequence: { groupOrder: 1 },
         },
       },

@@ -8,23 +8,38 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
 const EXPORT_TIMEOUT_MS = 15 * 60_000
 
+const NATIVE_OPTIONS = [
+  // Hermes publishes no bytecode compiler for Linux on Arm.
+  '--no-bytecode',
+  // A release build also leaves minification to Hermes.
+  '--no-minify',
+  // On two cores, Metro's default is one worker.
+  '--max-workers=2',
+]
+
 let outputDirectory: string
 
-beforeAll(async () => {
-  outputDirectory = await mkdtemp(path.join(tmpdir(), 'memory-companion-bundles-'))
-  // Hermes publishes no bytecode compiler for Linux on Arm.
-  const options = ['--source-maps', '--no-bytecode', '--output-dir', outputDirectory]
-  await promisify(execFile)('npx', ['expo', 'export', ...options], {
+async function exportApp(directoryName: string, options: string[]) {
+  const outputOptions = ['--source-maps', '--output-dir', path.join(outputDirectory, directoryName)]
+  await promisify(execFile)('npx', ['expo', 'export', ...options, ...outputOptions], {
     cwd: new URL('../../app', import.meta.url),
     env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT, NODE_ENV: 'production' },
   })
+}
+
+beforeAll(async () => {
+  outputDirectory = await mkdtemp(path.join(tmpdir(), 'memory-companion-bundles-'))
+  // With the options of the production build, this export reuses its Metro cache.
+  await exportApp('web', ['--platform=web'])
+  await exportApp('native', ['--platform=ios', '--platform=android', ...NATIVE_OPTIONS])
 }, EXPORT_TIMEOUT_MS)
 
 afterAll(() => rm(outputDirectory, { recursive: true, force: true }))
 
 /** Lists the modules of the chunks whose name starts with `chunkPrefix`, as `/app/main.tsx`. */
 async function listModulePaths(platform: string, chunkPrefix = '') {
-  const directory = path.join(outputDirectory, '_expo/static/js', platform)
+  const directoryName = platform === 'web' ? 'web' : 'native'
+  const directory = path.join(outputDirectory, directoryName, '_expo/static/js', platform)
   const modulePaths: string[] = []
   for (const fileName of await readdir(directory)) {
     if (!fileName.startsWith(chunkPrefix) || !fileName.endsWith('.map')) continue
