@@ -101,7 +101,7 @@ test('too many files are rejected on the device, with the limits', async () => {
     Array.from({ length: IMPORT_LIMITS.fileCount + 1 }, () => asset),
   )
 
-  expect(await screen.findByText(/more than 1,000 files or 45 GB/)).toBeVisible()
+  expect(await screen.findByText(/more than 1,000 files or 4 GB/)).toBeVisible()
   expect(createImport).not.toHaveBeenCalled()
 })
 
