@@ -107,6 +107,14 @@ describe('output', () => {
     expect((await image.stats()).channels[0]?.mean).toBeCloseTo(example.expected, -1)
   })
 
+  test('both variants are compressed at quality 0.8', async () => {
+    const compress = jest.spyOn(compressor, 'compress').mockClear()
+
+    await pickFromGallery(await createImage(40, 30).jpeg().toBuffer())
+
+    expect(compress.mock.calls.map(([, options]) => options.quality)).toEqual([0.8, 0.8])
+  })
+
   test('neither variant contains EXIF', async () => {
     const photo = await pickFromGallery(await createJpegWithExif({ IFD3: SAN_FRANCISCO_GPS }))
 

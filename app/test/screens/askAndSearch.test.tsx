@@ -128,6 +128,29 @@ describe('Search', () => {
   })
 })
 
+describe('offline', () => {
+  test('Ask sends no question to the server', async () => {
+    await renderApp({ initialUrl: '/ask' })
+
+    await submitQuestion(QUESTION)
+    await screen.findByText("I couldn't find a saved memory about that.")
+
+    expect(fetch).not.toHaveBeenCalledWith('http://localhost/v1/ask', expect.anything())
+  })
+
+  test('Search sends no query to the server', async () => {
+    await renderApp({ initialUrl: '/search', seed })
+
+    await typeQuery('blue')
+    await screen.findByText('2 memories')
+    // The first step ends the debounce, and the second runs the request that it would enable.
+    await act(() => jest.advanceTimersByTimeAsync(1000))
+    await act(() => jest.advanceTimersByTimeAsync(1000))
+
+    expect(fetch).not.toHaveBeenCalledWith('http://localhost/v1/search', expect.anything())
+  })
+})
+
 describe('system events', () => {
   test('the hardware back button closes a filter sheet and stays on Search', async () => {
     const pressBackButton = mockBackButton()

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto'
 import type { Library } from '@memory-companion/client/library'
 import { createMemory } from '@memory-companion/domain/createMemory'
+import type { Memory } from '@memory-companion/domain/memory'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { render } from '@testing-library/react-native'
 import { setStringAsync } from 'expo-clipboard'
@@ -14,7 +16,7 @@ import * as imagePicker from '../support/fakes/expoImagePicker'
 import * as location from '../support/fakes/expoLocation'
 import { pickPhoto } from '../support/pickPhoto'
 import { pressButton } from '../support/pressButton'
-import { renderApp } from '../support/renderApp'
+import { DEFAULT_ACCOUNT, renderApp } from '../support/renderApp'
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }))
 
@@ -41,6 +43,27 @@ async function saveCapture() {
   await pressButton('Save Memory')
   await screen.findByText(OFFLINE_TOAST)
 }
+
+function createPullScript(memories: Memory[]) {
+  const rows = { memories, collections: [], reminders: [], questions: [] }
+  const page = { ...rows, account: DEFAULT_ACCOUNT, cursor: 'cursor', more: false, version: 0 }
+  return { 'GET /v1/sync/pull': () => page }
+}
+
+test('Home lists the newest memory first', async () => {
+  const memories = [2, 3, 1].map((day) =>
+    createMemory({
+      id: randomUUID(),
+      text: `Day ${day}`,
+      createdAt: `2025-03-1${day}T12:00:00.000Z`,
+    }),
+  )
+
+  await renderApp({ api: createPullScript(memories) })
+
+  const captions = await screen.findAllByText(/^Day \d$/)
+  expect(captions.map(({ props }) => props.children)).toEqual(['Day 3', 'Day 2', 'Day 1'])
+})
 
 describe('Capture', () => {
   test('from Home, a note takes two taps and the typing', async () => {
@@ -157,6 +180,20 @@ describe('Capture', () => {
     expect(location.requestForegroundPermissionsAsync).not.toHaveBeenCalled()
   })
 
+  test('with location access denied, a typed place is saved without an error', async () => {
+    const app = await renderApp({ initialUrl: '/capture' })
+    location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false })
+    await typeText(NOTE)
+
+    await pressButton('Use current location')
+    await screen.findByText(/You can type the place/)
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen()
+    fireEvent.changeText(screen.getByLabelText('Place'), 'Back porch')
+    await saveCapture()
+
+    expect(await app.readLibrary(listMemories)).toMatchObject([{ placeName: 'Back porch' }])
+  })
+
   test('the current location is saved with its name', async () => {
     const app = await renderApp({ initialUrl: '/capture' })
     await typeText('Custard tarts')
@@ -182,6 +219,19 @@ describe('Capture', () => {
 })
 
 describe('Memory', () => {
+  test('the detail screen shows the summary, tags, context, place and date', async () => {
+    const context = { note: 'Needs a battery', personName: 'Ilse', placeName: 'Hallway' }
+    const createdAt = new Date('2025-03-09T16:20').toISOString()
+    const memory = createMemory({ id: MEMORY_ID, createdAt, text: NOTE, tags: ['car'], ...context })
+    const api = createPullScript([{ ...memory, aiState: 'done', aiSummary: 'A door opener' }])
+
+    await renderApp({ initialUrl: MEMORY_URL, api })
+
+    for (const text of ['A door opener', 'car', ...Object.values(context), /March 9, 2025/]) {
+      expect(await screen.findByText(text)).toBeVisible()
+    }
+  })
+
   test('an edit is stored', async () => {
     const app = await renderApp({ initialUrl: MEMORY_URL, seed: seedNote })
     await pressButton('Edit')

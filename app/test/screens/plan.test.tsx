@@ -302,6 +302,14 @@ test('a subscription on hold asks for a payment method instead of a second purch
   expect(screen.queryByText('Remember more with Plus')).toBeNull()
 })
 
+test('Settings shows the free plan and leads to the upgrade', async () => {
+  await renderWithBilling({ initialUrl: '/settings' })
+
+  await pressButton('Free plan')
+
+  expect(await screen.findByRole('button', { name: 'Upgrade to Plus' })).toBeVisible()
+})
+
 test('the question limit leads to the plan screen', async () => {
   await renderWithBilling({ initialUrl: '/ask', account: { questionsToday: 20 } })
 

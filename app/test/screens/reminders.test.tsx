@@ -229,6 +229,20 @@ describe('a due notification', () => {
   })
 })
 
+test('the plus button creates a reminder that is linked to the chosen memory', async () => {
+  const seed = ({ memories }: Library) =>
+    memories.saveMemory({ id: MEMORY_ID, text: 'Daisy limps' })
+  const app = await renderApp({ initialUrl: '/reminders', seed })
+
+  await pressButton('New reminder or task')
+  await pressButton('Memory')
+  fireEvent.press(await screen.findByRole('radio', { name: 'Daisy limps' }))
+  await saveReminderForTomorrow()
+  await waitForScheduledRequest()
+
+  expect(await app.readLibrary(listReminders)).toMatchObject([{ memoryId: MEMORY_ID }])
+})
+
 test("a date in a memory's text is offered, and set in one tap", async () => {
   const seed = ({ memories }: Library) =>
     memories.saveMemory({ id: MEMORY_ID, text: 'Passport expires June 2049' })
