@@ -69,3 +69,19 @@ test('the focus returns from a sheet, a dialog and a screen', async ({ signedInP
   await activateControl(page, getButton(page, 'Back'))
   await expect(tile).toBeFocused()
 })
+
+test.describe('in a list that recycles its rows', () => {
+  const MEMORY_COUNT = 20
+  test.use({ viewport: { width: 390, height: 600 }, userOptions: { memoryCount: MEMORY_COUNT } })
+
+  test('Tab follows the visible order', async ({ signedInPage: page }) => {
+    const getTile = (position: number) => getButton(page, new RegExp(`^Seeded note ${position} `))
+    await tabTo(page, getTile(1))
+
+    for (let position = 2; position <= MEMORY_COUNT; position++) {
+      await expect(getTile(position)).toBeAttached()
+      await page.keyboard.press('Tab')
+      await expect(getTile(position)).toBeFocused()
+    }
+  })
+})

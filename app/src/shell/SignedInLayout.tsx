@@ -13,6 +13,7 @@ import { AlertHost } from '../reminders/AlertHost'
 import { useAiStateMonitoring } from '../monitoring/useAiStateMonitoring'
 import { getSignInHref } from '../screens/signIn/nextPath'
 import { ShortcutProvider } from '../shortcuts/ShortcutProvider'
+import { useListTabOrder } from '../ui/listTabOrder'
 import { SheetProvider } from '../ui/SheetProvider'
 import { OfflineBannerLayout } from './OfflineBannerLayout'
 import { RailLayout } from './RailLayout'
@@ -58,6 +59,7 @@ function SignedInStack(): ReactElement {
   useIncomingShares()
   useAiStateMonitoring()
   usePersistentStorage()
+  useListTabOrder()
   return (
     <SheetProvider>
       <OfflineBannerLayout>

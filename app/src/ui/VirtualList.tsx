@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useState, type ReactElement, type Ref } from 'react'
 import { CoveredScreenBoundary } from './CoveredScreenBoundary'
+import { IndexedCell } from './listTabOrder'
 
 /** Short, so that opening a screen or replacing its data renders little more than the visible rows. */
 const INITIAL_DRAW_DISTANCE = 20
@@ -17,6 +18,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
     <CoveredScreenBoundary>
       <FlashList
         {...props}
+        CellRendererComponent={IndexedCell}
         drawDistance={drawDistance}
         onScroll={(event) => {
           setDrawDistance(SCROLLING_DRAW_DISTANCE)

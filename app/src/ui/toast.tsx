@@ -32,6 +32,8 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={toastConfig}
+      // Until the first message, the library would render its own empty, focusable toast.
+      type="message"
       position="bottom"
       avoidKeyboard={false}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
