@@ -3,11 +3,16 @@ import type { SearchRequest } from '@memory-companion/domain/search'
 import { applyDateFilter, createDateFilter } from './dates/dateFilter'
 import { createFilterTerm } from './memoryTerms'
 import { parseSearch } from './query/parseQuery'
-import { resolveQuery, type ResolvedWord } from './query/resolveQuery'
+import { countMemories, resolveQuery, type ResolvedWord } from './query/resolveQuery'
 import { INFLECTION_QUALITY } from './query/wordVariants'
 import { createLookup, type TermGroup } from './ranking/createLookup'
 import { coarsenScore, compareByScore, matchMemory, type MemoryMatch } from './ranking/matchMemory'
-import { MAX_TERMS_PER_PREFIX, type TermIndex, type Vocabulary } from './termIndex'
+import {
+  MAX_TERMS_PER_PREFIX,
+  type MemoryLookup,
+  type TermIndex,
+  type Vocabulary,
+} from './termIndex'
 
 export const DEFAULT_RESULT_LIMIT = 50
 const MIN_WORD_QUALITY = 0.5
@@ -35,9 +40,13 @@ export async function searchMemories(
   const { words, vocabulary, librarySize } = await resolveQuery(index, query, filterTerms)
   const filterGroups = filterTerms.map((term) => createTermGroup([term], vocabulary))
 
+  function createFilteredLookup(groups: TermGroup[]): MemoryLookup {
+    return createLookup([...groups, ...filterGroups], librarySize, limit)
+  }
+
   async function findMatches(conjunctions: TermGroup[][], minCoverage: number): Promise<Memory[]> {
     const lookups = conjunctions
-      .map((groups) => createLookup([...groups, ...filterGroups], librarySize, limit))
+      .map(createFilteredLookup)
       .filter((lookup) => lookup.estimatedMatchCount > 0)
       .flatMap((lookup) => applyDateFilter(lookup, dateFilter))
     // The server does not reindex the memories of a deleted collection.
@@ -52,7 +61,14 @@ export async function searchMemories(
   }
 
   const requiredWords = words.filter((word) => !word.isStopWord)
-  const memories = await findMatches(planConjunctions(requiredWords, vocabulary), 1)
+  const exactGroups = excludeCompletions(requiredWords, vocabulary)
+  // The word itself ranks above its completions, so these are not loaded if it fills the results.
+  if (exactGroups && createFilteredLookup(exactGroups).estimatedMatchCount >= limit) {
+    const exactMatches = await findMatches([exactGroups], 1)
+    if (exactMatches.length === limit) return exactMatches
+  }
+
+  const memories = await findMatches(planConjunctions(requiredWords, exactGroups), 1)
   if (memories.length > 0 || requiredWords.length < 2) return memories
 
   const rarestWords = requiredWords
@@ -65,28 +81,33 @@ export async function searchMemories(
   )
 }
 
-function planConjunctions(words: ResolvedWord[], vocabulary: Vocabulary): TermGroup[][] {
-  const conjunctions: TermGroup[][] = [words]
+/** Returns the groups of `words` with the last taken as complete, or null if it has no completions. */
+function excludeCompletions(words: ResolvedWord[], vocabulary: Vocabulary): TermGroup[] | null {
   const prefixWord = words.find((word) => word.isPrefix)
-  if (!prefixWord) return conjunctions
+  if (!prefixWord) return null
 
-  // Newer completions ("card") must not displace the word itself ("car").
-  const completeWords = words.filter((word) => word !== prefixWord)
   const exactTerms = prefixWord.indexTerms.filter(
     (term) => (prefixWord.qualityByTerm.get(term) ?? 0) >= INFLECTION_QUALITY,
   )
-  if (exactTerms.length < prefixWord.indexTerms.length) {
-    conjunctions.push([...completeWords, createTermGroup(exactTerms, vocabulary)])
-  }
+  if (exactTerms.length === prefixWord.indexTerms.length) return null
+  return words.map((word) => (word === prefixWord ? createTermGroup(exactTerms, vocabulary) : word))
+}
+
+function planConjunctions(words: ResolvedWord[], exactGroups: TermGroup[] | null): TermGroup[][] {
+  // Newer completions ("card") must not displace the word itself ("car").
+  const conjunctions = exactGroups ? [words, exactGroups] : [words]
+
   // A short prefix has more completions than the index returns, and the others are matched here.
-  const isTruncated = prefixWord.indexTerms.length >= MAX_TERMS_PER_PREFIX
+  const completeWords = words.filter((word) => !word.isPrefix)
+  const isTruncated = words.some(
+    (word) => word.isPrefix && word.indexTerms.length >= MAX_TERMS_PER_PREFIX,
+  )
   if (isTruncated && completeWords.length > 0) conjunctions.push(completeWords)
   return conjunctions
 }
 
 function createTermGroup(indexTerms: string[], vocabulary: Vocabulary): TermGroup {
-  const memoryCount = indexTerms.reduce((sum, term) => sum + (vocabulary.get(term) ?? 0), 0)
-  return { indexTerms, memoryCount }
+  return { indexTerms, memoryCount: countMemories(indexTerms, vocabulary) }
 }
 
 /** Returns the matched share of the query's weight. A missing code gives 0. */

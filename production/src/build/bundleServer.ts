@@ -18,8 +18,6 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // Logs identify an error by the name of its class.
-    keepNames: true,
     // An empty list removes the `module` condition, so packages resolve as they do in Node.
     conditions: [],
     plugins: [createExternalPackagesPlugin(outputDirectory)],

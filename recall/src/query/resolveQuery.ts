@@ -185,6 +185,6 @@ function getSplits(text: string): [string, string][] {
     .map((_, index) => [letters.slice(0, index + 1).join(''), letters.slice(index + 1).join('')])
 }
 
-function countMemories(terms: string[], vocabulary: Vocabulary): number {
+export function countMemories(terms: string[], vocabulary: Vocabulary): number {
   return terms.reduce((sum, term) => sum + (vocabulary.get(term) ?? 0), 0)
 }

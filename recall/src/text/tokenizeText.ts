@@ -27,29 +27,51 @@ const TOKEN_PATTERN = new RegExp(
     `\\p{L}(?:[a-z]|(?!${CHARACTER})[\\p{L}\\p{M}])*`,
   'gu',
 )
+/** Most words match this, and need neither folding nor a match object, which is slow to create. */
+const PLAIN_WORD_PATTERN = /[a-z]+(?=[ .,]|$)/y
 
 /** Splits `text` at separators and between letters and digits. Offsets refer to `text`. */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = []
-  TOKEN_PATTERN.lastIndex = 0
-  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
-    const [source, number, character] = match
-    const previous = tokens.at(-1)
-    if (number) {
-      tokens.push(...splitNumber(number, match.index))
-    } else if (character) {
-      tokens.push(createToken('character', source, match.index))
-    } else if (previous && isClitic(text, match, previous)) {
-      previous.isPossessive = source.toLowerCase() === 's'
-    } else {
-      tokens.push(createToken('word', source, match.index))
-    }
+  let offset = 0
+  while (offset < text.length) {
+    offset = text[offset] === ' ' ? offset + 1 : appendNextTokens(tokens, text, offset)
   }
   return tokens
 }
 
-function createToken(type: Token['type'], source: string, start: number): Token {
-  const folded = foldText(source)
+/** Appends the first word, character or number from `offset` on, and returns the offset of its end. */
+function appendNextTokens(tokens: Token[], text: string, offset: number): number {
+  PLAIN_WORD_PATTERN.lastIndex = offset
+  if (PLAIN_WORD_PATTERN.test(text)) {
+    const word = text.slice(offset, PLAIN_WORD_PATTERN.lastIndex)
+    tokens.push(createToken('word', word, offset, word))
+    return offset + word.length
+  }
+
+  TOKEN_PATTERN.lastIndex = offset
+  const match = TOKEN_PATTERN.exec(text)
+  if (!match) return text.length
+  const [source, number, character] = match
+  const previous = tokens.at(-1)
+  if (number) {
+    tokens.push(...splitNumber(number, match.index))
+  } else if (character) {
+    tokens.push(createToken('character', source, match.index))
+  } else if (previous && isClitic(text, match, previous)) {
+    previous.isPossessive = source.toLowerCase() === 's'
+  } else {
+    tokens.push(createToken('word', source, match.index))
+  }
+  return match.index + source.length
+}
+
+function createToken(
+  type: Token['type'],
+  source: string,
+  start: number,
+  folded = foldText(source),
+): Token {
   const term =
     folded.length > MAX_TERM_LENGTH ? [...folded].slice(0, MAX_TERM_LENGTH).join('') : folded
   return { type, term, start, end: start + source.length, isPossessive: false }

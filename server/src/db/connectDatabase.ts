@@ -1,7 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely'
+import { CamelCasePlugin, Kysely, PostgresDialect, type KyselyPlugin } from 'kysely'
 import pg from 'pg'
+import { createKyselyPool } from './createKyselyPool'
 import { parseTimestamp } from './parseTimestamp'
-import { createPreparingPool } from './preparedStatements'
 import type { Tables } from './tables'
 
 const CONNECTION_TIMEOUT_MS = 10_000
@@ -17,15 +17,17 @@ export interface DatabaseConnection {
 
 /** Creates a pool that connects at the first query. */
 export function connectDatabase(url: string): DatabaseConnection {
-  const pool = createPool({ connectionString: url, max: POOL_SIZE })
+  const pool = createPool({ connectionString: url, max: POOL_SIZE, pipeline: true })
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new PostgresDialect({ pool: createKyselyPool(pool) }),
+    plugins: [createSnakeCasePlugin()],
   })
   return { db, pool }
 }
 
-export function createPool(options: Pick<pg.PoolConfig, 'connectionString' | 'max'>): pg.Pool {
+export function createPool(
+  options: Pick<pg.PoolConfig, 'connectionString' | 'max' | 'pipeline'>,
+): pg.Pool {
   const pool = new pg.Pool({
     ...options,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -41,6 +43,15 @@ export function createPool(options: Pick<pg.PoolConfig, 'connectionString' | 'ma
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
   return pool
+}
+
+/** Converts the identifiers of a query. `createKyselyPool` converts those of its rows, faster. */
+function createSnakeCasePlugin(): KyselyPlugin {
+  const plugin = new CamelCasePlugin()
+  return {
+    transformQuery: (args) => plugin.transformQuery(args),
+    transformResult: ({ result }) => Promise.resolve(result),
+  }
 }
 
 /** Parses `bigint` as a number, `timestamptz` as an ISO string and `date` as YYYY-MM-DD. */

@@ -1,56 +1,65 @@
-import {
-  sql,
-  type CompiledQuery,
-  type Kysely,
-  type PostgresPool,
-  type PostgresPoolClient,
-  type RawBuilder,
-} from 'kysely'
-import type pg from 'pg'
+import { sql, type CompiledQuery, type Kysely, type RawBuilder } from 'kysely'
 import type { Tables } from './tables'
+
+type Database = Kysely<Tables>
+
+/** An SQL expression for each of `Values`. */
+export type Expressions<Values> = { [Name in keyof Values]: RawBuilder<Values[Name]> }
+
+export type Statement<Values, Row> = (db: Database, values: Values) => Promise<Row[]>
+
+/** A parameter of a compiled query whose value is supplied at each execution. */
+class Placeholder {
+  constructor(readonly name: string) {}
+}
+
+const PLACEHOLDERS = new Proxy({}, { get: (_, name: string) => sql.val(new Placeholder(name)) })
 
 const statementNamesByText = new Map<string, string>()
 
 /**
- * Executes `query` as a named statement, which each connection parses and plans only once.
+ * Defines a statement that Kysely compiles once, and that each connection parses and plans once.
+ * `buildQuery` receives a placeholder for each of `Values`.
  *
- * - Connections keep every statement, so the text of `query` must have a bounded number of forms.
+ * - Connections keep every statement, so define a bounded number of them.
  * - One plan serves all users, so it must not depend on the size of a library.
- * - `query` must list its columns: `*` fails once a migration has added one.
+ * - The query must list the columns of a table: `*` fails once a migration has added one.
  */
-export async function executePrepared<Row>(
-  db: Kysely<Tables>,
-  query: { compile(db: Kysely<Tables>): CompiledQuery<Row> },
-): Promise<Row[]> {
-  const compiledQuery = query.compile(db)
-  if (!statementNamesByText.has(compiledQuery.sql)) {
-    statementNamesByText.set(compiledQuery.sql, `statement_${statementNamesByText.size}`)
+export function defineStatement<Values, Row>(
+  buildQuery: (
+    parameters: Expressions<Values>,
+    db: Database,
+  ) => { compile(db: Database): CompiledQuery<Row> },
+): Statement<Values, Row> {
+  let template: CompiledQuery<Row> | undefined
+
+  function compileTemplate(db: Database): CompiledQuery<Row> {
+    const query = buildQuery(PLACEHOLDERS as Expressions<Values>, db).compile(db)
+    if (!statementNamesByText.has(query.sql)) {
+      statementNamesByText.set(query.sql, `statement_${statementNamesByText.size}`)
+    }
+    return query
   }
-  const { rows } = await db.executeQuery(compiledQuery)
-  return rows
+
+  return async (db, values) => {
+    template ??= compileTemplate(db)
+    const parameters = template.parameters.map((parameter) =>
+      parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
+    )
+    const { rows } = await db.executeQuery<Row>({ ...template, parameters })
+    return rows
+  }
+}
+
+/** Returns undefined unless `text` is that of a defined statement. */
+export function getStatementName(text: string): string | undefined {
+  return statementNamesByText.get(text)
 }
 
 /**
- * Hides `id` from the planner. PostgreSQL plans a statement again at each execution for as long as
- * the values of its parameters promise a cheaper plan.
+ * Hides `id` from the planner, which then plans for an average user. It would otherwise plan a
+ * prepared statement again at each execution, and scan all rows of a user that its statistics lack.
  */
-export function createOpaqueId(id: string): RawBuilder<string> {
+export function createOpaqueId(id: string | RawBuilder<string | null>): RawBuilder<string> {
   return sql`(select ${id}::uuid)`
-}
-
-/** Adapts `pool` for Kysely, which has no way of its own to name a statement. */
-export function createPreparingPool(pool: pg.Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect()
-      const sendQuery = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: statementNamesByText.get(text), text, values })
-      return {
-        // The other overload takes a cursor, and the dialect is configured without one.
-        query: sendQuery as PostgresPoolClient['query'],
-        release: (shouldDestroy) => client.release(shouldDestroy),
-      }
-    },
-    end: () => pool.end(),
-  }
 }

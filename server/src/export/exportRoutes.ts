@@ -5,7 +5,7 @@ import type { FastifyReply } from 'fastify'
 import { z } from 'zod'
 import { getAccount } from '../account/getAccount'
 import { isAccountDeletedError } from '../account/isAccountDeletedError'
-import { authenticateToken } from '../auth/authenticateRequest'
+import { authenticateExportToken } from '../auth/authenticateRequest'
 import { signToken } from '../auth/tokens'
 import type { Api, SignedInApi } from '../http/api'
 import { createOpenApiTransform } from '../http/openApi'
@@ -83,7 +83,7 @@ export function registerExportFileRoute(api: Api, services: RouteServices): void
       exposeHeadRoute: false,
     },
     async ({ query }, reply) => {
-      const { userId } = await authenticateToken(services, 'export', query.token)
+      const { userId } = await authenticateExportToken(services, query.token)
       // A separate key, so that every link that was issued within the limit can be used.
       await rateLimiter.countRequest(`download:${userId}`)
       return sendExport(services, userId, reply)

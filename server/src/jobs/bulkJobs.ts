@@ -16,20 +16,20 @@ type BulkServices = Pick<Services, 'db' | 'clock'>
  * enqueues itself again, so users are served round-robin and the job table stays small.
  */
 async function enqueueBulkJob(db: Database, queue: MemoryQueue, userId: string): Promise<void> {
-  await sql`select 1 from ${buildAddBulkJobCall(queue, userId)}`.execute(db)
+  await sql`select 1 from ${buildAddBulkJobCall(queue, sql.val(userId))}`.execute(db)
 }
 
 export function buildAddBulkJobCall(
   { bulkTaskName }: MemoryQueue,
-  userId: string,
+  userId: RawBuilder<string>,
 ): RawBuilder<unknown> {
   return sql`
     graphile_worker.add_job(
-      ${bulkTaskName},
-      ${JSON.stringify({ userId })},
-      job_key => ${`${bulkTaskName}:${userId}`},
+      ${sql.lit(bulkTaskName)},
+      json_build_object('userId', ${userId}::text),
+      job_key => concat_ws(':', ${sql.lit(bulkTaskName)}, ${userId}::text),
       job_key_mode => 'preserve_run_at',
-      priority => ${BULK_PRIORITY},
+      priority => ${sql.lit(BULK_PRIORITY)},
       max_attempts => 1
     )`
 }

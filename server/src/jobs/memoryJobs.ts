@@ -1,7 +1,12 @@
-import { sql } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
 import { z } from 'zod'
 import type { Database } from '../db/connectDatabase'
-import { createOpaqueId, executePrepared } from '../db/preparedStatements'
+import {
+  createOpaqueId,
+  defineStatement,
+  type Expressions,
+  type Statement,
+} from '../db/preparedStatements'
 import type { Services } from '../services'
 import { buildAddBulkJobCall, sweepBulkJobs } from './bulkJobs'
 import type { MemoryQueue } from './memoryQueue'
@@ -13,6 +18,10 @@ const MAX_ORDINARY_JOBS_PER_USER = 3
 export const memoryJobSchema = z.object({ userId: z.uuid(), memoryId: z.uuid() })
 export type MemoryJob = z.infer<typeof memoryJobSchema>
 
+type ScheduledJob = MemoryJob & { runAt: string | null }
+
+const enqueueStatementsByQueue = new Map<MemoryQueue, Statement<ScheduledJob, unknown>>()
+
 /**
  * Adds or replaces the job that processes the memory. A null `runAt` means immediately. The memory
  * becomes bulk if its user already has the maximum of ordinary memories in the queue.
@@ -20,36 +29,60 @@ export type MemoryJob = z.infer<typeof memoryJobSchema>
 export async function enqueueMemoryJob(
   db: Database,
   queue: MemoryQueue,
-  { userId, memoryId }: MemoryJob,
+  job: MemoryJob,
   runAt: string | null = null,
 ): Promise<void> {
-  const isUser = sql`user_id = ${createOpaqueId(userId)}`
-  const isOrdinaryMemory = sql`${isUser} and id = ${memoryId} and not is_bulk`
+  const enqueueJob = enqueueStatementsByQueue.get(queue) ?? defineEnqueueStatement(queue)
+  enqueueStatementsByQueue.set(queue, enqueueJob)
+  await enqueueJob(db, { ...job, runAt })
+}
+
+function defineEnqueueStatement(queue: MemoryQueue): Statement<ScheduledJob, unknown> {
+  return defineStatement((job: Expressions<ScheduledJob>) => {
+    const isOrdinaryMemory = sql`
+      user_id = ${createOpaqueId(job.userId)} and id = ${job.memoryId} and not is_bulk`
+    const isBulk = sql<boolean>`
+      (exists (select from marked) or not exists (select from memories where ${isOrdinaryMemory}))`
+    return sql`
+      with marked as (
+        update memories set is_bulk = true
+        where ${isOrdinaryMemory} and ${buildIsQueueFull(queue, job)} returning id
+      )
+      select ${buildAddJobCall(queue, job, isBulk)}`
+  })
+}
+
+/** True if the user has the maximum of ordinary memories in the queue, besides this one. */
+export function buildIsQueueFull(
+  { isPending, dueAt }: MemoryQueue,
+  { userId, memoryId }: Expressions<MemoryJob>,
+): RawBuilder<boolean> {
   // The `order by` makes the planner use the queue's partial index.
-  const isQueueFull = sql`(
+  return sql`(
     select id from memories
-    where not is_bulk and ${isUser} and id <> ${memoryId} and ${queue.isPending}
-    order by ${queue.dueAt} limit 1 offset ${sql.lit(MAX_ORDINARY_JOBS_PER_USER - 1)}
+    where not is_bulk and user_id = ${createOpaqueId(userId)} and id <> ${memoryId} and ${isPending}
+    order by ${dueAt} limit 1 offset ${sql.lit(MAX_ORDINARY_JOBS_PER_USER - 1)}
   ) is not null`
+}
+
+export function buildAddJobCall(
+  queue: MemoryQueue,
+  { userId, memoryId, runAt }: Expressions<ScheduledJob>,
+  isBulk: RawBuilder<boolean>,
+): RawBuilder<unknown> {
   // The queue never retries: the attempt count and the retry time are stored on the memory.
   const addOrdinaryJob = sql`graphile_worker.add_job(
-    ${queue.taskName},
-    ${JSON.stringify({ userId, memoryId })},
-    job_key => ${`${queue.taskName}:${userId}:${memoryId}`},
+    ${sql.lit(queue.taskName)},
+    json_build_object('userId', ${userId}::text, 'memoryId', ${memoryId}::text),
+    job_key => concat_ws(':', ${sql.lit(queue.taskName)}, ${userId}::text, ${memoryId}::text),
     run_at => ${runAt},
     max_attempts => 1
   )`
   // The sweep starts the delayed retry of a bulk memory.
-  const query = sql`
-    with marked as (
-      update memories set is_bulk = true where ${isOrdinaryMemory} and ${isQueueFull} returning id
-    )
-    select case
-      when not exists (select from marked) and exists (select from memories where ${isOrdinaryMemory})
-        then (${addOrdinaryJob}).id
-      when ${runAt === null} then (${buildAddBulkJobCall(queue, userId)}).id
-    end`
-  await executePrepared(db, query)
+  return sql`case
+    when not ${isBulk} then (${addOrdinaryJob}).id
+    when ${runAt}::timestamptz is null then (${buildAddBulkJobCall(queue, userId)}).id
+  end`
 }
 
 /**

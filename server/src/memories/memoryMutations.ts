@@ -9,15 +9,15 @@ import {
   retryMemory,
 } from '@memory-companion/domain/memoryLifecycle'
 import type { MutationArgs } from '@memory-companion/domain/mutation'
-import { needsOrganizing } from '@memory-companion/domain/organizeMemory'
 import { redactQuestionsCiting } from '../ask/redactQuestionsCiting'
 import { resolveCollectionId } from '../collections/collectionRows'
-import { enqueueOrganizeJob, updateAndReorganizeMemory } from '../organize/organizeQueue'
+import { updateAndReorganizeMemory } from '../organize/organizeQueue'
 import { requestPhotoText } from '../photoText/photoTextQueue'
 import { getResendAllowance } from '../recovery/resendAllowance'
 import { updateMemoryReminders } from '../reminders/reminderRows'
 import type { UserWrite } from '../sync/userWrite'
-import { findMemory, getMemory, insertMemory, updateMemory } from './memoryRows'
+import { insertCapture } from './insertCapture'
+import { findMemory, getMemory, updateMemory } from './memoryRows'
 
 export async function handleMemoryCreate(write: UserWrite, capture: NewMemory): Promise<void> {
   const { tx, userId } = write
@@ -26,11 +26,8 @@ export async function handleMemoryCreate(write: UserWrite, capture: NewMemory): 
 
   const isInserted =
     (await canAddMemory(write, capture)) &&
-    (await insertMemory(write, memory, { isBulk: capture.isBulk }))
-  if (isInserted) {
-    if (needsOrganizing(memory)) await enqueueOrganizeJob(tx, { userId, memoryId: memory.id })
-    return
-  }
+    (await insertCapture(write, memory, { isBulk: capture.isBulk }))
+  if (isInserted) return
 
   // A second save of a stored memory succeeds with no change, at the limit too.
   const storedMemory = await findMemory(tx, userId, memory.id)

@@ -8,7 +8,8 @@ export function registerSearchRoutes(api: SignedInApi, services: SearchServices)
     body: searchRequestSchema,
     response: { 200: searchResponseSchema },
   }
-  api.post('/search', { schema }, async ({ userId, body }) => ({
-    memories: await searchLibrary(services, userId, body),
+  const config = { handlerChecksSession: true }
+  api.post('/search', { schema, config }, async ({ userId, sessionId, body }) => ({
+    memories: await searchLibrary(services, { userId, sessionId }, body),
   }))
 }

@@ -4,6 +4,7 @@ import {
   type MutationArgs,
   type MutationType,
 } from '@memory-companion/domain/mutation'
+import { z } from 'zod'
 import { updateAccount } from '../account/updateAccount'
 import { handleAnswerReport } from '../ask/handleAnswerReport'
 import {
@@ -64,6 +65,10 @@ const MUTATION_HANDLERS: {
   'account.update': updateAccount,
 }
 
+const compiledArgsSchemas = new Map<string, z.ZodType>(
+  Object.entries(MUTATION_ARGS_SCHEMAS).map(([type, schema]) => [type, z.compile(schema)]),
+)
+
 /** Validates and applies one mutation. Returns the code of its rejection, or null on success. */
 export async function applyMutation(
   write: UserWrite,
@@ -88,8 +93,9 @@ async function runHandler<Type extends MutationType>(
   type: Type,
   args: unknown,
 ): Promise<void> {
-  const parsedArgs = MUTATION_ARGS_SCHEMAS[type].safeParse(args)
-  if (!parsedArgs.success) throw new AppError('invalid_input')
-  await MUTATION_HANDLERS[type](write, parsedArgs.data as MutationArgs<Type>)
-  await recordRowChange(write, { type, args: parsedArgs.data })
+  const result = compiledArgsSchemas.get(type)?.safeParse(args)
+  if (!result?.success) throw new AppError('invalid_input')
+  const parsedArgs = result.data as MutationArgs<Type>
+  await MUTATION_HANDLERS[type](write, parsedArgs)
+  await recordRowChange(write, { type, args: parsedArgs })
 }

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events'
-import { sql } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
 import pg from 'pg'
-import { executePrepared } from '../db/preparedStatements'
+import { defineStatement, type Expressions } from '../db/preparedStatements'
 import { describeError } from '../logging/describeError'
 import type { Services } from '../services'
 
@@ -16,13 +16,22 @@ export interface ChangeListener {
   close(): Promise<void>
 }
 
+/** In a transaction, the notification is sent at the commit. */
+export function buildNotifyCall(userId: RawBuilder<string>): RawBuilder<unknown> {
+  return sql`pg_notify(${sql.lit(CHANNEL)}, ${userId})`
+}
+
+const sendNotification = defineStatement(
+  ({ userId }: Expressions<{ userId: string }>) => sql`select ${buildNotifyCall(userId)}`,
+)
+
 /** Notifies every process of a committed write. A failure only delays long polls, so it is logged. */
 export async function notifyChange(
   { db, logger }: Pick<Services, 'db' | 'logger'>,
   userId: string,
 ): Promise<void> {
   try {
-    await executePrepared(db, sql`select pg_notify(${CHANNEL}, ${userId})`)
+    await sendNotification(db, { userId })
   } catch (error) {
     logger.warn({ userId, error: describeError(error) }, 'Change notification failed')
   }

@@ -12,13 +12,25 @@ const cursorSchema = z.object({
 })
 export type Cursor = z.infer<typeof cursorSchema>
 
+const compiledCursorSchema = z.compile(cursorSchema)
+
+/** Throws `invalid_cursor` if `cursor` is not a position in the history that ends at `current`. */
+export function assertCursorMatches(
+  current: Pick<Cursor, 'epoch' | 'userId' | 'version'>,
+  { epoch, userId, version }: Cursor,
+): void {
+  if (epoch !== current.epoch || userId !== current.userId || version > current.version) {
+    throw new AppError('invalid_cursor', 'cursor has another epoch or user, or a future version')
+  }
+}
+
 export function encodeCursor(cursor: Cursor): string {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url')
 }
 
 export function decodeCursor(text: string): Cursor {
   try {
-    return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()))
+    return compiledCursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()))
   } catch {
     throw new AppError('invalid_cursor', 'cursor is malformed')
   }

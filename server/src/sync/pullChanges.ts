@@ -2,10 +2,10 @@ import type { Account } from '@memory-companion/domain/account'
 import { AppError } from '@memory-companion/domain/appError'
 import type { PullResponse } from '@memory-companion/domain/sync'
 import { ACCOUNT_COLUMNS, buildAccount } from '../account/buildAccount'
-import { executePrepared } from '../db/preparedStatements'
+import { defineStatement, type Expressions } from '../db/preparedStatements'
 import { grantResendAllowance, signCursor } from '../recovery/resendAllowance'
 import type { Services } from '../services'
-import { encodeCursor, type Cursor } from './cursor'
+import { assertCursorMatches, encodeCursor, type Cursor } from './cursor'
 import { groupRowsByTable, readChangedRows, type ChangedRow } from './readChangedRows'
 
 const PAGE_SIZE = 500
@@ -14,10 +14,19 @@ export type PullServices = Pick<Services, 'db' | 'clock' | 'config' | 'ai'>
 
 interface SyncState {
   epoch: string
+  userId: string
   version: number
   account: Account
   memoryCount: number
 }
+
+const selectSyncState = defineStatement(({ userId }: Expressions<{ userId: string }>, db) =>
+  db
+    .selectFrom(['users', 'syncEpoch'])
+    .select([...ACCOUNT_COLUMNS, 'version', 'memoryCount', 'epoch'])
+    .where('users.id', '=', userId)
+    .where('deletionRequestedAt', 'is', null),
+)
 
 /** Returns one page of the rows that changed after `cursor`, read in one snapshot. */
 export async function pullChanges(
@@ -51,27 +60,16 @@ export async function assertCursorIsValid(
   assertCursorMatches(await readSyncState(services, userId), cursor)
 }
 
-function assertCursorMatches({ epoch, version, account }: SyncState, cursor: Cursor): void {
-  if (cursor.epoch !== epoch || cursor.userId !== account.id || cursor.version > version) {
-    throw new AppError('invalid_cursor', 'cursor has another epoch or user, or a future version')
-  }
-}
-
 async function readSyncState(
   { db, clock, config, ai }: PullServices,
   userId: string,
 ): Promise<SyncState> {
-  const query = db
-    .selectFrom(['users', 'syncEpoch'])
-    .select([...ACCOUNT_COLUMNS, 'version', 'memoryCount', 'epoch'])
-    .where('users.id', '=', userId)
-    .where('deletionRequestedAt', 'is', null)
-  const [row] = await executePrepared(db, query)
+  const [row] = await selectSyncState(db, { userId })
   if (!row) throw new AppError('account_deleted', `User ${userId} is deleted`)
 
   const { epoch, version, memoryCount } = row
   const account = buildAccount({ config, ai }, row, clock.now().toISOString())
-  return { epoch, version, account, memoryCount }
+  return { epoch, userId, version, account, memoryCount }
 }
 
 function buildPage(

@@ -1,63 +1,71 @@
 import type { ErrorCode } from '@memory-companion/domain/appError'
 import { idSchema } from '@memory-companion/domain/fieldSchemas'
 import type { PushRequest, PushResponse } from '@memory-companion/domain/sync'
-import { sql } from 'kysely'
 import { isInvalidDataError } from '../db/databaseErrors'
-import { executePrepared } from '../db/preparedStatements'
-import type { Tables } from '../db/tables'
 import { describeError } from '../logging/describeError'
 import { applyMutation } from './applyMutation'
-import { withUserWrite, type UserWrite, type UserWriteServices } from './userWrite'
+import { beginPush, type Outcome, type PushSource } from './beginPush'
+import type { UserWrite, UserWriteServices } from './userWrite'
 
 type PushedMutation = PushRequest['mutations'][number]
 type PushResult = PushResponse['results'][number]
-type Outcome = Omit<Tables['mutationOutcomes'], 'userId'>
+type MutationProcessor = (write: UserWrite, mutation: PushedMutation) => Promise<ErrorCode | null>
 
 /** Applies `mutations` in order, each at most once. A transient fault throws and records nothing. */
 export async function pushMutations(
   services: UserWriteServices,
-  userId: string,
+  source: PushSource,
   mutations: PushedMutation[],
 ): Promise<PushResult[]> {
   if (mutations.length === 0) return []
   try {
-    return await withUserWrite(services, userId, (write) =>
-      processBatch(write, mutations, applyMutation),
-    )
+    return await commitBatch(services, source, mutations, applyMutation)
   } catch (error) {
     if (!isInvalidDataError(error)) throw error
+    const { userId } = source
     services.logger.error({ userId, error: describeError(error) }, 'PostgreSQL rejected a mutation')
-    return isolateInvalidMutation(services, userId, mutations)
+    return isolateInvalidMutation(services, source, mutations)
   }
 }
 
 /** A value that PostgreSQL rejects aborts its whole batch, so each mutation is retried alone. */
 async function isolateInvalidMutation(
   services: UserWriteServices,
-  userId: string,
+  source: PushSource,
   mutations: PushedMutation[],
 ): Promise<PushResult[]> {
   if (mutations.length === 1) {
-    return withUserWrite(services, userId, (write) =>
-      processBatch(write, mutations, () => Promise.resolve('invalid_input')),
-    )
+    return commitBatch(services, source, mutations, () => Promise.resolve('invalid_input'))
   }
   const results: PushResult[] = []
   for (const mutation of mutations) {
-    results.push(...(await pushMutations(services, userId, [mutation])))
+    results.push(...(await pushMutations(services, source, [mutation])))
   }
   return results
 }
 
-/** Calls `processMutation` for each mutation without a recorded outcome, and records the outcome. */
+function commitBatch(
+  services: UserWriteServices,
+  source: PushSource,
+  mutations: PushedMutation[],
+  processMutation: MutationProcessor,
+): Promise<PushResult[]> {
+  const validIds = mutations.flatMap(({ id }) => idSchema.safeParse(id).data ?? [])
+  return services.db.transaction().execute(async (tx) => {
+    const { write, outcomes } = await beginPush(services, tx, source, validIds)
+    return processBatch(write, outcomes, mutations, processMutation)
+  })
+}
+
+/** Calls `processMutation` for each mutation that no earlier push contained. */
 async function processBatch(
   write: UserWrite,
+  outcomes: Outcome[],
   mutations: PushedMutation[],
-  processMutation: (write: UserWrite, mutation: PushedMutation) => Promise<ErrorCode | null>,
+  processMutation: MutationProcessor,
 ): Promise<PushResult[]> {
   const { version } = write
-  const validIds = mutations.flatMap(({ id }) => idSchema.safeParse(id).data ?? [])
-  const outcomesById = await recordOutcomes(write, validIds)
+  const outcomesById = new Map(outcomes.map((outcome) => [outcome.id, outcome]))
 
   const processedIds = new Set<string>()
   for (const mutation of mutations) {
@@ -74,24 +82,6 @@ async function processBatch(
     const outcome = outcomesById.get(id.toLowerCase()) ?? { version, error: 'invalid_input' }
     return { id, version: outcome.version, error: outcome.error ?? undefined }
   })
-}
-
-/**
- * Records a success for each id that has no outcome, and returns all outcomes. They commit only
- * together with the mutations.
- */
-async function recordOutcomes(
-  { tx, userId, version }: UserWrite,
-  ids: string[],
-): Promise<Map<string, Outcome>> {
-  // The update changes nothing. It makes the statement return the existing row.
-  const query = sql<Outcome>`
-    insert into mutation_outcomes (user_id, id, version)
-    select ${userId}, unnest(${[...new Set(ids)]}::uuid[]), ${version}
-    on conflict (user_id, id) do update set error = mutation_outcomes.error
-    returning id, version, error`
-  const outcomes = await executePrepared(tx, query)
-  return new Map(outcomes.map((outcome) => [outcome.id, outcome]))
 }
 
 async function recordRejection({ tx, userId }: UserWrite, { id, error }: Outcome): Promise<void> {

@@ -8,6 +8,7 @@ import {
   pushResponseSchema,
 } from '@memory-companion/domain/sync'
 import { z } from 'zod'
+import { assertSessionIsActive } from '../auth/activeSession'
 import type { SignedInApi } from '../http/api'
 import { createOpenApiTransform } from '../http/openApi'
 import { storeDeviceReport } from '../push/storeDeviceReport'
@@ -46,13 +47,21 @@ function registerPushRoute(api: SignedInApi, services: SyncServices): void {
         body: pushRequestSchema,
         response: { 200: pushResponseSchema },
       },
-      config: { swaggerTransform: createOpenApiTransform({ body: documentedPushRequestSchema }) },
+      config: {
+        handlerChecksSession: true,
+        swaggerTransform: createOpenApiTransform({ body: documentedPushRequestSchema }),
+      },
     },
-    async ({ userId, sessionId, body }) => {
-      if (body.cursor) await assertCursorIsValid(services, userId, decodeCursor(body.cursor))
+    async ({ userId, sessionId, body: { cursor, device, mutations } }) => {
+      const source = { userId, sessionId, cursor: cursor ? decodeCursor(cursor) : null }
+      // Otherwise the first statement of `pushMutations` makes these checks.
+      if (device || mutations.length === 0) {
+        await assertSessionIsActive(services.db, source)
+        if (source.cursor) await assertCursorIsValid(services, userId, source.cursor)
+      }
       // The report is stored first, so an overdue reminder is not pushed to the device that fired it.
-      if (body.device) await storeDeviceReport(services.db, { userId, sessionId }, body.device)
-      return { results: await pushMutations(services, userId, body.mutations) }
+      if (device) await storeDeviceReport(services.db, source, device)
+      return { results: await pushMutations(services, source, mutations) }
     },
   )
 }

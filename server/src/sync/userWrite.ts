@@ -1,8 +1,8 @@
 import type { Account } from '@memory-companion/domain/account'
 import { AppError } from '@memory-companion/domain/appError'
-import type { Transaction } from 'kysely'
+import { sql, type RawBuilder, type Selectable, type Transaction } from 'kysely'
 import { ACCOUNT_COLUMNS, buildAccount } from '../account/buildAccount'
-import { executePrepared } from '../db/preparedStatements'
+import { defineStatement, type Expressions } from '../db/preparedStatements'
 import type { Tables } from '../db/tables'
 import type { Services } from '../services'
 import { notifyChange } from './changeListener'
@@ -20,6 +20,30 @@ export interface UserWrite {
   account: Account
 }
 
+const LOCKED_USER_COLUMNS = [...ACCOUNT_COLUMNS, 'version'] as const
+export type LockedUser = Pick<Selectable<Tables['users']>, (typeof LOCKED_USER_COLUMNS)[number]>
+
+/** Increments the user's version. Returns no row once the account's deletion has been requested. */
+export function buildLockQuery(userId: RawBuilder<string | null>): RawBuilder<LockedUser> {
+  return sql`
+    update users set version = version + 1 where id = ${userId} and deletion_requested_at is null
+    returning ${sql.join(LOCKED_USER_COLUMNS.map((column) => sql.ref(column)))}`
+}
+
+const lockUser = defineStatement(({ userId }: Expressions<{ userId: string }>) =>
+  buildLockQuery(userId),
+)
+
+export function createUserWrite(
+  services: UserWriteServices,
+  tx: Transaction<Tables>,
+  user: LockedUser,
+): UserWrite {
+  const now = services.clock.now().toISOString()
+  const account = buildAccount(services, user, now)
+  return { tx, userId: user.id, version: user.version, now, account }
+}
+
 /**
  * Runs `operation` in a transaction that first increments the user's version. The increment locks
  * the user's row, so versions commit in order and limit checks cannot race.
@@ -31,18 +55,9 @@ export async function withUserWrite<Result>(
   operation: (write: UserWrite) => Promise<Result>,
 ): Promise<Result> {
   const result = await services.db.transaction().execute(async (tx) => {
-    const query = tx
-      .updateTable('users')
-      .set((eb) => ({ version: eb('version', '+', 1) }))
-      .where('id', '=', userId)
-      .where('deletionRequestedAt', 'is', null)
-      .returning([...ACCOUNT_COLUMNS, 'version'])
-    const [user] = await executePrepared(tx, query)
+    const [user] = await lockUser(tx, { userId })
     if (!user) throw new AppError('account_deleted', `User ${userId} is deleted`)
-
-    const now = services.clock.now().toISOString()
-    const account = buildAccount(services, user, now)
-    return operation({ tx, userId, version: user.version, now, account })
+    return operation(createUserWrite(services, tx, user))
   })
   await notifyChange(services, userId)
   return result

@@ -73,6 +73,19 @@ test('ranks the typed word above newer words that start with it', async () => {
   ])
 })
 
+test('returns no completion if the typed word fills the results', async () => {
+  const texts = ['red car', 'blue car', 'card']
+
+  expect(await searchTexts(texts, { query: 'car', limit: 2 })).toEqual(['blue car', 'red car'])
+})
+
+test('adds completions if the typed word has fewer matches than estimated', async () => {
+  expect(await searchTexts(['car or cars', 'card'], { query: 'car', limit: 2 })).toEqual([
+    'car or cars',
+    'card',
+  ])
+})
+
 test('lists short notes newest first, whatever their length and inflection', async () => {
   const notes = ['Car park B', 'Parked behind the library', 'Parked on level 2 row B at the mall']
 

@@ -75,6 +75,21 @@ test('a replay returns the recorded rejection after its cause is gone', async ({
   expect((await pullMemory(user, capture.id)).deletedAt).toBeNull()
 })
 
+test('a push with a cursor of an earlier epoch is rejected and records no outcome', async ({
+  harness,
+}) => {
+  const user = await harness.createUser()
+  const { cursor } = await pullPage(user)
+  const mutations = buildCreateMutations(1)
+  await sql`update sync_epoch set epoch = gen_random_uuid()`.execute(harness.services.db)
+
+  const response = await user.request('POST', '/v1/sync/push', { cursor, mutations })
+  await pushBatch(user, mutations)
+
+  expect(response).toMatchObject({ status: 400, body: { code: 'invalid_cursor' } })
+  expect((await pullPage(user)).memories).toHaveLength(1)
+})
+
 test('malformed mutations are rejected without blocking the next one', async ({ harness }) => {
   const user = await harness.createUser()
   const invalidFields = [
