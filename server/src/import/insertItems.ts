@@ -37,9 +37,14 @@ async function insertImportedMemories(write: UserWrite, records: Memory[]): Prom
     })
   }
   await insertMemories(write, memories, { isBulk: true })
+  let pendingMemoryId: string | undefined
   for (const memory of memories.filter(needsOrganizing)) {
     if (memory.hasPhoto && !memory.photoText) await requestPhotoText(write, memory.id)
-    else await enqueueOrganizeJob(write.tx, { userId: write.userId, memoryId: memory.id })
+    else pendingMemoryId = memory.id
+  }
+  // The bulk memories of a user share one job, so enqueuing any of them covers all.
+  if (pendingMemoryId) {
+    await enqueueOrganizeJob(write.tx, { userId: write.userId, memoryId: pendingMemoryId })
   }
 }
 

@@ -18,7 +18,7 @@ const MAX_ATTEMPT_COUNT = 10
 const LEASE_RENEWAL_INTERVAL_MS = 10_000
 const SCAN_BATCH_SIZE = 500
 /** Bounds the time for which a batch holds the user's lock, and so delays a capture. */
-const WRITE_BATCH_SIZE = 25
+const WRITE_BATCH_SIZE = 50
 
 type Outcome = Pick<ImportRow, 'state'> & Partial<Pick<ImportRow, 'failure'>>
 

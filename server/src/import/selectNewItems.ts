@@ -2,6 +2,7 @@ import type { ImportSummary, SkipReason } from '@memory-companion/domain/import'
 import { listSourceIds, type Question } from '@memory-companion/domain/question'
 import { sql } from 'kysely'
 import type { Database } from '../db/connectDatabase'
+import { createOpaqueId, defineStatement, type Expressions } from '../db/preparedStatements'
 import type { ImportItem, RecordItem } from './importItem'
 import { truncateName } from './truncateName'
 
@@ -57,18 +58,30 @@ export async function selectNewItems(
   return newItems
 }
 
+// Each id is looked up by primary key. With `id = any(...)`, the planner would scan all rows of an
+// account that its statistics show as empty, and an import would take quadratic time.
+const selectStoredRecords = defineStatement(
+  ({ userId, idsJson }: Expressions<{ userId: string; idsJson: string }>) => {
+    const isRecord = sql`user_id = ${createOpaqueId(userId)} and id = record_id::uuid`
+    return sql<{ key: string; isDeleted: boolean }>`
+      select stored.* from json_array_elements_text(${idsJson}) as record_id, lateral (
+        select 'memory:' || id as key, deleted_at is not null as is_deleted
+          from memories where ${isRecord}
+        union all select 'collection:' || id, false from collections where ${isRecord}
+        union all select 'reminder:' || id, false from reminders where ${isRecord}
+        union all select 'question:' || id, false from questions where ${isRecord}
+        offset 0
+      ) as stored`
+  },
+)
+
 async function findStoredRecords(
   db: Database,
   userId: string,
   items: ImportItem[],
 ): Promise<Map<string, boolean>> {
-  const isInBatch = sql`user_id = ${userId} and id = any(${items.flatMap(listRecordIds)})`
-  const { rows } = await sql<{ key: string; isDeleted: boolean }>`
-    select 'memory:' || id as key, deleted_at is not null as is_deleted
-      from memories where ${isInBatch}
-    union all select 'collection:' || id, false from collections where ${isInBatch}
-    union all select 'reminder:' || id, false from reminders where ${isInBatch}
-    union all select 'question:' || id, false from questions where ${isInBatch}`.execute(db)
+  const idsJson = JSON.stringify(items.flatMap(listRecordIds))
+  const rows = await selectStoredRecords(db, { userId, idsJson })
   return new Map(rows.map(({ key, isDeleted }) => [key, isDeleted]))
 }
 

@@ -33,11 +33,14 @@ const restoredFieldsSchema = z.object({
   photoPath: z.string().nullable(),
 })
 
+const compiledRestoredFieldsSchema = z.compile(restoredFieldsSchema)
+const compiledNewMemorySchema = z.compile(newMemorySchema)
+
 /** A memory with a summary is not organized again, so it keeps its tags and its kind. */
 export function parseExportedMemory(record: unknown): { memory: Memory; photoPath: string | null } {
-  const { photoPath, ...restoredFields } = restoredFieldsSchema.parse(record)
+  const { photoPath, ...restoredFields } = compiledRestoredFieldsSchema.parse(record)
   const aiState = restoredFields.aiSummary ? 'done' : 'pending'
-  const capture = createMemory(newMemorySchema.parse(record))
+  const capture = createMemory(compiledNewMemorySchema.parse(record))
   return { memory: { ...capture, ...restoredFields, aiState }, photoPath }
 }
 

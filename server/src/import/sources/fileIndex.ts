@@ -13,9 +13,9 @@ export interface FileIndex {
 }
 
 export function createFileIndex(files: SourceFile[], usedFiles: Set<SourceFile>): FileIndex {
-  const fileByPath = indexByUniqueKey(files, (filePath) => filePath)
-  const fileByPathKey = indexByUniqueKey(files, getPathKey)
-  const fileByNameKey = indexByUniqueKey(files, getNameKey)
+  const findByPath = createLookup(files, (filePath) => filePath)
+  const findByPathKey = createLookup(files, getPathKey)
+  const findByNameKey = createLookup(files, getNameKey)
 
   function claimFile(file: SourceFile | undefined): SourceFile | undefined {
     if (file) usedFiles.add(file)
@@ -23,10 +23,9 @@ export function createFileIndex(files: SourceFile[], usedFiles: Set<SourceFile>)
   }
 
   return {
-    claimByPath: (filePath) =>
-      claimFile(fileByPath.get(filePath) ?? fileByPathKey.get(getPathKey(filePath))),
+    claimByPath: (filePath) => claimFile(findByPath(filePath) ?? findByPathKey(filePath)),
     claimBySuffix(suffix) {
-      const file = fileByNameKey.get(getNameKey(suffix))
+      const file = findByNameKey(suffix)
       const hasSuffix = file && getPathKey(`/${file.path}`).endsWith(getPathKey(`/${suffix}`))
       return hasSuffix ? claimFile(file) : undefined
     },
@@ -43,6 +42,18 @@ export function getPathKey(filePath: string): string {
 
 function getNameKey(filePath: string): string {
   return getPathKey(path.basename(filePath))
+}
+
+/** The index is built at the first lookup, because most imports need only the exact paths. */
+function createLookup(
+  files: SourceFile[],
+  getKey: (filePath: string) => string,
+): (filePath: string) => SourceFile | undefined {
+  let fileByKey: Map<string, SourceFile | undefined> | undefined
+  return (filePath) => {
+    fileByKey ??= indexByUniqueKey(files, getKey)
+    return fileByKey.get(getKey(filePath))
+  }
 }
 
 function indexByUniqueKey(
