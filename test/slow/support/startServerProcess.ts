@@ -3,6 +3,10 @@ import { once } from 'node:events'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import type { Environment } from '@memory-companion/production/settings/parseSettingGroups'
+import manifest from '../../../package.json' with { type: 'json' }
+
+/** The process runs with the Node flags of `npm start`. */
+const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'))
 
 // The fault tests start about 15 processes at once, possibly on a busy machine.
 const STARTUP_TIMEOUT_MS = 240_000
@@ -23,7 +27,7 @@ export function startServerProcess(
   workingDirectory: string,
   environment: Environment,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [join(buildDirectory, 'main.js')], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, join(buildDirectory, 'main.js')], {
     cwd: workingDirectory,
     env: environment,
   })
