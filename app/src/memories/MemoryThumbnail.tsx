@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
     height: THUMBNAIL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
     borderRadius: radii.sm,
   },
 })

@@ -7,10 +7,8 @@ import { useCallback, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { Chip } from '../../ui/Chip'
-import { EmptyState } from '../../ui/EmptyState'
 import { IconButton } from '../../ui/IconButton'
 import { Screen } from '../../ui/Screen'
-import { ScreenBody } from '../../ui/ScreenBody'
 import { TabHeader } from '../../ui/TabHeader'
 import { TextField } from '../../ui/TextField'
 import { columnStyle, spacing } from '../../ui/theme'
@@ -21,6 +19,15 @@ import { useSearchFocus } from './searchFocus'
 import { SearchResults } from './SearchResults'
 
 export function SearchScreen(): ReactElement {
+  return (
+    <Screen hasTabBar>
+      <SearchContent />
+    </Screen>
+  )
+}
+
+/** Holds the state below `Screen`, so that a keystroke does not render its animated view. */
+function SearchContent(): ReactElement {
   const { t } = useTranslation()
   const inputRef = useRef<TextInput>(null)
   const [text, setText] = useState('')
@@ -43,7 +50,7 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <Screen hasTabBar>
+    <>
       <View style={columnStyle}>
         <TabHeader title={t('shell.search')}>
           {hasActiveFilter(filters) && (
@@ -80,18 +87,8 @@ export function SearchScreen(): ReactElement {
         </View>
         <FilterBar filters={filters} onChange={setFilters} />
       </View>
-      {query !== '' || hasActiveFilter(filters) ? (
-        <SearchResults query={query} filters={filters} />
-      ) : (
-        <ScreenBody>
-          <EmptyState
-            icon={Search}
-            title={t('search.idleTitle')}
-            message={t('search.idleMessage')}
-          />
-        </ScreenBody>
-      )}
-    </Screen>
+      <SearchResults query={query} filters={filters} />
+    </>
   )
 }
 

@@ -2,19 +2,26 @@ import type { Memory } from '@memory-companion/domain/memory'
 import type { SearchRequest } from '@memory-companion/domain/search'
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { useLibrary } from '../../data/contexts'
 import { useIsOnline } from '../../data/libraryQueries'
-import type { SearchFilters } from './searchFilters'
+import { hasActiveFilter, type SearchFilters } from './searchFilters'
 
 const PAGE_SIZE = 50
 const MAX_RESULT_COUNT = 500
 const SERVER_DEBOUNCE_MS = 300
 
-interface SearchResultsState {
-  localSearch: UseQueryResult<{ query: string; memories: Memory[] }>
+/** The results of a search, with the input that produced them. */
+export interface SearchResult {
+  query: string
+  filters: SearchFilters
+  limit: number
   memories: Memory[]
-  hasMore: boolean
+}
+
+interface SearchResultsState extends Pick<UseQueryResult, 'error' | 'refetch'> {
+  /** Null without a query or a filter. The previous value stays while the next one loads. */
+  result: SearchResult | null
   loadMore: () => void
 }
 
@@ -23,44 +30,57 @@ export function useSearchResults(query: string, filters: SearchFilters): SearchR
   const { search } = useLibrary()
   const isOnline = useIsOnline()
   const isFocused = useIsFocused()
-  const debouncedQuery = useDebouncedQuery(query)
+  const isTyping = useDebouncedQuery(query) !== query
+  const hasInput = query !== '' || hasActiveFilter(filters)
   const [page, setPage] = useState({ query, filters, limit: PAGE_SIZE })
   const limit = page.query === query && page.filters === filters ? page.limit : PAGE_SIZE
   const request: SearchRequest = { ...filters, query, limit }
 
   const localSearch = useQuery({
     queryKey: ['localSearch', request],
-    queryFn: async () => ({ query, memories: await search.searchLocal(request) }),
+    queryFn: async () =>
+      hasInput ? { query, filters, limit, memories: await search.searchLocal(request) } : null,
     enabled: isFocused,
     placeholderData: keepPreviousData,
+    // Consecutive results share little, so a deep comparison would only delay them.
+    structuralSharing: false,
     gcTime: 0,
     meta: { topics: ['memories'] },
   })
   // The key includes the local result's time, so a cached reply never restores a deleted memory.
   // A failure is not shown, because the local results remain valid.
-  const serverSearch = useQuery({
+  const { data: serverMemories } = useQuery({
     queryKey: ['serverSearch', request, localSearch.dataUpdatedAt],
     queryFn: () => search.searchServer(request),
-    enabled: isFocused && isOnline && !localSearch.isFetching && debouncedQuery === query,
+    enabled: hasInput && isFocused && isOnline && !localSearch.isFetching && !isTyping,
     // The server's rows stay while a further page of the same search loads.
     placeholderData: isOnline && limit > PAGE_SIZE ? keepPreviousData : undefined,
     gcTime: 0,
   })
 
-  const memories = mergeResults(localSearch.data?.memories ?? [], serverSearch.data ?? [])
-  const hasMore = memories.length >= limit
+  const { data: localResult = null, error, refetch } = localSearch
+  const result = useMemo(
+    () => localResult && appendMemories(localResult, serverMemories ?? []),
+    [localResult, serverMemories],
+  )
+  const loadMore = useCallback(() => {
+    if (!result || !hasMoreResults(result)) return
+    const nextLimit = Math.min(result.limit + PAGE_SIZE, MAX_RESULT_COUNT)
+    setPage({ query: result.query, filters, limit: nextLimit })
+  }, [result, filters])
 
-  function loadMore(): void {
-    if (hasMore) setPage({ query, filters, limit: Math.min(limit + PAGE_SIZE, MAX_RESULT_COUNT) })
-  }
+  return { result, error, refetch, loadMore }
+}
 
-  return { localSearch, memories, hasMore, loadMore }
+export function hasMoreResults({ memories, limit }: SearchResult): boolean {
+  return memories.length >= limit
 }
 
 /** Appends the server's additional results, so that no visible row moves when they arrive. */
-function mergeResults(localResults: Memory[], serverResults: Memory[]): Memory[] {
-  const localIds = new Set(localResults.map(({ id }) => id))
-  return [...localResults, ...serverResults.filter(({ id }) => !localIds.has(id))]
+function appendMemories(localResult: SearchResult, serverMemories: Memory[]): SearchResult {
+  const localIds = new Set(localResult.memories.map(({ id }) => id))
+  const additionalMemories = serverMemories.filter(({ id }) => !localIds.has(id))
+  return { ...localResult, memories: [...localResult.memories, ...additionalMemories] }
 }
 
 /** Returns the last value of `query` that stayed unchanged for the debounce interval. */
