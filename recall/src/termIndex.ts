@@ -33,6 +33,8 @@ export interface MemoryLookup {
   limit: number
   /** A hint for choosing a query plan. It never changes the result. */
   estimatedMatchCount: number
+  /** Also a hint: the share of the library, from 0 to 1, that matches each of `termGroups`. */
+  estimatedGroupShares: number[]
 }
 
 /** The storage that the engine reads: the terms of one user's memories, without deleted ones. */

@@ -39,8 +39,13 @@ export function createSearch({ db, api, platform, closeSignal }: LibraryContext)
       return db.runRead((reader) => applyLocalChanges(reader, memories))
     },
 
-    getMemoryHistory: (memoryId) =>
-      db.runRead((reader) => findMemoryHistory(createLocalTermIndex(reader), memoryId)),
+    getMemoryHistory(memoryId) {
+      // A history takes a dozen queries. Each is its own task, so the screen's other reads interleave.
+      const index = createLocalTermIndex({
+        queryRows: (sql, parameters) => db.runRead((reader) => reader.queryRows(sql, parameters)),
+      })
+      return findMemoryHistory(index, memoryId)
+    },
   }
 }
 

@@ -122,18 +122,24 @@ async function findMemories(reader: SqlReader, lookups: MemoryLookup[]): Promise
 
 const DATE_COLUMNS = { createdAt: 'created_at', takenAt: 'taken_at' }
 const MAX_SORTED_MATCH_COUNT = 500
+/** From this share, reading each candidate's terms is faster than reading a group's postings. */
+const MIN_COMMON_GROUP_SHARE = 0.4
 
 function createIdQuery(lookup: MemoryLookup): SqlQuery {
   const { termGroups, from = '', to = MAX_CODE_POINT, order, limit } = lookup
   const dateColumn = DATE_COLUMNS[lookup.dateField]
   // A unary plus makes SQLite scan in date order and stop at `limit`, instead of sorting matches.
   const entryId = lookup.estimatedMatchCount > MAX_SORTED_MATCH_COUNT ? '+entry_id' : 'entry_id'
-  const groupCondition = `AND ${entryId} IN (
-    SELECT entry_id FROM postings WHERE term IN (SELECT value FROM json_each(?)))`
+  const termsSql = 'SELECT value FROM json_each(?)'
+  const groupConditions = termGroups.map((_, index) =>
+    (lookup.estimatedGroupShares[index] ?? 0) >= MIN_COMMON_GROUP_SHARE
+      ? `AND EXISTS (SELECT 1 FROM json_each(terms) WHERE value IN (${termsSql}))`
+      : `AND ${entryId} IN (SELECT entry_id FROM postings WHERE term IN (${termsSql}))`,
+  )
   return {
     sql: `SELECT memory_id FROM memory_terms
           WHERE likely(${dateColumn} >= ?) AND likely(${dateColumn} < ?)
-            ${groupCondition.repeat(termGroups.length)}
+            ${groupConditions.join(' ')}
           ORDER BY ${dateColumn} ${order}, memory_id ${order} LIMIT ?`,
     parameters: [from, to, ...termGroups.map((terms) => JSON.stringify(terms)), limit],
   }

@@ -12,15 +12,15 @@ export function createLookup(
   librarySize: number,
   limit: number,
 ): MemoryLookup {
-  const estimatedMatchCount = groups.reduce(
-    (count, { memoryCount }) => count * Math.min(1, memoryCount / Math.max(librarySize, 1)),
-    librarySize,
+  const shares = groups.map(({ memoryCount }) =>
+    Math.min(1, memoryCount / Math.max(librarySize, 1)),
   )
   return {
     termGroups: groups.map((group) => group.indexTerms),
     dateField: 'createdAt',
     order: 'desc',
     limit,
-    estimatedMatchCount,
+    estimatedMatchCount: shares.reduce((count, share) => count * share, librarySize),
+    estimatedGroupShares: shares,
   }
 }

@@ -50,6 +50,7 @@ async function findTexts(index: TermIndex, ...lookups: Partial<MemoryLookup>[]) 
     order: 'desc',
     limit: 10,
     estimatedMatchCount: 1,
+    estimatedGroupShares: [],
   }
   const memories = await index.findMemories(lookups.map((lookup) => ({ ...defaults, ...lookup })))
   return memories.map((memory) => memory.text).sort()
@@ -95,33 +96,34 @@ describe.each([
     }
   })
 
-  describe.each([1, 1_000_000])('with estimatedMatchCount %i', (estimatedMatchCount) => {
+  describe.each([
+    { estimatedMatchCount: 1, estimatedGroupShares: [0, 0] },
+    { estimatedMatchCount: 1_000_000, estimatedGroupShares: [0, 1] },
+    { estimatedMatchCount: 1_000_000, estimatedGroupShares: [1, 1] },
+  ])('with the hints %j', (hints) => {
     test('requires a term of every group', async () => {
       const index = await createIndex(buildMemories('red box', 'blue box', 'red bag', 'tan box'))
       const termGroups = [['red', 'blue'], ['box']]
 
-      expect(await findTexts(index, { termGroups, estimatedMatchCount })).toEqual([
-        'blue box',
-        'red box',
-      ])
+      expect(await findTexts(index, { termGroups, ...hints })).toEqual(['blue box', 'red box'])
     })
 
     test('matches nothing for an empty group', async () => {
       const index = await createIndex(buildMemories('red box'))
 
-      expect(await findTexts(index, { termGroups: [['box'], []], estimatedMatchCount })).toEqual([])
+      expect(await findTexts(index, { termGroups: [['box'], []], ...hints })).toEqual([])
     })
 
     test('treats query operators in a term as text', async () => {
       const index = await createIndex(buildMemories('red box', 'tan bag'))
       const termGroups = [['red', "x'|!'x", 'tan\\']]
 
-      expect(await findTexts(index, { termGroups, estimatedMatchCount })).toEqual(['red box'])
+      expect(await findTexts(index, { termGroups, ...hints })).toEqual(['red box'])
     })
 
     test('applies the limit in date order', async () => {
       const index = await createIndex(buildMemories('box a', 'box b', 'box c', 'bag'))
-      const lookup = { termGroups: [['box']], limit: 2, estimatedMatchCount }
+      const lookup = { termGroups: [['box']], limit: 2, ...hints }
 
       expect(await findTexts(index, { ...lookup, order: 'desc' })).toEqual(['box b', 'box c'])
       expect(await findTexts(index, { ...lookup, order: 'asc' })).toEqual(['box a', 'box b'])
@@ -132,9 +134,9 @@ describe.each([
       const index = await createIndex(memories)
       const range = { from: memories[1]!.createdAt, to: memories[2]!.createdAt }
 
-      expect(
-        await findTexts(index, { termGroups: [['box']], ...range, estimatedMatchCount }),
-      ).toEqual(['box b'])
+      expect(await findTexts(index, { termGroups: [['box']], ...range, ...hints })).toEqual([
+        'box b',
+      ])
     })
   })
 
