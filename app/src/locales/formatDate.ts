@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { isSameYear } from 'date-fns/isSameYear'
 import { getCalendars, getLocales, type Calendar, type Locale } from 'expo-localization'
+import { subscribeToForeground } from '../device/subscribeToForeground'
 import { i18n } from './i18n'
 
 /** A string is ISO 8601. Without an offset, as in `takenAt`, it is shown as that wall-clock time. */
@@ -20,7 +21,10 @@ const DAYS_PER_WEEK = 7
 
 // Constructing a formatter costs far more than using one, and every list row formats a date.
 const formatterCache = new Map<string, Intl.DateTimeFormat>()
+
+// Reading the settings also costs more than formatting, and a user leaves the app to change them.
 let deviceSettings: (Locale & Calendar) | null = null
+subscribeToForeground(() => (deviceSettings = null))
 
 /** "9:41" */
 export function formatTime(date: DateInput): string {
@@ -73,7 +77,8 @@ function formatDueDay(date: DateInput, now: Date): string {
 
 /** Combines the interface's language with the device's region, time zone and clock style. */
 function applyFormat(date: DateInput, formatName: keyof typeof FORMAT_OPTIONS): string {
-  const { regionCode, timeZone, uses24hourClock } = getDeviceSettings()
+  deviceSettings ??= { ...getLocales()[0], ...getCalendars()[0] }
+  const { regionCode, timeZone, uses24hourClock } = deviceSettings
   const locale = regionCode ? `${i18n.language}-${regionCode}` : i18n.language
 
   // A formatter keeps the time zone that was current when it was constructed.
@@ -86,13 +91,4 @@ function applyFormat(date: DateInput, formatName: keyof typeof FORMAT_OPTIONS): 
     formatterCache.set(cacheKey, formatter)
   }
   return formatter.format(new Date(date))
-}
-
-/** Reading the settings costs more than formatting, so one synchronous render reads them once. */
-function getDeviceSettings(): Locale & Calendar {
-  if (!deviceSettings) {
-    deviceSettings = { ...getLocales()[0], ...getCalendars()[0] }
-    void Promise.resolve().then(() => (deviceSettings = null))
-  }
-  return deviceSettings
 }

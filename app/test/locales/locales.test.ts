@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@memory-companion/domain/account'
 import { getCalendars, getLocales, type Calendar, type Locale } from 'expo-localization'
+import { AppState } from 'react-native'
 import {
   formatDate,
   formatDay,
@@ -13,9 +14,11 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jes
 
 const NOW = new Date('2027-01-08T12:00')
 
+/** Changes the system's settings, and returns the app to the foreground. */
 function setDeviceLocale(regionCode: string, uses24hourClock: boolean) {
   jest.mocked(getLocales).mockReturnValue([{ regionCode } as Locale])
   jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock } as Calendar])
+  for (const [, listener] of jest.spyOn(AppState, 'addEventListener').mock.calls) listener('active')
 }
 
 /** Returns each non-empty string's key, followed by its sorted placeholders. */
