@@ -24,15 +24,18 @@ interface PhotoFeedProps {
   onEndReached: () => void
 }
 
+interface Selection {
+  id: string | undefined
+  index: number
+}
+
 export function PhotoFeed({ memories, onEndReached }: PhotoFeedProps): ReactElement | null {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
-  // The id keeps the photo when a newer one syncs. The index is the fallback if it is deleted.
-  const [selection, setSelection] = useState({ id: memories[0]?.id, index: 0 })
-  const selectedIndex = memories.findIndex(({ id }) => id === selection.id)
-  const index = selectedIndex >= 0 ? selectedIndex : Math.min(selection.index, memories.length - 1)
+  const [selection, setSelection] = useState<Selection>({ id: memories[0]?.id, index: 0 })
+  const index = findSelectedIndex(memories, selection)
   const memory = memories[index]
 
   function moveSelection(step: number): void {
@@ -83,6 +86,13 @@ export function PhotoFeed({ memories, onEndReached }: PhotoFeedProps): ReactElem
       </View>
     </View>
   )
+}
+
+/** The id keeps the photo when a newer one syncs. The index is the fallback if it is deleted. */
+function findSelectedIndex(memories: MemoryPreview[], { id, index }: Selection): number {
+  if (memories[index]?.id === id) return index
+  const movedIndex = memories.findIndex((memory) => memory.id === id)
+  return movedIndex >= 0 ? movedIndex : Math.min(index, memories.length - 1)
 }
 
 const useStyles = createStyleHook(({ colors }) => ({

@@ -20,6 +20,7 @@ const MOMENTUM_SECONDS = 0.2
 /** The fraction of a drag that is applied beyond the first or the last photo. */
 const OVERSCROLL_FACTOR = 0.25
 const TAP_MAX_DISTANCE = 10
+const MOUNTED_PAGE_COUNT = 3
 
 interface PhotoPagerProps {
   memories: MemoryPreview[]
@@ -61,9 +62,12 @@ export function PhotoPager({ memories, index, onSwipe, onTap }: PhotoPagerProps)
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View aria-hidden collapsable={false} style={styles.pager}>
-        {memories.slice(firstIndex, index + 2).map(({ id }, offset) => (
-          <PhotoPage key={id} memoryId={id} index={firstIndex + offset} position={position} />
-        ))}
+        {memories.slice(firstIndex, index + 2).map(({ id }, offset) => {
+          const pageIndex = firstIndex + offset
+          // The page that leaves on one side is reused for the one that enters on the other.
+          const key = pageIndex % MOUNTED_PAGE_COUNT
+          return <PhotoPage key={key} memoryId={id} index={pageIndex} position={position} />
+        })}
         {upcomingMemory && <PhotoPrefetch memoryId={upcomingMemory.id} />}
       </View>
     </GestureDetector>
