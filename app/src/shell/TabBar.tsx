@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Plus from 'lucide-react-native/icons/plus'
-import { useContext, type ReactElement } from 'react'
+import { memo, useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -21,7 +21,10 @@ interface TabBarProps {
 }
 
 /** The main navigation: a bar below the tab screens, or a rail beside every screen. */
-export function TabBar({ selectedPath, isRail = false }: TabBarProps): ReactElement {
+export const TabBar = memo(function TabBar({
+  selectedPath,
+  isRail = false,
+}: TabBarProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -102,7 +105,7 @@ export function TabBar({ selectedPath, isRail = false }: TabBarProps): ReactElem
       </ScrollView>
     </View>
   )
-}
+})
 
 function TabLabel(props: TextProps): ReactElement {
   // Five labels share a phone's width, so they keep their size, as in the system's tab bars.

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router'
-import { Activity, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react'
+import { Activity, useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react'
 
 /**
  * Suspends the effects of `children` while the screen is covered. The screen then has
@@ -10,8 +10,8 @@ export function CoveredScreenBoundary({ children }: PropsWithChildren): ReactNod
   const [hasResumed, setHasResumed] = useState(isFocused)
   const [renderedChildren, setRenderedChildren] = useState(children)
 
-  // The effects of `children` run before this one.
-  useEffect(() => {
+  // React runs the pending effects of `children` before it renders this update, and paints after it.
+  useLayoutEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- The delay is intended.
     setHasResumed(isFocused)
   }, [isFocused])

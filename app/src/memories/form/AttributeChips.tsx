@@ -1,6 +1,6 @@
 import { useField } from '@tanstack/react-form'
 import Check from 'lucide-react-native/icons/check'
-import { useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Chip } from '../../ui/Chip'
 import { CollectionSheet } from '../CollectionSheet'
@@ -11,7 +11,11 @@ import { useCollectionName } from '../useCollectionName'
 import type { MemoryForm } from './useMemoryForm'
 
 /** The chips for the kind, the collection and "Keep from AI". */
-export function AttributeChips({ form }: { form: MemoryForm }): ReactElement {
+export const AttributeChips = memo(function AttributeChips({
+  form,
+}: {
+  form: MemoryForm
+}): ReactElement {
   return (
     <>
       <KindChip form={form} />
@@ -19,7 +23,7 @@ export function AttributeChips({ form }: { form: MemoryForm }): ReactElement {
       <KeepFromAiChip form={form} />
     </>
   )
-}
+})
 
 function KindChip({ form }: { form: MemoryForm }): ReactElement {
   const { t } = useTranslation()

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react'
+import { memo, type ReactElement, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 import { getValidationMessage } from '../../locales/getErrorMessage'
@@ -15,7 +15,11 @@ interface MainTextFieldProps {
 }
 
 /** The memory's text or caption. It has no `maxLength`, which would silently cut pasted text. */
-export function MainTextField({ form, hasPhoto, ...inputProps }: MainTextFieldProps): ReactElement {
+export const MainTextField = memo(function MainTextField({
+  form,
+  hasPhoto,
+  ...inputProps
+}: MainTextFieldProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const { colors } = useTheme()
@@ -39,7 +43,7 @@ export function MainTextField({ form, hasPhoto, ...inputProps }: MainTextFieldPr
       )}
     </form.Field>
   )
-}
+})
 
 const useStyles = createStyleHook(({ colors }) => ({
   input: {

@@ -2,7 +2,7 @@ import { useField } from '@tanstack/react-form'
 import { useMutation } from '@tanstack/react-query'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { getCurrentPlace, getPlaceName, type Place, type Position } from '../../device/location'
 import { Chip } from '../../ui/Chip'
@@ -22,7 +22,10 @@ interface PlaceFieldProps {
   photoPosition?: Position | null
 }
 
-export function PlaceField({ form, photoPosition }: PlaceFieldProps): ReactElement {
+export const PlaceField = memo(function PlaceField({
+  form,
+  photoPosition,
+}: PlaceFieldProps): ReactElement {
   const { t } = useTranslation()
   const latField = useField({ form, name: 'lat' })
   const lngField = useField({ form, name: 'lng' })
@@ -91,7 +94,7 @@ export function PlaceField({ form, photoPosition }: PlaceFieldProps): ReactEleme
       )}
     </>
   )
-}
+})
 
 async function resolvePlace(position: Position): Promise<Place> {
   return { ...position, placeName: await getPlaceName(position) }

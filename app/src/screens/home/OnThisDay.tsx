@@ -1,6 +1,6 @@
 import type { Anniversary } from '@memory-companion/client/memories/selectAnniversaries'
 import { useQuery } from '@tanstack/react-query'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useLibrary } from '../../data/contexts'
@@ -46,7 +46,10 @@ export function OnThisDay(): ReactElement | null {
   )
 }
 
-function AnniversaryCard({ memory, yearCount }: Anniversary): ReactElement {
+const AnniversaryCard = memo(function AnniversaryCard({
+  memory,
+  yearCount,
+}: Anniversary): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
@@ -62,7 +65,7 @@ function AnniversaryCard({ memory, yearCount }: Anniversary): ReactElement {
       </View>
     </Touchable>
   )
-}
+})
 
 const useStyles = createStyleHook(({ colors }) => ({
   section: { gap: spacing.sm, marginTop: spacing.xs },
