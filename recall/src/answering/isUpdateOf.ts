@@ -3,6 +3,7 @@ import type { QuestionQuery } from '../query/parseQuery'
 import type { ResolvedWord } from '../query/resolveQuery'
 import { isNameMatch, type MemoryMatch, type WordMatch } from '../ranking/matchMemory'
 import { foldText } from '../text/foldText'
+import { isSourceField } from '../text/getPassages'
 import type { Token } from '../text/tokenizeText'
 import { isAboutAnotherThing } from './measureCoverage'
 import {
@@ -138,11 +139,18 @@ function canBePartialUpdate(
     .every(({ word }) => sharedWords.includes(word))
   const subjects = getSubjectMatches(older).map(({ word }) => word)
   if (!keepsNames || !subjects.some((word) => sharedWords.includes(word))) return false
-  if (substitutesSubject(newer, older, lexicon)) return false
+  if (substitutesSubject(newer, older, lexicon) || !matchesTypedText(newer)) return false
   if (expectedValue !== 'place') return statesValue(newer, lexicon) === statesValue(older, lexicon)
 
   const headNoun = subjects.at(lexicon.isHeadInitial ? 0 : -1)
   return sharedRatio >= 0.5 || sharedWords.some((word) => word === headNoun)
+}
+
+/** False for a photographed label, which says "password" whichever router it is on. */
+function matchesTypedText({ wordMatches }: MemoryMatch): boolean {
+  return wordMatches
+    .flatMap(({ hits }) => hits)
+    .some(({ passage: { field } }) => isSourceField(field) && field !== 'photoText')
 }
 
 /** True for "Ilse shoes 28" after "Noor shoes 32", whatever the word order of the question. */

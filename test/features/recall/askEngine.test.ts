@@ -135,6 +135,13 @@ describe('updates', () => {
     })
   })
 
+  test('a newer photo whose text has only a part of the question is no update', async () => {
+    const note = 'Wifi password at the cottage: heron-4471'
+    const label = { hasPhoto: true, photoText: 'Wi-Fi name\nHub-7F2A\nPassword\notter-4821' }
+
+    expect((await recallTexts('cottage wifi password', [note, label])).sources).toEqual([note])
+  })
+
   test('the last of a chain of replacements leads, whatever their dates', async () => {
     const [firstId, secondId] = [randomUUID(), randomUUID()]
     const memories = [
