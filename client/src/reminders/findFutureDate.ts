@@ -44,7 +44,10 @@ export interface DateContext {
 export function findFutureDate(text: string, context: DateContext): Date | null {
   const isAmerican = context.language === 'en' && context.isMonthFirst
   const localeChrono = isAmerican ? americanEnglish : CHRONO_BY_LANGUAGE[context.language]
-  const otherChronos = ALL_CHRONOS.filter((chrono) => chrono !== localeChrono)
+  // `hasMonthName` requires a digit, and each parser compiles dozens of patterns at its first use.
+  const otherChronos = /\d/.test(text)
+    ? ALL_CHRONOS.filter((chrono) => chrono !== localeChrono)
+    : []
   const parseText = (chrono: Chrono): ParsedResult[] =>
     chrono.parse(text, context.writtenAt, { forwardDate: true })
 
