@@ -1,4 +1,5 @@
 import type { Memory } from '@memory-companion/domain/memory'
+import { addReturnNotes } from './answering/addReturnNotes'
 import { followReplacements } from './answering/followReplacements'
 import { mergeParkingNotes } from './answering/mergeParkingNotes'
 import { rankCandidates } from './answering/rankCandidates'
@@ -131,7 +132,7 @@ async function matchQuestion(
   )
   const result = {
     candidates: getMemories(rankedMatches),
-    sources: getMemories(selected.sources),
+    sources: getMemories(await addReturnNotes(index, selected.sources, question)),
     earlier: getMemories(selected.earlier).slice(0, MAX_EARLIER_COUNT),
   }
   const asksAboutPast = dateRange !== null || selection === 'first'

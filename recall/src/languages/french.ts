@@ -11,7 +11,7 @@ export const french = createLexicon({
   verbMarkers: 'je ai on nous avons',
   optionalWords: `mettre mis ranger laisser cacher garder trouver appeler appelle utiliser faire fait
     faut dire dit savoir sais noter enregistrer taille pointure couleur numéro nom marque type prix
-    coûter date jour heure endroit dimension dose`,
+    coûter date jour heure endroit dimension dose liste`,
   linkWords: 'de du des d la le l les mon ma pour',
   changeWords: 'maintenant désormais nouveau nouvel nouvelle changé déplacé déplacée remplacé',
   placeWords: 'dans sous derrière sur chez à au',

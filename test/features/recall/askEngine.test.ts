@@ -48,6 +48,29 @@ test.each([
   expect((await recallTexts(question, [text])).sources).toEqual([])
 })
 
+test.each([
+  ['What have I lent out?', 'Lent the drill to Ravi', 'Ravi returned the drill, now on the shelf'],
+  ['What have I lent?', 'Lent the drill to Ravi', 'Got the drill back'],
+  ['¿Qué cosas he prestado?', 'Presté el taladro a Ravi', 'Ravi devolvió el taladro'],
+  [
+    'Was habe ich alles verliehen?',
+    'Leiter an Ravi verliehen',
+    'Ravi hat die Leiter zurückgegeben',
+  ],
+  ["Liste de tout ce que j'ai prêté", 'Perceuse prêtée à Ravi', 'Ravi a rendu la perceuse'],
+])('follows a loan with its return for "%s"', async (question, loan, returnNote) => {
+  expect((await recallTexts(question, [loan, returnNote])).sources).toEqual([loan, returnNote])
+})
+
+test.each([
+  ['another thing', ['Lent the drill to Ravi', 'Ravi returned the ladder']],
+  ['an earlier loan', ['Ravi returned the drill', 'Lent the drill to Ravi']],
+])('does not follow a loan with the return of %s', async (_name, memories) => {
+  expect((await recallTexts('What have I lent out?', memories)).sources).toEqual([
+    'Lent the drill to Ravi',
+  ])
+})
+
 test('does not read a preposition as an abbreviation', async () => {
   const memories = ['Parked at the airport in zone K', 'Parked at IKEA']
 
