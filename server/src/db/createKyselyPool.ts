@@ -1,7 +1,16 @@
-import type { PostgresPool, PostgresPoolClient, UnknownRow } from 'kysely'
+import { sql, type PostgresPool, type PostgresPoolClient, type UnknownRow } from 'kysely'
 import type pg from 'pg'
 import { convertToCamelCase } from './columnNames'
 import { getStatementName } from './preparedStatements'
+
+const BEGIN_SQL = 'begin; set local memory_companion.in_transaction = on'
+
+/**
+ * If `begin` fails, as on a cancel request, the statement that was sent with it commits on its own.
+ * A first statement whose writes must never commit alone makes them conditional on this.
+ */
+export const IS_IN_TRANSACTION = sql<boolean>`
+  current_setting('memory_companion.in_transaction', true) = 'on'`
 
 /** Adapts `pool` for Kysely, which can neither name a statement nor pipeline two. */
 export function createKyselyPool(pool: pg.Pool): PostgresPool {
@@ -41,7 +50,7 @@ async function sendAfterBegin(
 ): Promise<pg.QueryArrayResult> {
   const socket = client.connection.stream
   socket.cork()
-  const pendingResults = Promise.all([client.query('begin'), client.query(query)])
+  const pendingResults = Promise.all([client.query(BEGIN_SQL), client.query(query)])
   socket.uncork()
   const [, result] = await pendingResults
   return result
