@@ -126,6 +126,27 @@ describe('Search', () => {
     expect(firstResult).toHaveTextContent(/Garage remote/)
     expect(secondResult).toHaveTextContent(/TV remote/)
   })
+
+  test("a further page omits the server's results for the previous query", async () => {
+    const createdAt = new Date().toISOString()
+    const memories = [createMemory({ id: SERVER_ONLY_ID, text: 'TV remote', createdAt })]
+    const searchServer = jest.fn(() => new Promise(jest.fn())).mockResolvedValueOnce({ memories })
+    await renderApp({
+      initialUrl: '/search',
+      api: { 'POST /v1/search': searchServer },
+      async seed(library) {
+        for (let index = 0; index < 50; index++) await library.memories.saveMemory({ text: 'Tent' })
+      },
+    })
+    await typeQuery('remote')
+    await screen.findByText('1 memory')
+    await typeQuery('tent')
+    const [firstResult] = await screen.findAllByText('Tent')
+
+    fireEvent(firstResult!, 'endReached')
+
+    expect(await screen.findByText(/^\d+ memories$/)).toHaveTextContent('50 memories')
+  })
 })
 
 describe('offline', () => {

@@ -49,19 +49,22 @@ export function useSearchResults(query: string, filters: SearchFilters): SearchR
   })
   // The key includes the local result's time, so a cached reply never restores a deleted memory.
   // A failure is not shown, because the local results remain valid.
-  const { data: serverMemories } = useQuery({
+  const { data: serverResult } = useQuery({
     queryKey: ['serverSearch', request, localSearch.dataUpdatedAt],
-    queryFn: () => search.searchServer(request),
+    queryFn: async () => ({ query, filters, limit, memories: await search.searchServer(request) }),
     enabled: hasInput && isFocused && isOnline && !localSearch.isFetching && !isTyping,
     // The server's rows stay while a further page of the same search loads.
-    placeholderData: isOnline && limit > PAGE_SIZE ? keepPreviousData : undefined,
+    placeholderData: (previous) => {
+      const isSameSearch = previous?.query === query && previous.filters === filters
+      return isOnline && isSameSearch && previous.limit < limit ? previous : undefined
+    },
     gcTime: 0,
   })
 
   const { data: localResult = null, error, refetch } = localSearch
   const result = useMemo(
-    () => localResult && appendMemories(localResult, serverMemories ?? []),
-    [localResult, serverMemories],
+    () => localResult && appendMemories(localResult, serverResult?.memories ?? []),
+    [localResult, serverResult],
   )
   const loadMore = useCallback(() => {
     if (!result || !hasMoreResults(result)) return
