@@ -81,8 +81,10 @@ function applyFormat(date: DateInput, formatName: keyof typeof FORMAT_OPTIONS): 
   const { regionCode, timeZone, uses24hourClock } = deviceSettings
   const locale = regionCode ? `${i18n.language}-${regionCode}` : i18n.language
 
-  // A formatter keeps the time zone that was current when it was constructed.
-  const cacheKey = [formatName, locale, timeZone, uses24hourClock].join()
+  // A formatter keeps the time zone that was current when it was constructed. The system can change
+  // the zone while the app is in the foreground, and only the offset shows that.
+  const utcOffset = new Date().getTimezoneOffset()
+  const cacheKey = [formatName, locale, timeZone, utcOffset, uses24hourClock].join()
   let formatter = formatterCache.get(cacheKey)
   if (!formatter) {
     const options: Intl.DateTimeFormatOptions = { ...FORMAT_OPTIONS[formatName] }

@@ -69,6 +69,24 @@ test("dates follow the device's region and clock style", () => {
   expect(formatTime('2026-03-09T16:20')).toMatch(/^4:20\sPM$/)
 })
 
+test('times follow a change of time zone while the app stays in the foreground', () => {
+  const instant = '2027-01-08T12:00Z'
+  formatTime(instant)
+  const { DateTimeFormat } = Intl
+  const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-345)
+  const formatSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { ...options, timeZone: 'Asia/Kathmandu' }),
+    )
+
+  const time = formatTime(instant)
+  offsetSpy.mockRestore()
+  formatSpy.mockRestore()
+
+  expect(time).toBe('17:45')
+})
+
 test("dates follow the interface's language", async () => {
   await i18n.changeLanguage('de')
 
