@@ -132,7 +132,7 @@ async function matchQuestion(
   )
   const result = {
     candidates: getMemories(rankedMatches),
-    sources: getMemories(await addReturnNotes(index, selected.sources, question)),
+    sources: removeDuplicates(getMemories(await addReturnNotes(index, selected.sources, question))),
     earlier: getMemories(selected.earlier).slice(0, MAX_EARLIER_COUNT),
   }
   const asksAboutPast = dateRange !== null || selection === 'first'

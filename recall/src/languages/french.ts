@@ -20,7 +20,7 @@ export const french = createLexicon({
   wherePattern: /^\W*ou\b|\bou\W*$/,
   firstTimePattern: /\bpremiere fois\b/,
   lastTimePattern: /\bderniere fois\b/,
-  listPattern: /\b(?:tous|toutes|quels|quelles)\b|^qu'(?:est-ce qu|ai|a)/,
+  listPattern: /\b(?:tout ce|tous|toutes|quels|quelles)\b|^qu'(?:est-ce qu|ai|a)/,
   dates: {
     today: "aujourd'hui",
     yesterday: 'hier',

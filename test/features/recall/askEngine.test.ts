@@ -71,6 +71,15 @@ test.each([
   ])
 })
 
+test('cites the return of two loans once, for a question with a date', async () => {
+  const returnNote = 'Ravi returned the drill and the saw'
+  const memories = ['Lent the drill to Ravi', 'Lent the saw to Ravi', returnNote]
+
+  const { sources } = await recallTexts('What have I lent in 2025?', memories)
+
+  expect(sources.filter((text) => text === returnNote)).toHaveLength(1)
+})
+
 test('does not read a preposition as an abbreviation', async () => {
   const memories = ['Parked at the airport in zone K', 'Parked at IKEA']
 
