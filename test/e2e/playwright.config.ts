@@ -4,8 +4,25 @@ import { defineConfig } from '@playwright/test'
 // this file again, and inherit the value.
 process.env.E2E_RUN_ID ??= String(process.pid)
 
+/** `npm test` runs these, which include the acceptance checks. `npm run test:slow` runs the rest. */
+const CORE_SPECS = [
+  'accessibility',
+  'ask',
+  'capture',
+  'home',
+  'memory',
+  'reminders',
+  'search',
+  'signIn',
+  'smoke',
+].map((name) => `**/${name}.spec.ts`)
+
 export default defineConfig({
   testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'core', testMatch: CORE_SPECS },
+    { name: 'extended', testIgnore: CORE_SPECS },
+  ],
   globalSetup: './support/globalSetup.ts',
   outputDir: `../../test-results/run-${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
