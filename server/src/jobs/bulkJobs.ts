@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely'
 import { z } from 'zod'
 import type { Database } from '../db/connectDatabase'
 import type { Services } from '../services'
+import { buildEnsureJobCall } from './addJobCalls'
 import type { MemoryQueue } from './memoryQueue'
 
 /** graphile-worker runs lower numbers first, and ordinary jobs have priority 0. */
@@ -16,22 +17,19 @@ type BulkServices = Pick<Services, 'db' | 'clock'>
  * enqueues itself again, so users are served round-robin and the job table stays small.
  */
 async function enqueueBulkJob(db: Database, queue: MemoryQueue, userId: string): Promise<void> {
-  await sql`select 1 from ${buildAddBulkJobCall(queue, sql.val(userId))}`.execute(db)
+  await sql`select ${buildAddBulkJobCall(queue, sql.val(userId))}`.execute(db)
 }
 
 export function buildAddBulkJobCall(
   { bulkTaskName }: MemoryQueue,
   userId: RawBuilder<string>,
 ): RawBuilder<unknown> {
-  return sql`
-    graphile_worker.add_job(
-      ${sql.lit(bulkTaskName)},
-      json_build_object('userId', ${userId}::text),
-      job_key => concat_ws(':', ${sql.lit(bulkTaskName)}, ${userId}::text),
-      job_key_mode => 'preserve_run_at',
-      priority => ${sql.lit(BULK_PRIORITY)},
-      max_attempts => 1
-    )`
+  return buildEnsureJobCall({
+    taskName: bulkTaskName,
+    payload: sql`json_build_object('userId', ${userId}::text)`,
+    key: sql`concat_ws(':', ${sql.lit(bulkTaskName)}, ${userId}::text)`,
+    priority: BULK_PRIORITY,
+  })
 }
 
 /** If `processMemory` throws, the sweep enqueues the next batch. */

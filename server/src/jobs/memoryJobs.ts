@@ -8,6 +8,7 @@ import {
   type Statement,
 } from '../db/preparedStatements'
 import type { Services } from '../services'
+import { buildEnsureJobCall, buildReplaceJobCall, type JobExpressions } from './addJobCalls'
 import { buildAddBulkJobCall, sweepBulkJobs } from './bulkJobs'
 import type { MemoryQueue } from './memoryQueue'
 
@@ -43,12 +44,16 @@ function defineEnqueueStatement(queue: MemoryQueue): Statement<ScheduledJob, unk
       user_id = ${createOpaqueId(job.userId)} and id = ${job.memoryId} and not is_bulk`
     const isBulk = sql<boolean>`
       (exists (select from marked) or not exists (select from memories where ${isOrdinaryMemory}))`
+    // The sweep starts the delayed retry of a bulk memory.
     return sql`
       with marked as (
         update memories set is_bulk = true
         where ${isOrdinaryMemory} and ${buildIsQueueFull(queue, job)} returning id
       )
-      select ${buildAddJobCall(queue, job, isBulk)}`
+      select case
+        when ${job.runAt}::timestamptz is null then ${buildAddJobCall(queue, job, isBulk)}
+        when not ${isBulk} then ${buildReplaceJobCall(buildOrdinaryJob(queue, job), job.runAt)}
+      end`
   })
 }
 
@@ -65,24 +70,27 @@ export function buildIsQueueFull(
   ) is not null`
 }
 
+/** Ensures that the job that processes the memory is due. */
 export function buildAddJobCall(
   queue: MemoryQueue,
-  { userId, memoryId, runAt }: Expressions<ScheduledJob>,
+  job: Expressions<MemoryJob>,
   isBulk: RawBuilder<boolean>,
 ): RawBuilder<unknown> {
-  // The queue never retries: the attempt count and the retry time are stored on the memory.
-  const addOrdinaryJob = sql`graphile_worker.add_job(
-    ${sql.lit(queue.taskName)},
-    json_build_object('userId', ${userId}::text, 'memoryId', ${memoryId}::text),
-    job_key => concat_ws(':', ${sql.lit(queue.taskName)}, ${userId}::text, ${memoryId}::text),
-    run_at => ${runAt},
-    max_attempts => 1
-  )`
-  // The sweep starts the delayed retry of a bulk memory.
   return sql`case
-    when not ${isBulk} then (${addOrdinaryJob}).id
-    when ${runAt}::timestamptz is null then (${buildAddBulkJobCall(queue, userId)}).id
+    when ${isBulk} then ${buildAddBulkJobCall(queue, job.userId)}
+    else ${buildEnsureJobCall(buildOrdinaryJob(queue, job))}
   end`
+}
+
+function buildOrdinaryJob(
+  { taskName }: MemoryQueue,
+  { userId, memoryId }: Expressions<MemoryJob>,
+): JobExpressions {
+  return {
+    taskName,
+    payload: sql`json_build_object('userId', ${userId}::text, 'memoryId', ${memoryId}::text)`,
+    key: sql`concat_ws(':', ${sql.lit(taskName)}, ${userId}::text, ${memoryId}::text)`,
+  }
 }
 
 /**

@@ -12,7 +12,7 @@ type CaptureValues = MemoryInsertValues & IndexInsertValues & MemoryJob & { need
 
 const insertCaptureRows = defineStatement((values: Expressions<CaptureValues>) => {
   const { userId, memoryId, version, memoriesJson, needsJob } = values
-  const job = { userId, memoryId, runAt: sql.lit(null) }
+  const job = { userId, memoryId }
   const isQueueFull = buildIsQueueFull(ORGANIZE_QUEUE, job)
   const isBulk = sql<boolean>`${values.isBulk} or (${needsJob} and ${isQueueFull})`
   return sql`
