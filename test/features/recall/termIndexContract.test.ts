@@ -108,6 +108,13 @@ describe.each([
       expect(await findTexts(index, { termGroups, ...hints })).toEqual(['blue box', 'red box'])
     })
 
+    test('ignores other terms with the prefix that a large group shares', async () => {
+      const index = await createIndex(buildMemories('card', 'carpet'))
+      const termGroups = [['car', 'card', 'care', 'cargo', 'carrot', 'cart']]
+
+      expect(await findTexts(index, { termGroups, limit: 1, ...hints })).toEqual(['card'])
+    })
+
     test('matches nothing for an empty group', async () => {
       const index = await createIndex(buildMemories('red box'))
 
