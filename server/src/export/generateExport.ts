@@ -15,6 +15,7 @@ import {
 import type { Memory } from '@memory-companion/domain/memory'
 import { convertToWallClock } from '@memory-companion/domain/wallClock'
 import { getLocalDate } from '@memory-companion/recall/dates/timeZone'
+import { z } from 'zod'
 import { getAccount } from '../account/getAccount'
 import type { Services } from '../services'
 import { generateMemoryCsv } from './generateMemoryCsv'
@@ -67,6 +68,7 @@ async function* generateSection(
   userId: string,
   section: ExportSection,
 ): AsyncGenerator<ZipEntry, SectionSummary> {
+  const recordSchema = z.compile(EXPORT_RECORD_SCHEMAS[section])
   const summary = { recordCount: 0, partCount: 0 }
   for await (const rows of readExportPages(services.db, userId, section)) {
     const records: ExportRecord<ExportSection>[] = []
@@ -74,7 +76,7 @@ async function* generateSection(
       const photo = 'photoKey' in row ? await readPhotoEntry(services, row) : null
       if (photo) yield photo
       // Parsing drops every field that is not part of the section's format.
-      records.push(EXPORT_RECORD_SCHEMAS[section].parse({ ...row, photoPath: photo?.path ?? null }))
+      records.push(recordSchema.parse({ ...row, photoPath: photo?.path ?? null }))
     }
     summary.recordCount += records.length
     summary.partCount++
