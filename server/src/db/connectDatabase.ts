@@ -17,7 +17,7 @@ export interface DatabaseConnection {
 
 /** Creates a pool that connects at the first query. */
 export function connectDatabase(url: string): DatabaseConnection {
-  const pool = createPool({ connectionString: url, max: POOL_SIZE, pipeline: true })
+  const pool = createPool({ connectionString: url, max: POOL_SIZE })
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: createKyselyPool(pool) }),
     plugins: [createSnakeCasePlugin()],
@@ -25,9 +25,7 @@ export function connectDatabase(url: string): DatabaseConnection {
   return { db, pool }
 }
 
-export function createPool(
-  options: Pick<pg.PoolConfig, 'connectionString' | 'max' | 'pipeline'>,
-): pg.Pool {
+export function createPool(options: Pick<pg.PoolConfig, 'connectionString' | 'max'>): pg.Pool {
   const pool = new pg.Pool({
     ...options,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

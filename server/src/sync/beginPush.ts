@@ -1,7 +1,6 @@
 import { AppError } from '@memory-companion/domain/appError'
 import { sql, type Transaction } from 'kysely'
 import { assertSessionIsActive, buildActiveUserId, type SessionKey } from '../auth/activeSession'
-import { IS_IN_TRANSACTION } from '../db/createKyselyPool'
 import { defineStatement, type Expressions } from '../db/preparedStatements'
 import type { Tables } from '../db/tables'
 import { buildNotifyCall } from './changeListener'
@@ -29,7 +28,6 @@ const lockUserAndRecordOutcomes = defineStatement(
       outcomes as (
         insert into mutation_outcomes (user_id, id, version)
         select id, json_array_elements_text(${idsJson})::uuid, version from locked_user
-        where ${IS_IN_TRANSACTION}
         on conflict (user_id, id) do update set error = mutation_outcomes.error
         returning id, version, error
       )

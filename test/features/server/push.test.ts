@@ -1,6 +1,4 @@
-import type { Tables } from '@memory-companion/server/db/tables'
-import { beginPush } from '@memory-companion/server/sync/beginPush'
-import { sql, type Transaction } from 'kysely'
+import { sql } from 'kysely'
 import { expect, vi } from 'vitest'
 import type { Harness } from '../../harness/createHarness'
 import { test } from '../../harness/test'
@@ -89,20 +87,6 @@ test('a push with a cursor of an earlier epoch is rejected and records no outcom
   await pushBatch(user, mutations)
 
   expect(response).toMatchObject({ status: 400, body: { code: 'invalid_cursor' } })
-  expect((await pullPage(user)).memories).toHaveLength(1)
-})
-
-test('a push whose `begin` failed is applied by its retry', async ({ harness }) => {
-  const user = await harness.createUser()
-  const { db } = harness.services
-  const session = await db.selectFrom('sessions').select('id').executeTakeFirstOrThrow()
-  const source = { userId: user.id, sessionId: session.id, cursor: null }
-  const mutation = buildMutation('memory.create', buildCapture())
-  // After a failed `begin`, the pipelined first statement runs outside a transaction.
-  await beginPush(harness.services, db as Transaction<Tables>, source, [mutation.id])
-
-  await pushBatch(user, [mutation])
-
   expect((await pullPage(user)).memories).toHaveLength(1)
 })
 
