@@ -4,11 +4,12 @@ import { isUpdateOf, measureOverlap } from './answering/isUpdateOf'
 import { hasChangeWord, hasSameValueFormat } from './answering/memoryFeatures'
 import { parseTopic } from './answering/parseTopic'
 import { hasOtherHeadNoun, isFollowedByPlace, isMatched } from './answering/phraseContext'
-import { retrieveMatches } from './answering/retrieveMatches'
+import { getRarestWords, MEMORIES_PER_LOOKUP, retrieveMatches } from './answering/retrieveMatches'
 import { getMemoryTime } from './dates/getMemoryTime'
 import type { Lexicon } from './languages/lexicon'
 import { parseQuestion, type QuestionQuery } from './query/parseQuery'
 import { getWordShare, resolveQuery } from './query/resolveQuery'
+import { createLookup } from './ranking/createLookup'
 import {
   compareByRecency,
   compareByScore,
@@ -24,6 +25,7 @@ export interface MemoryHistory {
 }
 
 const MAX_PREDECESSOR_COUNT = 4
+const MAX_SIMILARITY_WORD_COUNT = 4
 const MAX_RARE_SHARING_COUNT = 4
 
 export async function findMemoryHistory(
@@ -36,8 +38,7 @@ export async function findMemoryHistory(
   // An update often names its thing indirectly, so the topics of similar older memories count too.
   const versionsById = new Map([[memoryId, memory]])
   for (const origin of [memory, ...(await findSimilarOlderMemories(index, memory))]) {
-    const versions = await findTopicVersions(index, origin)
-    if (!versions.some(({ id }) => id === memoryId)) continue
+    const versions = await findTopicVersions(index, origin, memory)
     for (const version of versions) versionsById.set(version.id, version)
   }
 
@@ -48,7 +49,12 @@ export async function findMemoryHistory(
 
 async function findSimilarOlderMemories(index: TermIndex, memory: Memory): Promise<Memory[]> {
   const query = await resolveQuery(index, parseQuestion(memory.text ?? '', null))
-  const matches = await retrieveMatches(index, query, 'current', null)
+  const sharedWords = query.words.filter((word) => word.memoryCount > 1)
+  const words = getRarestWords(sharedWords, MAX_SIMILARITY_WORD_COUNT)
+  const lookups = words.map((word) => createLookup([word], query.librarySize, MEMORIES_PER_LOOKUP))
+  const matches = (await index.findMemories(lookups)).map((other) =>
+    matchMemory(other, query.words),
+  )
   return matches
     .filter((match) => match.time < getMemoryTime(memory))
     .sort(compareByScore)
@@ -56,14 +62,21 @@ async function findSimilarOlderMemories(index: TermIndex, memory: Memory): Promi
     .map((match) => match.memory)
 }
 
-async function findTopicVersions(index: TermIndex, memory: Memory): Promise<Memory[]> {
-  const topic = parseTopic(memory.text ?? '')
+/** Returns the memories about the topic of `origin`, or none if `memory` is not among them. */
+async function findTopicVersions(
+  index: TermIndex,
+  origin: Memory,
+  memory: Memory,
+): Promise<Memory[]> {
+  const topic = parseTopic(origin.text ?? '')
   if (topic.words.length === 0) return []
 
   const query = await resolveQuery(index, topic)
-  const anchor = matchMemory(memory, query.words)
+  if (!matchMemory(memory, query.words).wordMatches.some(isMatched)) return []
+
+  const anchor = matchMemory(origin, query.words)
   const others = (await retrieveMatches(index, query, 'current', null)).filter(
-    (match) => match.memory.id !== memory.id,
+    (match) => match.memory.id !== origin.id,
   )
   const matches = [anchor, ...others]
   const question: QuestionQuery = {
@@ -78,7 +91,8 @@ async function findTopicVersions(index: TermIndex, memory: Memory): Promise<Memo
       isCorroborated(newer, older, topic.lexicon, matches)
     )
   })
-  return [memory, ...versions.map((match) => match.memory)]
+  const memories = [origin, ...versions.map((match) => match.memory)]
+  return memories.some(({ id }) => id === memory.id) ? memories : []
 }
 
 /** A topic is only a guess at the question, so an update needs more evidence than it does in Ask. */

@@ -5,7 +5,7 @@ import { createLookup } from '../ranking/createLookup'
 import { matchMemory, type MemoryMatch } from '../ranking/matchMemory'
 import type { TermIndex } from '../termIndex'
 
-const MEMORIES_PER_LOOKUP = 40
+export const MEMORIES_PER_LOOKUP = 40
 const MAX_WORD_LOOKUP_COUNT = 8
 const MAX_COMBINED_WORD_COUNT = 4
 
@@ -29,12 +29,17 @@ export async function retrieveMatches(
   return (await index.findMemories(lookups)).map((memory) => matchMemory(memory, words))
 }
 
-function planConjunctions(words: ResolvedWord[]): ResolvedWord[][] {
+/** Returns up to `limit` distinct words that the library has, rarest first. */
+export function getRarestWords(words: ResolvedWord[], limit: number): ResolvedWord[] {
   const distinctWords = new Map(words.map((word) => [word.indexTerms.join(' '), word]))
-  const rarestWords = [...distinctWords.values()]
+  return [...distinctWords.values()]
     .filter((word) => word.memoryCount > 0)
     .sort((first, second) => first.memoryCount - second.memoryCount)
-    .slice(0, MAX_WORD_LOOKUP_COUNT)
+    .slice(0, limit)
+}
+
+function planConjunctions(words: ResolvedWord[]): ResolvedWord[][] {
+  const rarestWords = getRarestWords(words, MAX_WORD_LOOKUP_COUNT)
   const commonWords = rarestWords
     .filter((word) => word.memoryCount > MEMORIES_PER_LOOKUP && word.role !== 'optional')
     .slice(0, MAX_COMBINED_WORD_COUNT)
