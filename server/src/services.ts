@@ -16,7 +16,7 @@ import type { Billing } from './interfaces/subscriptionStore'
 export interface ServerConfig {
   /** The origin that devices, signed links and mail use, without a trailing slash. */
   publicUrl: string
-  /** The HMAC key of tokens, sign-in credentials, sync cursors and rate limit keys. */
+  /** The HMAC key of tokens, sign-in credentials and rate limit keys. */
   tokenSecret: string
   /** The HMAC key of media links. */
   mediaSecret: string

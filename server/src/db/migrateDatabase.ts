@@ -14,7 +14,6 @@ import { up as migrateBulkIntake } from './migrations/010_bulk_intake'
 import { up as migrateImports } from './migrations/011_imports'
 import { up as migrateRecovery } from './migrations/012_recovery'
 import { up as migrateTermVectors } from './migrations/013_term_vectors'
-import { up as migrateResendAllowance } from './migrations/014_resend_allowance'
 
 const MIGRATIONS = {
   '001_core': { up: migrateCore },
@@ -30,7 +29,6 @@ const MIGRATIONS = {
   '011_imports': { up: migrateImports },
   '012_recovery': { up: migrateRecovery },
   '013_term_vectors': { up: migrateTermVectors },
-  '014_resend_allowance': { up: migrateResendAllowance },
 }
 
 /** Applies the pending migrations of the job queue and of the application. */

@@ -63,10 +63,6 @@ interface UsersTable {
   version: Generated<number>
   /** The number of memories that are not deleted. Triggers maintain it. */
   memoryCount: Generated<number>
-  /** The `version` in the backup that was restored last, or 0 if it lacked the account. */
-  backupVersion: Generated<number>
-  /** The number of resent memories that are accepted above the plan's limit after that restore. */
-  resendAllowance: Generated<number>
 }
 
 interface MemoriesTable extends Omit<Memory, 'conflicts'>, SyncColumns {

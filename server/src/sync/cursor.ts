@@ -7,8 +7,6 @@ const cursorSchema = z.object({
   version: z.int().min(0),
   /** The last row delivered at `version`, or null if all of them were delivered. */
   lastRow: z.object({ tableIndex: z.int().min(0), id: z.uuid() }).nullable(),
-  /** The size of the library at this position. It is verified only after a restore from backup. */
-  proof: z.object({ memoryCount: z.int(), signature: z.hex().length(64) }).optional(),
 })
 export type Cursor = z.infer<typeof cursorSchema>
 

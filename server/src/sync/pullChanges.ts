@@ -3,7 +3,6 @@ import { AppError } from '@memory-companion/domain/appError'
 import type { PullResponse } from '@memory-companion/domain/sync'
 import { ACCOUNT_COLUMNS, buildAccount } from '../account/buildAccount'
 import { defineStatement, type Expressions } from '../db/preparedStatements'
-import { grantResendAllowance, signCursor } from '../recovery/resendAllowance'
 import type { Services } from '../services'
 import { assertCursorMatches, encodeCursor, type Cursor } from './cursor'
 import { groupRowsByTable, readChangedRows, type ChangedRow } from './readChangedRows'
@@ -34,46 +33,46 @@ export async function pullChanges(
   userId: string,
   cursor: Cursor | null,
 ): Promise<PullResponse> {
-  if (cursor) {
-    const state = await readSyncState(services, userId)
-    if (cursor.epoch !== state.epoch) await grantResendAllowance(services, state.account, cursor)
-    assertCursorMatches(state, cursor)
-    // Most pulls find no change, and that takes one query.
-    if (!cursor.lastRow && state.version === cursor.version) return buildPage(services, state, [])
+  // Most pulls find no change, and that takes one query.
+  if (cursor && !cursor.lastRow) {
+    const state = await readSyncState(services, userId, cursor)
+    if (state.version === cursor.version) return buildPage(state, [])
   }
   return services.db
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => {
-      const state = await readSyncState({ ...services, db: tx }, userId)
+      const state = await readSyncState({ ...services, db: tx }, userId, cursor)
       // The extra row shows whether another page follows.
-      return buildPage(services, state, await readChangedRows(tx, userId, cursor, PAGE_SIZE + 1))
+      return buildPage(state, await readChangedRows(tx, userId, cursor, PAGE_SIZE + 1))
     })
 }
 
-/** Throws `invalid_cursor` if `cursor` is not a position in the user's current history. */
+/** Throws as `readSyncState` does. */
 export async function assertCursorIsValid(
   services: PullServices,
   userId: string,
   cursor: Cursor,
 ): Promise<void> {
-  assertCursorMatches(await readSyncState(services, userId), cursor)
+  await readSyncState(services, userId, cursor)
 }
 
+/** Throws `invalid_cursor` if `cursor` is not a position in the user's current history. */
 async function readSyncState(
   { db, clock, config, ai }: PullServices,
   userId: string,
+  cursor: Cursor | null,
 ): Promise<SyncState> {
   const [row] = await selectSyncState(db, { userId })
   if (!row) throw new AppError('account_deleted', `User ${userId} is deleted`)
 
   const { epoch, version, memoryCount } = row
+  if (cursor) assertCursorMatches({ epoch, userId, version }, cursor)
   const account = buildAccount({ config, ai }, row, clock.now().toISOString())
   return { epoch, userId, version, account, memoryCount }
 }
 
 function buildPage(
-  services: PullServices,
   { epoch, version, account, memoryCount }: SyncState,
   rows: ChangedRow[],
 ): PullResponse {
@@ -88,7 +87,7 @@ function buildPage(
   return {
     ...groupRowsByTable(pageRows),
     account,
-    cursor: encodeCursor(signCursor(services, account, cursor, memoryCount)),
+    cursor: encodeCursor(cursor),
     more,
     memoryCount,
     version,

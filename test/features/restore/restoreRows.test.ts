@@ -1,7 +1,10 @@
 import { expect } from 'vitest'
 import { test } from '../../harness/test'
-import { getPath, PUSH_PATH } from '../client/interceptors'
+import { dropRequests, getPath, PULL_PATH, PUSH_PATH } from '../client/interceptors'
 import { createBackup, createScenario } from './restoreScenario'
+
+const DAY_MS = 24 * 3_600_000
+const ONE_MEMORY_PLAN = { planLimits: { free: { maxMemories: 1, maxQuestionsPerDay: 20 } } }
 
 test('a restore ends every sign-in', async ({ harness }) => {
   const { phone } = await createScenario(harness)
@@ -174,4 +177,60 @@ test('a withdrawal of AI consent after the backup holds', async ({ harness }) =>
   await signInAgain(phone)
 
   expect(await phone.account.getAccount()).toMatchObject({ aiConsent: { isGranted: false } })
+})
+
+for (const { dayCount, memoryCount, draftCount } of [
+  { dayCount: 29, memoryCount: 2, draftCount: 0 },
+  { dayCount: 31, memoryCount: 1, draftCount: 1 },
+]) {
+  test(`a memory above the plan's limit leaves ${draftCount} drafts ${dayCount} days after the restore`, async ({
+    createHarness,
+  }) => {
+    const harness = await createHarness(ONE_MEMORY_PLAN)
+    const { user, phone, signInAgain } = await createScenario(harness)
+    await user.saveMemory({ text: 'Within the limit' })
+    const restoreBackup = await createBackup(harness)
+    await harness.services.db.updateTable('users').set({ plan: 'paid' }).execute()
+    await user.saveMemory({ text: 'Saved after the purchase' })
+    await phone.sync.syncNow()
+
+    await restoreBackup()
+    await harness.advanceTime(dayCount * DAY_MS)
+    await signInAgain(phone)
+
+    expect(await phone.memories.countMemories()).toBe(memoryCount)
+    expect(await phone.drafts.listDrafts()).toHaveLength(draftCount)
+  })
+}
+
+test('isResent does not lift the limit of a server that was never restored', async ({
+  createHarness,
+}) => {
+  const user = await (await createHarness(ONE_MEMORY_PLAN)).createUser({ memoryCount: 1 })
+
+  await expect(user.saveMemory({ text: 'Second', isResent: true })).rejects.toThrow(
+    'memory_limit_reached',
+  )
+})
+
+test('a capture above the restored limit that only another device has pulled is not duplicated', async ({
+  createHarness,
+}) => {
+  const harness = await createHarness(ONE_MEMORY_PLAN)
+  const { user, phone, tablet, signInAgain } = await createScenario(harness)
+  await user.saveMemory({ text: 'Within the limit' })
+  const restoreBackup = await createBackup(harness)
+  await harness.services.db.updateTable('users').set({ plan: 'paid' }).execute()
+  const removeInterceptor = phone.network.intercept(dropRequests(PULL_PATH))
+  await phone.memories.saveMemory({ text: 'Saved after the purchase' })
+  await phone.sync.syncNow()
+  await tablet.sync.syncNow()
+
+  await restoreBackup()
+  removeInterceptor()
+  await signInAgain(phone)
+  await signInAgain(tablet)
+
+  expect(await phone.memories.countMemories()).toBe(2)
+  expect(await phone.drafts.listDrafts()).toEqual([])
 })
